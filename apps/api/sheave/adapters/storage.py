@@ -1,0 +1,45 @@
+import asyncio
+import os
+from pathlib import Path
+from typing import Protocol
+
+from sheave.settings import Settings
+
+
+class MediaStorage(Protocol):
+    """Files by key. A key is written once. Every method raises OSError on failure."""
+
+    async def write_file(self, key: str, content: bytes) -> None: ...
+
+    async def read_file(self, key: str) -> bytes: ...
+
+    async def delete_file(self, key: str) -> None: ...
+
+
+class DiskStorage:
+    def __init__(self, root_directory: Path) -> None:
+        self._root_directory = root_directory
+
+    async def write_file(self, key: str, content: bytes) -> None:
+        await asyncio.to_thread(write_durably, self._root_directory / key, content)
+
+    async def read_file(self, key: str) -> bytes:
+        return await asyncio.to_thread((self._root_directory / key).read_bytes)
+
+    async def delete_file(self, key: str) -> None:
+        await asyncio.to_thread((self._root_directory / key).unlink, missing_ok=True)
+
+
+def write_durably(path: Path, content: bytes) -> None:
+    path.parent.mkdir(parents=True, exist_ok=True)
+    with path.open("wb") as file:
+        file.write(content)
+        file.flush()
+        # The phone may delete its copy as soon as the upload is acknowledged.
+        os.fsync(file.fileno())
+
+
+def create_media_storage(settings: Settings) -> MediaStorage:
+    if settings.media_directory is None:
+        raise ValueError("MEDIA_DIRECTORY must be set")
+    return DiskStorage(settings.media_directory)

@@ -1,0 +1,99 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import UUID
+
+import jwt
+import sqlalchemy as sa
+from pydantic import SecretStr
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sheave.errors import ForbiddenError, UnauthorizedError
+from sheave.models import Firm, Role, User, UserSession
+from sheave.services import Services
+
+SESSION_LIFETIME = timedelta(days=30)
+JWT_ALGORITHM = "HS256"
+
+# Built once, because every authenticated request runs it.
+PRINCIPAL_QUERY = (
+    sa.select(
+        col(User.id),
+        col(User.firm_id),
+        col(User.role),
+        col(User.active),
+        col(Firm.time_zone),
+        col(UserSession.expires_at),
+    )
+    .select_from(sa.join(UserSession, User).join(Firm))
+    .where(col(UserSession.id) == sa.bindparam("session_id"))
+)
+
+
+@dataclass(frozen=True)
+class Principal:
+    """The authenticated user of a request."""
+
+    session_id: UUID
+    user_id: UUID
+    firm_id: UUID
+    is_admin: bool
+    time_zone: str
+
+
+class SessionExpiredError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("session_expired", "Your session has ended. Sign in again.")
+        self.headers = {"WWW-Authenticate": "Bearer"}
+
+
+class AccountDeactivatedError(ForbiddenError):
+    def __init__(self) -> None:
+        super().__init__(
+            "account_deactivated", "Your account is deactivated. Ask your company."
+        )
+
+
+def create_session_token(
+    session: AsyncSession, secret: SecretStr, *, user_id: UUID, now: datetime
+) -> str:
+    user_session = UserSession(user_id=user_id, expires_at=now + SESSION_LIFETIME)
+    session.add(user_session)
+    claims = {"sub": str(user_id), "sid": str(user_session.id)}
+    return jwt.encode(claims, secret.get_secret_value(), JWT_ALGORITHM)
+
+
+async def authenticate_token(
+    services: Services, secret: SecretStr, token: str
+) -> Principal:
+    try:
+        claims = jwt.decode(
+            token,
+            secret.get_secret_value(),
+            [JWT_ALGORITHM],
+            options={"require": ["sid"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise SessionExpiredError from error
+
+    session_id = UUID(claims["sid"])
+    async with services.database.open_read_session() as session:
+        connection = await session.connection()
+        result = await connection.execute(PRINCIPAL_QUERY, {"session_id": session_id})
+    row = result.first()
+
+    if row is not None and not row.active:
+        raise AccountDeactivatedError
+    if row is None or row.expires_at <= services.clock.get_time():
+        raise SessionExpiredError
+    return Principal(
+        session_id=session_id,
+        user_id=row.id,
+        firm_id=row.firm_id,
+        is_admin=row.role == Role.ADMIN,
+        time_zone=row.time_zone,
+    )
+
+
+async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.exec(sa.delete(UserSession).where(col(UserSession.id) == session_id))

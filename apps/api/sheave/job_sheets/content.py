@@ -1,0 +1,77 @@
+"""Builds and reads the immutable content of a job sheet."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from sheave.checklists.queries import get_job_template
+from sheave.checklists.schemas import ChecklistItem
+from sheave.firm_context import FirmContext
+from sheave.job_sheets.schemas import JobSheetContent, JobSubmission, SheetItem
+from sheave.jobs.queries import get_job
+from sheave.jobs.schemas import JobResponse
+from sheave.limits import MAX_LABOUR_MINUTES
+from sheave.models import Firm, Grade, Job, JobSheet, Lift
+
+
+async def get_sheet_content(context: FirmContext, sheet_id: UUID) -> JobSheetContent:
+    sheet = await context.get_record(JobSheet, sheet_id)
+    return JobSheetContent.model_validate(sheet.content)
+
+
+async def build_sheet_content(
+    context: FirmContext, job: Job, submission: JobSubmission
+) -> JobSheetContent:
+    firm = await context.session.get_one(Firm, context.firm_id)
+    lift = await context.get_record(Lift, job.lift_id)
+    template = await get_job_template(context, job)
+    job_response = await get_job(context, job.id)
+
+    started_at = job.started_at or context.now
+    submitted_at = max(context.cap_device_time(submission.submitted_at), started_at)
+    labour_minutes = submission.labour_minutes
+    if labour_minutes is None:
+        elapsed_minutes = (submitted_at - started_at) // timedelta(minutes=1)
+        labour_minutes = min(elapsed_minutes, MAX_LABOUR_MINUTES)
+    technician_notes = submission.technician_notes
+    if technician_notes is None:
+        technician_notes = job.technician_notes
+
+    return JobSheetContent(
+        firm_name=firm.name,
+        firm_phone=firm.phone,
+        time_zone=firm.time_zone,
+        job_number=job.job_number,
+        job_type=job.type,
+        lift_name=lift.name,
+        lift_short_code=lift.short_code,
+        lift_type=lift.type,
+        manufacturer=lift.manufacturer,
+        building_name=job_response.building_name,
+        address_text=job_response.address_text,
+        technician_name=job_response.assignee_name or "",
+        template_name=template.name,
+        started_at=started_at,
+        submitted_at=submitted_at,
+        labour_minutes=labour_minutes,
+        technician_notes=technician_notes,
+        items=build_sheet_items(template.items, job_response),
+        general_photo_ids=[
+            photo.id for photo in job_response.photos if photo.item_id is None
+        ],
+    )
+
+
+def build_sheet_items(items: list[ChecklistItem], job: JobResponse) -> list[SheetItem]:
+    results = {result.item_id: result for result in job.results}
+    sheet_items = []
+    for item in items:
+        result = results.get(item.item_id)
+        sheet_items.append(
+            SheetItem(
+                **item.model_dump(),
+                grade=result.grade if result else Grade.UNSET,
+                note=result.note if result else "",
+                photo_ids=result.photo_ids if result else [],
+            )
+        )
+    return sheet_items

@@ -1,0 +1,63 @@
+"""A lift's history, read from the signed sheets of its closed jobs."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlmodel import col, func, select
+
+from sheave.firm_context import FirmContext
+from sheave.job_sheets.schemas import (
+    FailedItem,
+    HistoryEntry,
+    HistoryPage,
+    JobSheetContent,
+)
+from sheave.models import Grade, Job, JobSheet, JobStatus, Lift
+from sheave.pagination import PageQuery, fetch_page
+from sheave.schemas import ApiModel
+
+
+class ClosedJobRow(ApiModel):
+    id: UUID
+    assignee_uid: UUID | None
+    signed_at: datetime
+    closed_at: datetime
+    content: JobSheetContent
+
+
+async def list_lift_history(
+    context: FirmContext, lift_id: UUID, query: PageQuery
+) -> HistoryPage:
+    lift = await context.get_record(Lift, lift_id)
+    conditions = (col(Job.lift_id) == lift.id, col(Job.status) == JobStatus.CLOSED)
+    statement = (
+        context.select_columns(Job, ClosedJobRow)
+        .add_columns(col(JobSheet.content))
+        .join_from(Job, JobSheet, col(JobSheet.id) == Job.sheet_id)
+        .where(*conditions)
+        .order_by(col(Job.signed_at).desc(), col(Job.job_number).desc())
+    )
+    page = await fetch_page(context, ClosedJobRow, statement, query)
+    total_count = await context.session.exec(select(func.count()).where(*conditions))
+    return HistoryPage(
+        items=[build_history_entry(row) for row in page.items],
+        next_cursor=page.next_cursor,
+        total_count=total_count.one(),
+    )
+
+
+def build_history_entry(row: ClosedJobRow) -> HistoryEntry:
+    return HistoryEntry(
+        id=row.id,
+        job_number=row.content.job_number,
+        type=row.content.job_type,
+        assignee_uid=row.assignee_uid,
+        technician_name=row.content.technician_name,
+        signed_at=row.signed_at,
+        closed_at=row.closed_at,
+        failed_items=[
+            FailedItem.model_validate(item)
+            for item in row.content.items
+            if item.grade == Grade.FAIL
+        ],
+    )

@@ -1,0 +1,31 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from sheave.dependencies import PrincipalDep, ReadContextDep, WriteContextDep
+from sheave.job_sheets import history, service
+from sheave.job_sheets.schemas import HistoryPage, JobSubmission
+from sheave.jobs.queries import get_job
+from sheave.jobs.schemas import JobResponse
+from sheave.pagination import PageQuery
+
+router = APIRouter(tags=["job sheets"])
+
+
+@router.post("/jobs/{id}/submit")
+async def submit_job(
+    id: UUID,
+    context: WriteContextDep,
+    principal: PrincipalDep,
+    body: JobSubmission | None = None,
+) -> JobResponse:
+    await service.submit_job(context, principal, id, body or JobSubmission())
+    return await get_job(context, id)
+
+
+@router.get("/lifts/{id}/history")
+async def list_lift_history(
+    id: UUID, query: Annotated[PageQuery, Query()], context: ReadContextDep
+) -> HistoryPage:
+    return await history.list_lift_history(context, id, query)

@@ -1,0 +1,83 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from sheave.checklists.schemas import ChecklistItem
+from sheave.limits import MAX_LABOUR_MINUTES, MAX_TEMPLATE_ITEMS
+from sheave.models import Grade, JobType, LiftType
+from sheave.pagination import Page
+from sheave.schemas import ApiModel, Note, Timestamp
+
+
+class DisplayedResult(ApiModel):
+    item_id: UUID
+    grade: Grade
+    note: Note = ""
+    photo_ids: list[UUID] = Field(default_factory=list)
+
+
+class JobSubmission(ApiModel):
+    sheet_id: UUID = Field(default_factory=uuid4)
+    submitted_at: Timestamp | None = None
+    # Defaults to the time since Start.
+    labour_minutes: int | None = Field(default=None, ge=0, le=MAX_LABOUR_MINUTES)
+    technician_notes: Note | None = None
+    # What the phone showed. The submission is refused if the server's results differ.
+    results: list[DisplayedResult] | None = Field(
+        default=None, max_length=MAX_TEMPLATE_ITEMS
+    )
+
+
+class SheetItem(ChecklistItem):
+    grade: Grade
+    note: str
+    photo_ids: list[UUID]
+
+
+class JobSheetContent(ApiModel):
+    """Stored as JSON and never migrated, so a new field needs a default."""
+
+    firm_name: str
+    firm_phone: str
+    time_zone: str
+    job_number: int
+    job_type: JobType
+    lift_name: str
+    lift_short_code: str
+    lift_type: LiftType
+    manufacturer: str
+    building_name: str
+    address_text: str
+    technician_name: str
+    template_name: str
+    started_at: datetime
+    submitted_at: datetime
+    labour_minutes: int
+    technician_notes: str
+    items: list[SheetItem]
+    # Photos of the job that belong to no checklist item.
+    general_photo_ids: list[UUID]
+
+
+class FailedItem(ApiModel):
+    item_id: UUID
+    text: str
+    note: str
+
+
+class HistoryEntry(ApiModel):
+    """What every user of the firm may see of a closed job."""
+
+    id: UUID
+    job_number: int
+    type: JobType
+    assignee_uid: UUID | None
+    technician_name: str
+    signed_at: datetime
+    closed_at: datetime
+    failed_items: list[FailedItem]
+
+
+class HistoryPage(Page[HistoryEntry]):
+    total_count: int

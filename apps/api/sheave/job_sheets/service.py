@@ -1,0 +1,112 @@
+from uuid import UUID
+
+from pydantic import JsonValue
+from sqlmodel import col
+
+from sheave.auth.sessions import Principal
+from sheave.errors import ConflictError, InvalidInputError
+from sheave.firm_context import WriteContext
+from sheave.job_sheets.content import build_sheet_content
+from sheave.job_sheets.schemas import DisplayedResult, JobSubmission, SheetItem
+from sheave.job_sheets.submission_rule import SubmissionProblem, find_submission_problem
+from sheave.jobs.access import require_assignee, require_editable
+from sheave.jobs.service import save_job_work
+from sheave.models import Job, JobSheet, SignRequest, SignRequestState
+
+PROBLEM_MESSAGES = {
+    SubmissionProblem.GRADE_MISSING: "has no grade",
+    SubmissionProblem.EVIDENCE_MISSING: "failed and needs a note or a photo",
+    SubmissionProblem.PHOTO_MISSING: "failed and needs a photo",
+}
+
+
+class JobSheetOutdatedError(ConflictError):
+    def __init__(self, changed_item_ids: list[UUID]) -> None:
+        super().__init__(
+            "job_sheet_outdated",
+            "The job sheet changed on another device. Check it and sign off again.",
+            {"itemIds": [str(item_id) for item_id in changed_item_ids]},
+        )
+
+
+async def submit_job(
+    context: WriteContext, principal: Principal, job_id: UUID, submission: JobSubmission
+) -> None:
+    job = await context.get_record(Job, job_id)
+    if existing_sheet := await context.find_record(JobSheet, submission.sheet_id):
+        if (existing_sheet.job_id, existing_sheet.author_uid) != (
+            job.id,
+            principal.user_id,
+        ):
+            raise ConflictError("id_conflict", "Another job sheet already has this id.")
+        return
+
+    require_assignee(job, principal)
+    require_editable(job)
+    content = await build_sheet_content(context, job, submission)
+    if submission.results is not None:
+        require_same_results(content.items, submission.results)
+    require_complete_items(content.items)
+
+    sheet = JobSheet(
+        id=submission.sheet_id,
+        firm_id=context.firm_id,
+        job_id=job.id,
+        author_uid=principal.user_id,
+        content=content.model_dump(mode="json"),
+    )
+    job.sheet_id = sheet.id
+    job.submitted_at = content.submitted_at
+    job.labour_minutes = content.labour_minutes
+    job.technician_notes = content.technician_notes
+    await context.save(sheet)
+    await supersede_sign_request(context, job)
+    await save_job_work(context, job)
+
+
+def require_same_results(
+    items: list[SheetItem], displayed_results: list[DisplayedResult]
+) -> None:
+    displayed_values = {
+        result.item_id: (result.grade, result.note, set(result.photo_ids))
+        for result in displayed_results
+    }
+    changed_item_ids = [
+        item.item_id
+        for item in items
+        if displayed_values.get(item.item_id)
+        != (item.grade, item.note, set(item.photo_ids))
+    ]
+    if changed_item_ids:
+        raise JobSheetOutdatedError(changed_item_ids)
+
+
+def require_complete_items(items: list[SheetItem]) -> None:
+    problems: dict[str, JsonValue] = {}
+    messages = []
+    for item in items:
+        problem = find_submission_problem(
+            grade=item.grade,
+            note=item.note,
+            photo_count=len(item.photo_ids),
+            requires_photo_on_fail=item.requires_photo_on_fail,
+        )
+        if problem is not None:
+            problems[str(item.item_id)] = problem
+            messages.append(f'"{item.text}" {PROBLEM_MESSAGES[problem]}.')
+    if problems:
+        raise InvalidInputError(
+            "checklist_incomplete", messages[0], {"problems": problems}
+        )
+
+
+async def supersede_sign_request(context: WriteContext, job: Job) -> None:
+    """Detach the job's current sign request, and expire its link if it is pending."""
+    statement = context.select_records(SignRequest).where(
+        col(SignRequest.job_id) == job.id, col(SignRequest.is_current)
+    )
+    for sign_request in (await context.session.exec(statement)).all():
+        sign_request.is_current = False
+        if sign_request.state == SignRequestState.PENDING:
+            sign_request.state = SignRequestState.EXPIRED
+        await context.save(sign_request)

@@ -1,0 +1,122 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from sheave.checklists.schemas import TemplateResponse
+from sheave.models import (
+    Grade,
+    JobStatus,
+    JobType,
+    MailState,
+    SignatureMethod,
+    SignRequestState,
+)
+from sheave.pagination import PageQuery
+from sheave.schemas import ApiModel, Note, Timestamp
+
+
+class JobQuery(PageQuery):
+    assignee: Literal["me"] | UUID | None = None
+    status: list[JobStatus] | None = None
+    lift_id: UUID | None = None
+
+
+class JobCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4)
+    lift_id: UUID
+    template_id: UUID
+    type: JobType
+    assignee_uid: UUID | None = None
+    scheduled_at: Timestamp | None = None
+    instructions: Note = ""
+
+
+class JobStart(ApiModel):
+    started_at: Timestamp | None = None
+
+
+class ResultResponse(ApiModel):
+    job_id: UUID
+    item_id: UUID
+    grade: Grade
+    note: str
+    photo_ids: list[UUID]
+    updated_at: datetime
+
+
+class PhotoResponse(ApiModel):
+    id: UUID
+    job_id: UUID
+    item_id: UUID | None
+    storage_key: str
+    width: int
+    height: int
+    taken_at: datetime
+    # `pending` and `failed` exist only on the phone that holds the file.
+    upload_state: Literal["uploaded"] = "uploaded"
+
+
+class SignRequestResponse(ApiModel):
+    id: UUID
+    job_id: UUID
+    contact_id: UUID
+    recipient_name: str
+    recipient_email: str
+    state: SignRequestState
+    mail_state: MailState
+    decline_reason: str | None
+    created_at: datetime
+    expires_at: datetime
+
+
+class SignatureResponse(ApiModel):
+    id: UUID
+    job_id: UUID
+    signer_name: str
+    method: SignatureMethod
+    image_key: str
+    signed_at: datetime
+
+
+class JobSummary(ApiModel):
+    """A job as a list shows it."""
+
+    id: UUID
+    firm_id: UUID
+    job_number: int
+    lift_id: UUID
+    lift_name: str
+    building_id: UUID
+    building_name: str
+    address_text: str
+    plan_id: UUID | None
+    type: JobType
+    status: JobStatus
+    assignee_uid: UUID | None
+    assignee_name: str | None
+    instructions: str
+    template_id: UUID
+    template_version: int
+    scheduled_at: datetime | None
+    started_at: datetime | None
+    submitted_at: datetime | None
+    signed_at: datetime | None
+    closed_at: datetime | None
+    labour_minutes: int
+    technician_notes: str
+    sheet_id: UUID | None
+
+
+class JobResponse(JobSummary):
+    """A job with its child records, as a phone stores it."""
+
+    results: list[ResultResponse]
+    photos: list[PhotoResponse]
+    sign_request: SignRequestResponse | None
+    signature: SignatureResponse | None
+
+
+class JobDetailResponse(JobResponse):
+    template: TemplateResponse

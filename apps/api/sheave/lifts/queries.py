@@ -1,0 +1,62 @@
+from typing import Any
+from uuid import UUID
+
+import sqlalchemy as sa
+from sqlmodel import col
+
+from sheave.codes import normalize_code
+from sheave.errors import NotFoundError
+from sheave.firm_context import FirmContext
+from sheave.lifts.compliance import build_compliance_expression
+from sheave.lifts.schemas import LiftQuery, LiftResponse
+from sheave.models import Building, Lift
+from sheave.pagination import Page, fetch_page
+from sheave.text_search import match_words
+
+
+def select_lifts(context: FirmContext) -> sa.Select[Any]:
+    compliance_status = build_compliance_expression(context.today)
+    return (
+        context.select_columns(Lift, LiftResponse)
+        .add_columns(compliance_status.label("compliance_status"))
+        .where(col(Lift.archived_at).is_(None))
+    )
+
+
+async def list_lifts(context: FirmContext, query: LiftQuery) -> Page[LiftResponse]:
+    statement = (
+        select_lifts(context)
+        .join(Building, col(Building.id) == Lift.building_id)
+        .where(context.match_firm(Building))
+        .where(match_words(query.search, col(Lift.name), col(Building.name)))
+        .order_by(col(Building.name), col(Building.id), col(Lift.name), col(Lift.id))
+    )
+    if query.building_id is not None:
+        statement = statement.where(col(Lift.building_id) == query.building_id)
+    if query.compliance_status is not None:
+        compliance_status = build_compliance_expression(context.today)
+        statement = statement.where(compliance_status == query.compliance_status.value)
+    return await fetch_page(context, LiftResponse, statement, query)
+
+
+async def get_lift(context: FirmContext, lift_id: UUID) -> LiftResponse:
+    return await get_matching_lift(context, col(Lift.id) == lift_id)
+
+
+async def get_lift_by_code(context: FirmContext, code: str) -> LiftResponse:
+    """Look up a lift by its `qr_token`, or by its `short_code` as a person types it."""
+    condition = sa.or_(
+        col(Lift.qr_token) == code, col(Lift.short_code) == normalize_code(code)
+    )
+    return await get_matching_lift(context, condition)
+
+
+async def get_matching_lift(
+    context: FirmContext, condition: sa.ColumnElement[bool]
+) -> LiftResponse:
+    lifts = await context.fetch_all(
+        LiftResponse, select_lifts(context).where(condition)
+    )
+    if not lifts:
+        raise NotFoundError(Lift.not_found_message)
+    return lifts[0]

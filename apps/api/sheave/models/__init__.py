@@ -1,0 +1,60 @@
+from sheave.models.account import (
+    Invitation,
+    PasswordReset,
+    RateLimitWindow,
+    Role,
+    User,
+    UserSession,
+)
+from sheave.models.base import ArchivableRecord, FirmRecord, MailState, SyncedRecord
+from sheave.models.building import Building, ManagerContact
+from sheave.models.checklist import ChecklistTemplate, TemplateVersion
+from sheave.models.evidence import CancelledUpload, ChecklistResult, Grade, Photo
+from sheave.models.firm import Firm
+from sheave.models.job import Job, JobStatus, JobType, JobUnassignment, MaintenancePlan
+from sheave.models.lift import Lift, LiftType
+from sheave.models.sign_off import (
+    JobSheet,
+    Signature,
+    SignatureMethod,
+    SignRequest,
+    SignRequestState,
+)
+from sheave.models.ticket import SupportTicket, TicketMessage, TicketStatus
+
+__all__ = [
+    "ArchivableRecord",
+    "Building",
+    "CancelledUpload",
+    "ChecklistResult",
+    "ChecklistTemplate",
+    "Firm",
+    "FirmRecord",
+    "Grade",
+    "Invitation",
+    "Job",
+    "JobSheet",
+    "JobStatus",
+    "JobType",
+    "JobUnassignment",
+    "Lift",
+    "LiftType",
+    "MailState",
+    "MaintenancePlan",
+    "ManagerContact",
+    "PasswordReset",
+    "Photo",
+    "RateLimitWindow",
+    "Role",
+    "SignRequest",
+    "SignRequestState",
+    "Signature",
+    "SignatureMethod",
+    "SupportTicket",
+    "SyncedRecord",
+    "TemplateVersion",
+    "TicketMessage",
+    "TicketStatus",
+    "User",
+    "UserSession",
+]

@@ -1,0 +1,31 @@
+from typing import Any, Generic, TypeVar
+
+from pydantic import Field
+from sqlalchemy import Select
+
+from sheave.firm_context import FirmContext
+from sheave.schemas import ApiModel
+
+ItemT = TypeVar("ItemT", bound=ApiModel)
+
+
+class PageQuery(ApiModel):
+    cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,9}$")
+    limit: int = Field(default=50, ge=1, le=200)
+
+
+class Page(ApiModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+async def fetch_page(
+    context: FirmContext, schema: type[ItemT], statement: Select[Any], query: PageQuery
+) -> Page[ItemT]:
+    """Return one page of `statement`, whose ORDER BY must end in a unique column."""
+    offset = int(query.cursor or 0)
+    items = await context.fetch_all(
+        schema, statement.offset(offset).limit(query.limit + 1)
+    )
+    next_cursor = str(offset + query.limit) if len(items) > query.limit else None
+    return Page(items=items[: query.limit], next_cursor=next_cursor)

@@ -1,0 +1,79 @@
+"""Base classes and field types shared by every request and response schema."""
+
+from datetime import UTC, date, datetime
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    ConfigDict,
+    EmailStr,
+    StringConstraints,
+)
+from pydantic.alias_generators import to_camel
+
+from sheave.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
+
+MIN_YEAR = 1900
+MAX_YEAR = 2200
+
+DateT = TypeVar("DateT", bound=date)
+
+
+class ApiModel(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel, validate_by_name=True, from_attributes=True
+    )
+
+
+def reject_null_character(value: str) -> str:
+    # PostgreSQL cannot store U+0000 in text.
+    if "\x00" in value:
+        raise ValueError("text must not contain the null character")
+    return value
+
+
+def validate_year(value: DateT) -> DateT:
+    if not MIN_YEAR <= value.year <= MAX_YEAR:
+        raise ValueError(
+            f"year must be between {MIN_YEAR} and {MAX_YEAR}, got {value.year}"
+        )
+    return value
+
+
+def convert_to_utc(value: datetime) -> datetime:
+    return value.astimezone(UTC)
+
+
+StorableText = AfterValidator(reject_null_character)
+
+Name = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
+    StorableText,
+]
+ShortText = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH),
+    StorableText,
+]
+Note = Annotated[str, StringConstraints(max_length=MAX_NOTE_LENGTH), StorableText]
+Email = Annotated[EmailStr, AfterValidator(str.lower)]
+CalendarDate = Annotated[date, AfterValidator(validate_year)]
+Timestamp = Annotated[
+    AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)
+]
+
+
+class ErrorResponse(ApiModel):
+    code: str
+    message: str
+    details: dict[str, object]
+
+
+class DeletionResponse(ApiModel):
+    """A body instead of 204, so that a captive portal's reply cannot pass for it."""
+
+    id: UUID

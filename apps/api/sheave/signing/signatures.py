@@ -1,0 +1,101 @@
+from uuid import UUID
+
+from sheave.auth.sessions import Principal
+from sheave.errors import ConflictError, InvalidInputError
+from sheave.firm_context import FirmContext, WriteContext, begin_write
+from sheave.job_sheets.service import JobSheetOutdatedError, supersede_sign_request
+from sheave.jobs.access import require_assignee, require_in_progress
+from sheave.jobs.service import save_job_work
+from sheave.media.images import prepare_signature
+from sheave.media.staging import stage_files
+from sheave.models import (
+    Job,
+    JobStatus,
+    Lift,
+    ManagerContact,
+    Signature,
+    SignatureMethod,
+)
+from sheave.services import Services
+from sheave.signing.schemas import SignatureUpload
+
+
+async def upload_signature(
+    services: Services, principal: Principal, upload: SignatureUpload
+) -> Signature:
+    content = await prepare_signature(await upload.image.read())
+    async with stage_files(services.storage, principal.firm_id) as staged_files:
+        image_key = await staged_files.add_file(content, "png")
+        async with begin_write(services, principal.firm_id) as context:
+            signature = await add_device_signature(
+                context, principal, upload, image_key
+            )
+        if signature.image_key != image_key:
+            await staged_files.discard_files()
+    return signature
+
+
+async def add_device_signature(
+    context: WriteContext, principal: Principal, upload: SignatureUpload, image_key: str
+) -> Signature:
+    """Sign the job, or return the stored signature if the request is a repeat."""
+    job = await context.get_record(Job, upload.job_id)
+    require_assignee(job, principal)
+    if existing_signature := await context.find_record(Signature, upload.id):
+        if existing_signature.job_id != job.id:
+            raise ConflictError("id_conflict", "Another signature already has this id.")
+        return existing_signature
+
+    sheet_id = get_submitted_sheet_id(job)
+    if upload.sheet_id not in (None, sheet_id):
+        raise JobSheetOutdatedError(changed_item_ids=[])
+    signature = Signature(
+        id=upload.id,
+        firm_id=context.firm_id,
+        job_id=job.id,
+        sheet_id=sheet_id,
+        contact_id=upload.contact_id,
+        signer_name=upload.signer_name,
+        method=SignatureMethod.ON_DEVICE,
+        image_key=image_key,
+        signed_at=context.cap_device_time(upload.signed_at),
+    )
+    await sign_job(context, job, signature)
+    await supersede_sign_request(context, job)
+    return signature
+
+
+def get_submitted_sheet_id(job: Job) -> UUID:
+    """Return the id of the sheet that awaits sign-off, or raise 409."""
+    require_in_progress(job)
+    if job.sheet_id is None:
+        raise ConflictError(
+            "job_not_submitted",
+            f"Job {job.job_number} has no job sheet awaiting sign-off.",
+        )
+    return job.sheet_id
+
+
+async def sign_job(context: WriteContext, job: Job, signature: Signature) -> None:
+    if signature.contact_id is not None:
+        contact = await get_site_contact(context, job, signature.contact_id)
+        contact.last_signed_at = signature.signed_at
+        await context.save(contact)
+    job.status = JobStatus.SIGNED
+    job.signed_at = signature.signed_at
+    await context.save(signature)
+    await save_job_work(context, job)
+
+
+async def get_site_contact(
+    context: FirmContext, job: Job, contact_id: UUID
+) -> ManagerContact:
+    # An archived contact is accepted: the signature may have been taken offline.
+    contact = await context.get_record(ManagerContact, contact_id)
+    lift = await context.get_record(Lift, job.lift_id)
+    if contact.building_id != lift.building_id:
+        raise InvalidInputError(
+            "contact_not_in_building",
+            f"{contact.name} is not a contact for this building.",
+        )
+    return contact

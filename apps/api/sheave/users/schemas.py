@@ -1,0 +1,5 @@
+from sheave.schemas import ApiModel, Name
+
+
+class ProfileUpdate(ApiModel):
+    display_name: Name
