@@ -1,0 +1,172 @@
+"""Creates the demo firm's plans and jobs, dated relative to today."""
+
+from dataclasses import dataclass
+from datetime import datetime, time, timedelta
+from random import Random
+from uuid import UUID
+
+from dev.server.demo.content import DEFECT_NOTES
+from dev.server.demo.visits import DemoMedia, DemoVisit
+from sheave.firm_context import WriteContext
+from sheave.jobs.creation import insert_job
+from sheave.jobs.schemas import JobCreate
+from sheave.models import JobType, Lift, LiftType, MaintenancePlan, ManagerContact, User
+
+HISTORY_DAYS = 183
+SUSPENDED_LIFT_KEY = "Tanner Wharf/Car Park Lift"
+
+# The first technician's due visits, as days from today and a time of day.
+FIXED_VISITS = {
+    "Calder House/Passenger Lift 2": (0, time(10)),
+    "Calder House/Passenger Lift 1": (0, time(11, 30)),
+    "Ashgrove Clinic/Bed Lift A": (0, time(13, 30)),
+    "Holbeck Library/Passenger Lift 1": (0, time(15)),
+    "Ashgrove Clinic/Bed Lift B": (-3, time(9)),
+}
+
+
+@dataclass(frozen=True)
+class DemoLift:
+    lift: Lift
+    contact: ManagerContact
+    technician: User
+
+
+@dataclass(frozen=True)
+class DemoScheduler:
+    context: WriteContext
+    media: DemoMedia
+    template_ids: dict[str, UUID]
+    technicians: list[User]
+    # Keyed by "building name/lift name".
+    lifts: dict[str, DemoLift]
+    random: Random
+
+    async def create_schedule(self) -> None:
+        due_visits = {
+            key: await self.create_plan(key)
+            for key in self.lifts
+            if key != SUSPENDED_LIFT_KEY
+        }
+        await due_visits["Calder House/Passenger Lift 2"].grade_items(
+            "Emergency light works", item_count=15
+        )
+        await self.create_unplanned_jobs()
+
+        suspended_lift = self.lifts[SUSPENDED_LIFT_KEY].lift
+        suspended_lift.suspended_at = self.context.now - timedelta(days=4)
+        await self.context.save(suspended_lift)
+
+    def get_timestamp(self, day_offset: int, time_of_day: time) -> datetime:
+        day = self.context.today + timedelta(days=day_offset)
+        return datetime.combine(day, time_of_day, self.context.time_zone)
+
+    async def create_plan(self, lift_key: str) -> DemoVisit:
+        """Create a plan with its closed jobs, and return its unstarted visit."""
+        lift = self.lifts[lift_key].lift
+        technician = self.lifts[lift_key].technician
+        interval_days = 90 if lift.type in (LiftType.PLATFORM, LiftType.GOODS) else 30
+        due_offset = self.random.randrange(1, interval_days)
+        time_of_day = time(self.random.randint(8, 15))
+        if lift_key in FIXED_VISITS:
+            due_offset, time_of_day = FIXED_VISITS[lift_key]
+            technician = self.technicians[0]
+
+        is_hydraulic = lift.type in (LiftType.HYDRAULIC, LiftType.PLATFORM)
+        drive_name = "Hydraulic" if is_hydraulic else "Traction or MRL"
+        visit_offsets = range(due_offset, -HISTORY_DAYS, -interval_days)[::-1]
+        today = self.context.today
+        plan = MaintenancePlan(
+            firm_id=self.context.firm_id,
+            lift_id=lift.id,
+            template_id=self.template_ids[f"{drive_name} routine visit"],
+            assignee_uid=technician.id,
+            interval_days=interval_days,
+            start_date=today + timedelta(days=visit_offsets[0] - interval_days),
+            due_date=today + timedelta(days=due_offset),
+        )
+        lift.next_due_at = plan.due_date
+        lift.last_inspection_at = plan.due_date - timedelta(days=interval_days)
+        await self.context.save(lift, plan)
+
+        for day_offset in visit_offsets:
+            scheduled_at = self.get_timestamp(day_offset, time_of_day)
+            visit = await self.create_visit(
+                lift_key, technician, JobType.ROUTINE, scheduled_at, plan=plan
+            )
+            if day_offset != due_offset:
+                has_defect = self.random.random() < 0.12
+                await visit.complete_visit(
+                    self.random.choice(list(DEFECT_NOTES)) if has_defect else None
+                )
+                await visit.close_job()
+        return visit
+
+    async def create_unplanned_jobs(self) -> None:
+        tom, ewa, callum = self.technicians
+        repair = await self.create_visit(
+            "Tanner Wharf/Goods Lift",
+            tom,
+            JobType.REPAIR,
+            self.get_timestamp(0, time(8)),
+            "Replace the worn gate rollers.",
+        )
+        await repair.complete_visit()
+        call_out = await self.create_visit(
+            "Fairfax Hotel/Passenger Lift 3",
+            ewa,
+            JobType.CALLOUT,
+            self.get_timestamp(-2, time(14)),
+            "Stuck at floor 6.",
+        )
+        await call_out.complete_visit()
+        unsigned_repair = await self.create_visit(
+            "Riverside Tower/Goods Lift",
+            callum,
+            JobType.REPAIR,
+            self.get_timestamp(-1, time(16)),
+        )
+        await unsigned_repair.grade_items()
+        await unsigned_repair.submit_sheet()
+        await self.create_visit(
+            SUSPENDED_LIFT_KEY,
+            tom,
+            JobType.REPAIR,
+            None,
+            "Fit the new door operator when it arrives.",
+        )
+        unassigned_job = JobCreate(
+            lift_id=self.lifts["Belgrave Court/Firefighting Lift"].lift.id,
+            template_id=self.template_ids["Traction or MRL routine visit"],
+            type=JobType.INSPECTION,
+            scheduled_at=self.get_timestamp(3, time(9)),
+        )
+        await insert_job(self.context, unassigned_job)
+
+    async def create_visit(
+        self,
+        lift_key: str,
+        technician: User,
+        job_type: JobType,
+        scheduled_at: datetime | None,
+        instructions: str = "",
+        plan: MaintenancePlan | None = None,
+    ) -> DemoVisit:
+        request = JobCreate(
+            lift_id=self.lifts[lift_key].lift.id,
+            template_id=plan.template_id
+            if plan
+            else self.template_ids["Repair or call-out"],
+            type=job_type,
+            assignee_uid=technician.id,
+            scheduled_at=scheduled_at,
+            instructions=instructions,
+        )
+        return DemoVisit(
+            context=self.context,
+            media=self.media,
+            job=await insert_job(self.context, request, plan.id if plan else None),
+            technician=technician,
+            contact=self.lifts[lift_key].contact,
+            started_at=scheduled_at or self.context.now,
+        )

@@ -1,0 +1,122 @@
+"""Carries out demo jobs through the server's own service functions."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from uuid import uuid4
+
+from dev.server.demo.content import DEFECT_NOTES
+from sheave.auth.sessions import Principal
+from sheave.checklists.queries import get_job_template
+from sheave.firm_context import WriteContext
+from sheave.job_sheets.schemas import JobSubmission
+from sheave.job_sheets.service import submit_job
+from sheave.jobs.schemas import JobStart
+from sheave.jobs.service import start_job
+from sheave.models import (
+    Grade,
+    Job,
+    JobStatus,
+    ManagerContact,
+    Photo,
+    Signature,
+    SignatureMethod,
+    User,
+)
+from sheave.results.schemas import ItemResultUpdate
+from sheave.results.service import save_results
+from sheave.signing.signatures import get_submitted_sheet_id, sign_job
+
+VISIT_DURATION = timedelta(minutes=55)
+
+
+@dataclass(frozen=True)
+class DemoMedia:
+    photo_key: str
+    signature_key: str
+
+
+@dataclass(frozen=True)
+class DemoVisit:
+    context: WriteContext
+    media: DemoMedia
+    job: Job
+    technician: User
+    contact: ManagerContact
+    started_at: datetime
+
+    @property
+    def principal(self) -> Principal:
+        return Principal(
+            session_id=uuid4(),
+            user_id=self.technician.id,
+            firm_id=self.context.firm_id,
+            is_admin=False,
+            time_zone=self.context.time_zone.key,
+        )
+
+    async def grade_items(
+        self, failed_item_text: str | None = None, item_count: int | None = None
+    ) -> None:
+        """Start the job and grade its first `item_count` items, or all of them."""
+        await start_job(
+            self.context,
+            self.principal,
+            self.job.id,
+            JobStart(started_at=self.started_at),
+        )
+        graded_at = self.context.cap_device_time(self.started_at)
+        template = await get_job_template(self.context, self.job)
+        updates = []
+        for item in template.items[:item_count]:
+            update = ItemResultUpdate(
+                item_id=item.item_id, grade=Grade.PASS, updated_at=graded_at
+            )
+            updates.append(update)
+            if item.text == failed_item_text:
+                update.grade = Grade.FAIL
+                update.note = DEFECT_NOTES[item.text]
+                photo = Photo(
+                    firm_id=self.context.firm_id,
+                    job_id=self.job.id,
+                    item_id=item.item_id,
+                    author_uid=self.technician.id,
+                    storage_key=self.media.photo_key,
+                    thumbnail_key=self.media.photo_key,
+                    width=1200,
+                    height=900,
+                    taken_at=graded_at,
+                )
+                await self.context.save(photo)
+        await save_results(self.context, self.principal, self.job.id, updates)
+
+    async def submit_sheet(self) -> None:
+        submission = JobSubmission(
+            submitted_at=self.started_at + VISIT_DURATION,
+            labour_minutes=VISIT_DURATION // timedelta(minutes=1),
+            technician_notes="Cleaned the sills and topped up the oilers.",
+        )
+        await submit_job(self.context, self.principal, self.job.id, submission)
+
+    async def sign_sheet(self) -> None:
+        signature = Signature(
+            firm_id=self.context.firm_id,
+            job_id=self.job.id,
+            sheet_id=get_submitted_sheet_id(self.job),
+            contact_id=self.contact.id,
+            signer_name=self.contact.name,
+            method=SignatureMethod.ON_DEVICE,
+            image_key=self.media.signature_key,
+            signed_at=self.context.cap_device_time(self.started_at + VISIT_DURATION),
+        )
+        await sign_job(self.context, self.job, signature)
+
+    async def complete_visit(self, failed_item_text: str | None = None) -> None:
+        await self.grade_items(failed_item_text)
+        await self.submit_sheet()
+        await self.sign_sheet()
+
+    async def close_job(self) -> None:
+        """Close the job on the day of the visit, without scheduling the next one."""
+        self.job.status = JobStatus.CLOSED
+        self.job.closed_at = self.started_at + 2 * VISIT_DURATION
+        await self.context.save(self.job)
