@@ -1,0 +1,136 @@
+from dataclasses import replace
+
+import pytest
+from fastapi.testclient import TestClient
+from sqlmodel import SQLModel
+
+from dev.server.databases import create_temporary_database
+from sheave.adapters.storage import DiskStorage
+from sheave.main import create_app
+from sheave.migration import upgrade_database
+from sheave.models import Role
+from sheave.services import create_services
+from sheave.settings import Settings
+from tests.support import visit_steps
+from tests.support.doubles import FakeClock, FakeMailer
+from tests.support.firm_factory import FirmFactory
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        upgrade_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+def settings(database_url, tmp_path_factory):
+    return Settings(
+        database_url=database_url,
+        jwt_secret="test-secret-of-at-least-32-characters",
+        public_url="https://sheave.example.com",
+        mail_from="Sheave <sheave@example.com>",
+        smtp_host="127.0.0.1",
+        media_directory=tmp_path_factory.mktemp("media"),
+    )
+
+
+@pytest.fixture(scope="session")
+def session_client(settings):
+    services = replace(
+        create_services(settings), clock=FakeClock(), mailer=FakeMailer()
+    )
+    with TestClient(create_app(settings, services)) as client:
+        yield client
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def mailer():
+    return FakeMailer()
+
+
+@pytest.fixture
+def media_directory(tmp_path):
+    return tmp_path / "media"
+
+
+async def delete_all_rows(database):
+    async with database.begin_transaction() as session:
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            await session.exec(table.delete())
+
+
+@pytest.fixture
+def client(session_client, clock, mailer, media_directory):
+    """An anonymous client, on an empty database with this test's doubles."""
+    state = session_client.app.state
+    state.services = replace(
+        state.services, clock=clock, mailer=mailer, storage=DiskStorage(media_directory)
+    )
+    session_client.portal.call(delete_all_rows, state.services.database)
+    return session_client
+
+
+@pytest.fixture
+def factory(client):
+    return FirmFactory(client)
+
+
+@pytest.fixture
+def other_firm_factory(client):
+    return FirmFactory(client, name="Pennine Elevators")
+
+
+@pytest.fixture
+def technician_client(factory):
+    return factory.create_client()
+
+
+@pytest.fixture
+def admin_client(factory):
+    return factory.create_client(role=Role.ADMIN, display_name="Ruth Adeyemi")
+
+
+@pytest.fixture
+def lift(factory):
+    return factory.create_lift()
+
+
+@pytest.fixture
+def contact(factory, lift):
+    return factory.create_contact(lift.building_id)
+
+
+# The job fixtures advance one job. Use only their ids: other attributes are stale.
+@pytest.fixture
+def scheduled_job(factory, technician_client, lift):
+    return factory.create_job(technician_client.user, lift_id=lift.id)
+
+
+@pytest.fixture
+def started_job(technician_client, scheduled_job):
+    visit_steps.start_job(technician_client, scheduled_job.id)
+    return scheduled_job
+
+
+@pytest.fixture
+def graded_job(technician_client, started_job):
+    visit_steps.pass_all_items(technician_client, started_job.id)
+    return started_job
+
+
+@pytest.fixture
+def submitted_job(technician_client, graded_job):
+    visit_steps.post_submission(technician_client, graded_job.id).raise_for_status()
+    return graded_job
+
+
+@pytest.fixture
+def signed_job(technician_client, submitted_job):
+    visit_steps.post_signature(technician_client, submitted_job.id).raise_for_status()
+    return submitted_job

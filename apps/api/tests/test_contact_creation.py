@@ -1,0 +1,44 @@
+from uuid import uuid4
+
+from sheave.models import ManagerContact
+from tests.support.responses import get_error
+
+
+def post_contact(client, building_id, **values):
+    body = {
+        "buildingId": str(building_id),
+        "name": "Priya Nair",
+        "email": "priya@example.com",
+    }
+    return client.post("/contacts", json=body | values)
+
+
+def test_technician_can_create_contact(technician_client, lift):
+    assert (
+        post_contact(technician_client, lift.building_id).json()["name"] == "Priya Nair"
+    )
+
+
+def test_repeated_contact_is_stored_once(factory, technician_client, lift):
+    contact_id = str(uuid4())
+
+    for _ in range(2):
+        post_contact(
+            technician_client, lift.building_id, id=contact_id
+        ).raise_for_status()
+
+    assert len(factory.list_records(ManagerContact)) == 1
+
+
+def test_contact_for_building_of_other_firm_returns_404(
+    other_firm_factory, technician_client
+):
+    response = post_contact(technician_client, other_firm_factory.create_building().id)
+
+    assert get_error(response) == (404, "not_found")
+
+
+def test_contact_with_invalid_email_returns_422(technician_client, lift):
+    response = post_contact(technician_client, lift.building_id, email="priya")
+
+    assert list(response.json()["details"]["fields"]) == ["email"]

@@ -1,0 +1,120 @@
+from uuid import uuid4
+
+import pytest
+
+from sheave.models import JobStatus, JobUnassignment
+from tests.support.doubles import START_TIME
+from tests.support.visit_steps import put_result
+
+
+def pull_changes(client, cursor=None):
+    return client.get("/sync", params={"cursor": cursor}).raise_for_status().json()
+
+
+def get_ids(records):
+    return [record["id"] for record in records]
+
+
+def reassign_job(factory, job, assignee_uid):
+    factory.create_record(JobUnassignment, job_id=job.id, assignee_uid=job.assignee_uid)
+    factory.update_record(job, assignee_uid=assignee_uid)
+
+
+@pytest.fixture
+def cursor(technician_client, started_job):
+    return pull_changes(technician_client)["cursor"]
+
+
+def test_snapshot_holds_registry_and_own_jobs(
+    technician_client, lift, contact, scheduled_job
+):
+    snapshot = pull_changes(technician_client)
+
+    assert get_ids(snapshot["buildings"]) == [str(lift.building_id)]
+    assert get_ids(snapshot["contacts"]) == [str(contact.id)]
+    assert get_ids(snapshot["lifts"]) == [str(lift.id)]
+    assert get_ids(snapshot["templates"]) == [str(scheduled_job.template_id)]
+    assert get_ids(snapshot["jobs"]) == [str(scheduled_job.id)]
+
+
+def test_snapshot_excludes_jobs_of_other_users(admin_client, scheduled_job):
+    assert pull_changes(admin_client)["jobs"] == []
+
+
+@pytest.mark.parametrize(
+    "collection", ["buildings", "contacts", "lifts", "templates", "jobs"]
+)
+def test_snapshot_excludes_other_firms(
+    other_firm_factory, contact, scheduled_job, collection
+):
+    assert pull_changes(other_firm_factory.create_client())[collection] == []
+
+
+def test_pull_without_changes_is_under_1_kilobyte(technician_client, cursor):
+    response = technician_client.get("/sync", params={"cursor": cursor})
+
+    assert len(response.content) < 1024
+
+
+def test_result_resends_whole_job(technician_client, started_job, cursor):
+    put_result(technician_client, started_job.id, grade="na")
+
+    [job] = pull_changes(technician_client, cursor)["jobs"]
+
+    assert [result["grade"] for result in job["results"]] == ["na"]
+
+
+def test_lift_rename_resends_its_job(factory, technician_client, lift, cursor):
+    factory.update_record(lift, name="Bed Lift")
+
+    [job] = pull_changes(technician_client, cursor)["jobs"]
+
+    assert job["liftName"] == "Bed Lift"
+
+
+def test_archived_lift_is_removed(factory, technician_client, lift, cursor):
+    factory.update_record(lift, archived_at=START_TIME)
+
+    assert pull_changes(technician_client, cursor)["removed"]["lifts"] == [str(lift.id)]
+
+
+@pytest.mark.parametrize(
+    "values", [{"status": JobStatus.CLOSED}, {"archived_at": START_TIME}]
+)
+def test_closed_or_archived_job_is_removed(
+    factory, technician_client, started_job, cursor, values
+):
+    factory.update_record(started_job, **values)
+
+    assert pull_changes(technician_client, cursor)["removed"]["jobs"] == [
+        str(started_job.id)
+    ]
+
+
+def test_unassigned_job_is_removed(factory, technician_client, started_job, cursor):
+    reassign_job(factory, started_job, None)
+
+    assert pull_changes(technician_client, cursor)["removed"]["jobs"] == [
+        str(started_job.id)
+    ]
+
+
+def test_job_assigned_back_is_not_removed(
+    factory, technician_client, started_job, cursor
+):
+    reassign_job(factory, started_job, factory.create_user().id)
+    factory.update_record(started_job, assignee_uid=technician_client.user.id)
+
+    assert pull_changes(technician_client, cursor)["removed"]["jobs"] == []
+
+
+def test_cursor_of_other_epoch_returns_snapshot(technician_client):
+    assert pull_changes(technician_client, f"{uuid4().hex}.1")["isSnapshot"] is True
+
+
+def test_cursor_ahead_of_counter_returns_snapshot(technician_client, cursor):
+    assert pull_changes(technician_client, f"{cursor}000")["isSnapshot"] is True
+
+
+def test_malformed_cursor_returns_422(technician_client):
+    assert technician_client.get("/sync?cursor=yesterday").status_code == 422

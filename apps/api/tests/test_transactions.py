@@ -1,0 +1,47 @@
+import asyncpg
+import pytest
+from sqlalchemy import event
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from tests.support.responses import get_error
+from tests.support.visit_steps import get_job, put_result
+
+
+@pytest.fixture
+def failing_commit(started_job):
+    def raise_connection_error(_session):
+        raise ConnectionResetError("connection lost during COMMIT")
+
+    event.listen(
+        AsyncSession.sync_session_class, "before_commit", raise_connection_error
+    )
+    yield
+    event.remove(
+        AsyncSession.sync_session_class, "before_commit", raise_connection_error
+    )
+
+
+@pytest.fixture
+def held_firm_lock(client, database_url, started_job):
+    connection = client.portal.call(asyncpg.connect, database_url)
+    client.portal.call(connection.execute, "BEGIN; UPDATE firm SET name = name")
+    yield
+    client.portal.call(connection.close)
+
+
+def test_failed_commit_returns_503_and_stores_nothing(
+    technician_client, started_job, failing_commit
+):
+    response = put_result(technician_client, started_job.id)
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert get_job(technician_client, started_job.id)["results"] == []
+
+
+def test_write_returns_503_after_lock_timeout(
+    technician_client, started_job, held_firm_lock
+):
+    assert get_error(put_result(technician_client, started_job.id)) == (
+        503,
+        "service_unavailable",
+    )
