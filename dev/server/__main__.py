@@ -23,7 +23,7 @@ from dev.server.stand_ins import (
     create_memory_database,
 )
 from sheave.adapters.event_bus import EventBus
-from sheave.cli import KEEP_ALIVE_SECONDS, exit_with_error
+from sheave.cli import create_uvicorn_options, exit_with_error
 from sheave.main import create_app
 from sheave.migration import upgrade_database
 from sheave.services import create_services
@@ -113,11 +113,7 @@ async def serve_app(
         allow_headers=["*"],
     )
     config = uvicorn.Config(
-        app_with_cors,
-        host,
-        port,
-        log_level="warning",
-        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        app_with_cors, host, port, **create_uvicorn_options("warning")
     )
     await uvicorn.Server(config).serve()
 

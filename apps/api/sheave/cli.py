@@ -2,25 +2,30 @@ import asyncio
 import json
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
-from typing import Annotated, NoReturn, TypeVar
+from typing import Annotated, Any, NoReturn, TypeVar
 
 import typer
 import uvicorn
 from pydantic import ValidationError
 
-from sheave.error_handlers import UNAVAILABLE_ERRORS
 from sheave.errors import ApiError
 from sheave.firms import service as firms
 from sheave.firms.schemas import FirmCreate
 from sheave.main import create_unconfigured_app
 from sheave.migration import upgrade_database
+from sheave.request_logging.config import create_log_config
+from sheave.restore import replace_sync_epochs
 from sheave.services import create_services
 from sheave.settings import DatabaseSettings, Settings
+from sheave.transient_errors import INFRASTRUCTURE_ERRORS
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
 # Longer than a reverse proxy's usual 60 s, so the proxy never reuses a closed socket.
 KEEP_ALIVE_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 25
+# A client sends only its session token.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
 
@@ -54,8 +59,21 @@ def report_errors() -> Iterator[None]:
         yield
     except ApiError as error:
         exit_with_error(error.message)
-    except UNAVAILABLE_ERRORS as error:
+    except INFRASTRUCTURE_ERRORS as error:
         exit_with_error(f"The database at DATABASE_URL failed: {error}")
+
+
+def create_uvicorn_options(log_level: str) -> dict[str, Any]:
+    return {
+        "log_config": create_log_config(log_level),
+        # It prints tokens in paths. RequestLoggingMiddleware replaces it.
+        "access_log": False,
+        "timeout_keep_alive": KEEP_ALIVE_SECONDS,
+        "timeout_graceful_shutdown": SHUTDOWN_TIMEOUT_SECONDS,
+        "ws_max_size": MAX_WEBSOCKET_MESSAGE_BYTES,
+        # Compression would allocate buffers per socket for 15-byte messages.
+        "ws_per_message_deflate": False,
+    }
 
 
 @cli.command("migrate")
@@ -95,17 +113,26 @@ def create_firm(
     )
 
 
+@cli.command("reset-sync")
+def reset_sync() -> None:
+    """Make every phone pull a full snapshot. Run it after restoring a backup."""
+    database_url = load_settings(DatabaseSettings).database_url
+    with report_errors():
+        firm_count = asyncio.run(replace_sync_epochs(database_url))
+    typer.echo(f"Firms with a new sync epoch: {firm_count}")
+
+
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API."""
-    load_settings(Settings)
+    settings = load_settings(Settings)
     uvicorn.run(
         "sheave.main:create_production_app",
         factory=True,
         host=host,
         port=port,
         workers=workers,
-        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        **create_uvicorn_options(settings.log_level),
     )
 
 

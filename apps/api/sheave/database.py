@@ -1,25 +1,41 @@
 from functools import partial
 
 import asyncpg
+from sqlalchemy import event
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
+
+from sheave.write_limiter import WriteLimiter
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 5
-# Bounds the wait for a firm's write lock, so that one firm cannot hold the whole pool.
+# Frees a connection that the network dropped silently.
+QUERY_TIMEOUT_SECONDS = 30
+# Bounds how long a writer holds a connection while it waits for the firm's row lock.
 LOCK_TIMEOUT = "2s"
 
 
-def create_engine(database_url: str) -> AsyncEngine:
+def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
+    """Make the pool replace `connection`, without the round trip of `pool_pre_ping`."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL closed the pooled connection")
+
+
+def create_engine(
+    database_url: str, query_timeout_seconds: float | None = None
+) -> AsyncEngine:
     # asyncpg parses database_url itself because SQLAlchemy's URL rejects `sslmode`.
     connect = partial(
         asyncpg.connect,
         database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
+        command_timeout=query_timeout_seconds,
         server_settings={"lock_timeout": LOCK_TIMEOUT},
     )
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=connect,
         pool_size=POOL_SIZE,
@@ -27,6 +43,8 @@ def create_engine(database_url: str) -> AsyncEngine:
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 class Database:
@@ -34,6 +52,7 @@ class Database:
 
     def __init__(self, engine: AsyncEngine) -> None:
         self.engine = engine
+        self.write_limiter = WriteLimiter()
         # Autocommit saves a read the BEGIN and ROLLBACK round trips.
         self.open_read_session = async_sessionmaker(
             engine.execution_options(isolation_level="AUTOCOMMIT"),

@@ -4,27 +4,18 @@ import logging
 from collections.abc import Mapping
 from http import HTTPStatus
 
-import asyncpg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy import exc as database_errors
 from starlette.exceptions import HTTPException
 
-from sheave.errors import ApiError
+from sheave.errors import ApiError, ServiceUnavailableError
 from sheave.limits import MAX_IMAGE_BYTES, MEGABYTE
+from sheave.request_logging.middleware import REQUEST_ID_HEADER, current_request_id
 from sheave.schemas import ErrorResponse
+from sheave.transient_errors import INFRASTRUCTURE_ERRORS, is_transient_error
 
 logger = logging.getLogger(__name__)
-
-# Failures of the database or the media storage, after which a retry can succeed.
-UNAVAILABLE_ERRORS = (
-    database_errors.DBAPIError,
-    database_errors.TimeoutError,
-    asyncpg.PostgresError,
-    asyncpg.InterfaceError,
-    OSError,
-)
 
 
 def create_error_response(
@@ -75,23 +66,20 @@ def register_error_handlers(app: FastAPI) -> None:
             error.status_code, code, error.detail, headers=error.headers
         )
 
-    async def handle_unavailable_error(_: Request, error: Exception) -> JSONResponse:
+    async def handle_infrastructure_error(
+        request: Request, error: Exception
+    ) -> JSONResponse:
+        if not is_transient_error(error):
+            raise error
         logger.error("database or storage operation failed", exc_info=error)
-        message = "The server is busy or unavailable. Try again in a moment."
-        return create_error_response(
-            503, "service_unavailable", message, headers={"Retry-After": "1"}
-        )
+        return await handle_api_error(request, ServiceUnavailableError())
 
-    for error_class in UNAVAILABLE_ERRORS:
-        app.add_exception_handler(error_class, handle_unavailable_error)
-
-    # These two subclass DBAPIError but mean a defect, which no retry resolves.
-    @app.exception_handler(database_errors.IntegrityError)
-    @app.exception_handler(database_errors.ProgrammingError)
-    async def propagate_defect(_: Request, error: Exception) -> JSONResponse:
-        raise error
+    for error_class in INFRASTRUCTURE_ERRORS:
+        app.add_exception_handler(error_class, handle_infrastructure_error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_: Request, error: Exception) -> JSONResponse:
         message = "Something went wrong on the server. Try again in a moment."
-        return create_error_response(500, "internal_error", message)
+        # Starlette sends this response from outside every middleware.
+        headers = {REQUEST_ID_HEADER: current_request_id.get()}
+        return create_error_response(500, "internal_error", message, headers=headers)

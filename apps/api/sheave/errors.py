@@ -55,3 +55,14 @@ class RateLimitError(ApiError):
             "rate_limited", f"Too many attempts. Try again in {minute_count} min."
         )
         self.headers = {"Retry-After": str(retry_after_seconds)}
+
+
+class ServiceUnavailableError(ApiError):
+    status_code = 503
+
+    def __init__(self) -> None:
+        super().__init__(
+            "service_unavailable",
+            "The server is busy or unavailable. Try again in a moment.",
+        )
+        self.headers = {"Retry-After": "1"}

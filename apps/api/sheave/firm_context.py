@@ -23,6 +23,7 @@ from sheave.models import (
     Job,
     JobUnassignment,
     SyncedRecord,
+    User,
 )
 from sheave.services import Services
 
@@ -115,6 +116,8 @@ class WriteContext(FirmContext):
                 record.sync_version = self.sync_version
             if isinstance(record, Job | JobUnassignment):
                 self.notify_user(record.assignee_uid)
+            elif isinstance(record, User):
+                self.notify_user(record.id)
             elif isinstance(record, SyncedRecord):
                 self.notify_all_users()
         self.session.add_all(records)
@@ -135,7 +138,10 @@ async def begin_write(services: Services, firm_id: UUID) -> AsyncIterator[WriteC
     The lock serializes the firm's writes, so `sync_version` follows commit order.
     Keep image decoding, storage, password hashing and mail outside this block.
     """
-    async with services.database.begin_transaction() as session:
+    async with (
+        services.database.write_limiter.acquire_slot(firm_id),
+        services.database.begin_transaction() as session,
+    ):
         # SELECT ... FOR UPDATE would deadlock with inserts that reference the firm.
         result = await session.exec(
             sa.update(Firm)

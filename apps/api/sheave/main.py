@@ -1,5 +1,5 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
@@ -7,7 +7,10 @@ from starlette.middleware.gzip import GZipMiddleware
 from sheave.body_limit import BodyLimitMiddleware
 from sheave.error_handlers import register_error_handlers
 from sheave.limits import MAX_REQUEST_BYTES
+from sheave.live_updates.session_loader import SessionLoader
+from sheave.request_logging.middleware import RequestLoggingMiddleware
 from sheave.routes import create_root_router
+from sheave.scheduled_tasks.scheduler import run_scheduler
 from sheave.services import Services, create_services
 from sheave.settings import Settings
 
@@ -15,8 +18,12 @@ from sheave.settings import Settings
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
     services: Services = app.state.services
-    yield
-    await services.database.engine.dispose()
+    async with AsyncExitStack() as resources:
+        resources.push_async_callback(services.database.engine.dispose)
+        await resources.enter_async_context(services.event_bus.connect())
+        if app.state.is_scheduler_enabled:
+            resources.enter_context(run_scheduler(services))
+        yield
 
 
 def create_unconfigured_app() -> FastAPI:
@@ -35,13 +42,18 @@ def create_unconfigured_app() -> FastAPI:
     return app
 
 
-def create_app(settings: Settings, services: Services) -> FastAPI:
+def create_app(
+    settings: Settings, services: Services, *, is_scheduler_enabled: bool = True
+) -> FastAPI:
     app = create_unconfigured_app()
     app.state.settings = settings
     app.state.services = services
+    app.state.session_loader = SessionLoader(services.database)
+    app.state.is_scheduler_enabled = is_scheduler_enabled
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
+    app.add_middleware(RequestLoggingMiddleware)
     return app
 
 

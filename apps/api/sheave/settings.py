@@ -32,6 +32,8 @@ class Settings(DatabaseSettings):
     media_directory: Path | None = None
     s3_bucket: str | None = None
     s3_endpoint_url: str | None = None
+    # There is no "debug": at that level uvicorn logs WebSocket frames, with tokens.
+    log_level: Literal["info", "warning"] = "info"
 
     @model_validator(mode="after")
     def validate_media_location(self) -> Self:

@@ -3,7 +3,12 @@ import os
 from pathlib import Path
 from typing import Protocol
 
-from sheave.settings import Settings
+
+class MediaNotFoundError(FileNotFoundError):
+    """The storage is reachable, but holds no file for the key."""
+
+    def __init__(self, key: str) -> None:
+        super().__init__(f"media storage has no file with key {key}")
 
 
 class MediaStorage(Protocol):
@@ -24,7 +29,10 @@ class DiskStorage:
         await asyncio.to_thread(write_durably, self._root_directory / key, content)
 
     async def read_file(self, key: str) -> bytes:
-        return await asyncio.to_thread((self._root_directory / key).read_bytes)
+        try:
+            return await asyncio.to_thread((self._root_directory / key).read_bytes)
+        except FileNotFoundError as error:
+            raise MediaNotFoundError(key) from error
 
     async def delete_file(self, key: str) -> None:
         await asyncio.to_thread((self._root_directory / key).unlink, missing_ok=True)
@@ -37,9 +45,3 @@ def write_durably(path: Path, content: bytes) -> None:
         file.flush()
         # The phone may delete its copy as soon as the upload is acknowledged.
         os.fsync(file.fileno())
-
-
-def create_media_storage(settings: Settings) -> MediaStorage:
-    if settings.media_directory is None:
-        raise ValueError("MEDIA_DIRECTORY must be set")
-    return DiskStorage(settings.media_directory)

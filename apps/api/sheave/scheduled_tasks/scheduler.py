@@ -1,0 +1,36 @@
+"""Runs the periodic tasks. Every worker runs them, so each must be idempotent."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import UTC
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from sheave.scheduled_tasks.expired_rows import delete_expired_rows
+from sheave.scheduled_tasks.stale_states import (
+    expire_sign_requests,
+    fail_interrupted_mail,
+)
+from sheave.services import Services
+
+INTERVAL_SECONDS = 60
+TASKS = (expire_sign_requests, fail_interrupted_mail, delete_expired_rows)
+
+
+@contextmanager
+def run_scheduler(services: Services) -> Iterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC)
+    for task in TASKS:
+        scheduler.add_job(
+            task,
+            "interval",
+            args=[services],
+            seconds=INTERVAL_SECONDS,
+            # By default, a run that a busy event loop delays by 1 s is skipped.
+            misfire_grace_time=None,
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()

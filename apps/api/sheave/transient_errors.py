@@ -1,0 +1,42 @@
+"""Separates the failures that a retry can resolve from defects."""
+
+import asyncpg
+from sqlalchemy import exc as database_errors
+
+from sheave.adapters.storage import MediaNotFoundError
+
+# Everything that the database or the media storage raises. SQLAlchemy wraps the
+# errors of statements, so a bare asyncpg error is a failure to connect.
+INFRASTRUCTURE_ERRORS = (
+    database_errors.DBAPIError,
+    database_errors.TimeoutError,
+    asyncpg.PostgresError,
+    asyncpg.InterfaceError,
+    OSError,
+)
+
+TRANSIENT_STATEMENT_ERRORS = (
+    asyncpg.InsufficientResourcesError,
+    # A migration changed a table under a prepared statement.
+    asyncpg.InvalidCachedStatementError,
+    asyncpg.LockNotAvailableError,
+    # A shutdown or a cancelled statement.
+    asyncpg.OperatorInterventionError,
+    asyncpg.PostgresConnectionError,
+    asyncpg.PostgresSystemError,
+    # A standby during a failover.
+    asyncpg.ReadOnlySQLTransactionError,
+    # A deadlock or a serialization failure.
+    asyncpg.TransactionRollbackError,
+)
+
+
+def is_transient_error(error: Exception) -> bool:
+    if isinstance(error, database_errors.DBAPIError):
+        driver_error = error.orig.__cause__ if error.orig else None
+        return error.connection_invalidated or isinstance(
+            driver_error, TRANSIENT_STATEMENT_ERRORS
+        )
+    if isinstance(error, MediaNotFoundError):
+        return False
+    return isinstance(error, INFRASTRUCTURE_ERRORS)
