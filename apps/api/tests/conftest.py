@@ -1,10 +1,12 @@
 from dataclasses import replace
+from datetime import UTC, datetime
 
 import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 
 from dev.server.databases import create_temporary_database
+from sheave.adapters.event_bus import EventBus
 from sheave.adapters.storage import DiskStorage
 from sheave.main import create_app
 from sheave.migration import upgrade_database
@@ -14,6 +16,7 @@ from sheave.settings import Settings
 from tests.support import visit_steps
 from tests.support.doubles import FakeClock, FakeMailer
 from tests.support.firm_factory import FirmFactory
+from tests.support.server_process import run_server
 
 
 @pytest.fixture(scope="session")
@@ -38,15 +41,32 @@ def settings(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 def session_client(settings):
     services = replace(
-        create_services(settings), clock=FakeClock(), mailer=FakeMailer()
+        create_services(settings),
+        clock=FakeClock(),
+        mailer=FakeMailer(),
+        event_bus=EventBus(),
     )
-    with TestClient(create_app(settings, services)) as client:
+    app = create_app(settings, services, is_scheduler_enabled=False)
+    with TestClient(app) as client:
         yield client
 
 
 @pytest.fixture
 def clock():
     return FakeClock()
+
+
+@pytest.fixture(scope="module")
+def server(settings, tmp_path_factory):
+    """A server process on the test database. Its tests also need `system_time`."""
+    with run_server(settings, tmp_path_factory.mktemp("server")) as process:
+        yield process
+
+
+@pytest.fixture
+def system_time(clock):
+    """Date the test's records by the system clock, which a server process uses."""
+    clock.time = datetime.now(UTC)
 
 
 @pytest.fixture

@@ -1,0 +1,40 @@
+"""Faults that affect only the database at `database_url`, not its whole server."""
+
+from contextlib import contextmanager
+from urllib.parse import urlsplit
+
+from dev.server.databases import build_database_url, execute_statement
+
+MAINTENANCE_URL = build_database_url("postgres")
+
+
+def get_database_name(database_url):
+    return urlsplit(database_url).path.removeprefix("/")
+
+
+def terminate_connections(database_url, application_name="%"):
+    """Return after the backends have exited. `application_name` is a LIKE pattern."""
+    execute_statement(
+        MAINTENANCE_URL,
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        f" WHERE datname = '{get_database_name(database_url)}'"
+        f" AND application_name LIKE '{application_name}'"
+        " AND backend_type = 'client backend'",
+    )
+
+
+@contextmanager
+def refuse_new_connections(database_url):
+    statement = f'ALTER DATABASE "{get_database_name(database_url)}" ALLOW_CONNECTIONS'
+    execute_statement(MAINTENANCE_URL, f"{statement} false")
+    try:
+        yield
+    finally:
+        execute_statement(MAINTENANCE_URL, f"{statement} true")
+
+
+@contextmanager
+def simulate_outage(database_url):
+    with refuse_new_connections(database_url):
+        terminate_connections(database_url)
+        yield
