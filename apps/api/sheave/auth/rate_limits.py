@@ -68,3 +68,13 @@ async def discount_attempt(session: AsyncSession, limits: list[RateLimit]) -> No
             .where(col(RateLimitWindow.key_hash) == limit.key_hash)
             .values(attempt_count=RateLimitWindow.attempt_count - 1)
         )
+
+
+async def clear_attempts(session: AsyncSession, limits: list[RateLimit]) -> None:
+    # One row at a time, in the lock order of `count_attempt`.
+    for limit in limits:
+        await session.exec(
+            sa.delete(RateLimitWindow).where(
+                col(RateLimitWindow.key_hash) == limit.key_hash
+            )
+        )

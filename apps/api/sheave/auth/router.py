@@ -1,7 +1,13 @@
 from fastapi import APIRouter
 
-from sheave.auth import service
-from sheave.auth.schemas import LoginRequest, SessionResponse, SignUpRequest
+from sheave.auth import password_changes, service
+from sheave.auth.schemas import (
+    LoginRequest,
+    PasswordChange,
+    SessionResponse,
+    SignUpRequest,
+    UserResponse,
+)
 from sheave.auth.sessions import revoke_session
 from sheave.dependencies import (
     ClientAddressDep,
@@ -43,3 +49,11 @@ async def log_out(
     await revoke_session(context.session, principal.session_id)
     context.notify_user(principal.user_id)
     return DeletionResponse(id=principal.session_id)
+
+
+@router.post("/auth/change-password")
+async def change_password(
+    body: PasswordChange, services: ServicesDep, principal: PrincipalDep
+) -> UserResponse:
+    user = await password_changes.change_password(services, principal, body)
+    return UserResponse.model_validate(user)

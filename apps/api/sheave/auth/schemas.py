@@ -6,8 +6,16 @@ from pydantic import AliasChoices, Field, StringConstraints
 from sheave.models import Role
 from sheave.schemas import ApiModel, Email, ShortText
 
-Password = Annotated[str, StringConstraints(min_length=1, max_length=128)]
-NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=128)]
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 128
+
+Password = Annotated[
+    str, StringConstraints(min_length=1, max_length=MAX_PASSWORD_LENGTH)
+]
+NewPassword = Annotated[
+    str,
+    StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH),
+]
 
 
 class SignUpRequest(ApiModel):
@@ -18,6 +26,11 @@ class SignUpRequest(ApiModel):
 class LoginRequest(ApiModel):
     email: Email
     password: Password
+
+
+class PasswordChange(ApiModel):
+    current_password: Password
+    new_password: NewPassword
 
 
 class UserResponse(ApiModel):

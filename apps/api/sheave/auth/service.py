@@ -85,13 +85,19 @@ async def create_invited_user(
     return user
 
 
+def build_account_login_limits(email: str, client_address: str) -> list[RateLimit]:
+    # The first limit stops one user long before a shared address reaches its own.
+    return [
+        RateLimit(f"login {email} {client_address}", max_attempts=10),
+        RateLimit(f"login account {email}", max_attempts=50),
+    ]
+
+
 async def log_in(
     services: Services, secret: SecretStr, request: LoginRequest, client_address: str
 ) -> SessionResponse:
-    # The first limit stops one user long before a shared address reaches its own.
     limits = [
-        RateLimit(f"login {request.email} {client_address}", max_attempts=10),
-        RateLimit(f"login account {request.email}", max_attempts=50),
+        *build_account_login_limits(request.email, client_address),
         RateLimit(f"login address {client_address}", max_attempts=200),
     ]
     await count_attempt(services, limits)

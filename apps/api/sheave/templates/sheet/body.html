@@ -1,0 +1,73 @@
+{#
+  The job sheet on the signing page, in the mailed copy and in the PDF. It is laid
+  out with tables because mail clients support little else.
+
+  sheet: a SheetView
+  image_urls: the source of each thumbnail and of the signature, by record id
+  is_interactive: true on the signing page, which also passes full-size photo_urls
+#}
+{% import "sheet/parts.html" as parts with context %}
+{% set content = sheet.content %}
+<p class="label accent">Job sheet {{ content.job_number }} · {{ content.submitted_at | format_date(content.time_zone) }}</p>
+<h1><bdi>{{ content.lift_name }}</bdi>, <bdi>{{ content.building_name }}</bdi></h1>
+<p class="secondary">{{ sheet.job_type_label }} by <bdi>{{ content.technician_name }}</bdi> · {{ content.labour_minutes | format_duration }}</p>
+
+<table class="outcome {{ 'warning' if sheet.failed_items else 'success' }}" role="presentation">
+  <tr>
+    <td class="outcome-icon" aria-hidden="true"><div class="symbol">{{ "!" if sheet.failed_items else "✓" }}</div></td>
+    <td class="outcome-text">
+      <p class="row-title">{{ sheet.outcome_title }}</p>
+      <p class="caption">{{ sheet.outcome_summary }}</p>
+    </td>
+  </tr>
+</table>
+
+{% if not is_interactive %}
+<div class="card">{{ parts.render_visit_details() }}</div>
+{% endif %}
+
+{% if sheet.failed_items %}
+<h2 class="defects-heading">Defects</h2>
+<div class="card">
+  {% for item in sheet.failed_items %}
+  {{ parts.render_defect(item) }}
+  {% endfor %}
+</div>
+{% endif %}
+
+{% if content.technician_notes | trim or content.general_photo_ids %}
+<div class="card">
+  <div class="row">
+    <p class="label">Technician’s notes</p>
+    <p class="multiline" dir="auto">{{ content.technician_notes | trim }}</p>
+    {{ parts.render_photos(content.general_photo_ids, "the visit") }}
+  </div>
+</div>
+{% endif %}
+
+{% set item_count = content.items | length %}
+{% call parts.render_section("All %d checks" % item_count if item_count > 1 else "Checklist") %}
+{{ parts.render_checks() }}
+{% endcall %}
+
+{% if is_interactive %}
+{% call parts.render_section("Visit details") %}{{ parts.render_visit_details() }}{% endcall %}
+{% else %}
+<div class="sign-off">
+  <h2>Sign-off</h2>
+  <div class="card">
+    <div class="row">
+      {% if sheet.signature %}
+      <img class="signature" src="{{ image_urls[sheet.signature.id] }}" alt="Signature of {{ sheet.signature.signer_name }}" height="110">
+      <p class="row-title"><bdi>{{ sheet.signature.signer_name }}</bdi></p>
+      <p class="secondary">{{ sheet.sign_off_label }}, {{ sheet.signature.signed_at | format_date_time(content.time_zone) }}</p>
+      <p class="caption">The signature confirms the visit. It does not approve any cost.</p>
+      {% else %}
+      <p class="row-title">{{ sheet.sign_off_label }}</p>
+      <p class="caption">Nobody has signed this job sheet yet.</p>
+      {% endif %}
+    </div>
+  </div>
+  <p class="caption footnote">Times are in the {{ content.time_zone | replace("_", " ") }} time zone.</p>
+</div>
+{% endif %}

@@ -1,0 +1,93 @@
+{% macro render_photo(photo_id, description) %}
+{% set image %}<img class="photo" src="{{ image_urls[photo_id] }}" alt="Photo: {{ description }}" height="96">{% endset %}
+{% if is_interactive %}
+<a href="{{ photo_urls[photo_id] }}" target="_blank" rel="noreferrer">{{ image }}</a>
+{% else %}
+{{ image }}
+{% endif %}
+{% endmacro %}
+
+{% macro render_photos(photo_ids, description) %}
+{% if photo_ids %}
+{% set omitted_count = photo_ids | reject("in", image_urls) | list | length %}
+<div class="photos">
+  {% for photo_id in photo_ids if photo_id in image_urls %}
+  {{ render_photo(photo_id, description) }}
+  {% endfor %}
+  {% if omitted_count %}
+  <p class="caption">{{ omitted_count | format_count("photo") }} not shown, available on request.</p>
+  {% endif %}
+</div>
+{% endif %}
+{% endmacro %}
+
+{% macro render_defect(item) %}
+{% set note = item.note | trim %}
+<div class="row defect">
+  <div class="defect-description">
+    <p class="row-title multiline" dir="auto">{{ note or item.text }}</p>
+    <p class="caption">Failed: {{ item.text if note else "see the photo" }}</p>
+  </div>
+  {{ render_photos(item.photo_ids, item.text) }}
+</div>
+{% endmacro %}
+
+{% macro render_checks() %}
+{% set grade_labels = {"pass": ("✓", "Pass"), "fail": ("✕", "Fail"), "na": ("–", "N/A")} %}
+{% for section, items in sheet.items_by_section.items() %}
+<table class="checks">
+  <thead>
+    <tr><th class="label" colspan="2" scope="colgroup">{{ section }}</th></tr>
+  </thead>
+  <tbody>
+    {% for item in items %}
+    {% set symbol, label = grade_labels[item.grade] %}
+    <tr>
+      <td>
+        <p>{{ item.text }}</p>
+        {# The note and photos of a failed item are shown with the defects. #}
+        {% if item.grade != "fail" %}
+        {% if item.note | trim %}
+        <p class="caption multiline" dir="auto">{{ item.note | trim }}</p>
+        {% endif %}
+        {{ render_photos(item.photo_ids, item.text) }}
+        {% endif %}
+      </td>
+      <td class="grade-cell"><span class="grade grade-{{ item.grade }}"><span aria-hidden="true">{{ symbol }}</span> {{ label }}</span></td>
+    </tr>
+    {% endfor %}
+  </tbody>
+</table>
+{% endfor %}
+{% endmacro %}
+
+{% macro render_visit_details() %}
+{% set content = sheet.content %}
+{% set details = [
+  ("Address", content.address_text),
+  ("Lift ID", content.lift_short_code | format_code),
+  ("Lift type", [sheet.lift_type_label, content.manufacturer] | select | join(", ")),
+  ("Checklist", content.template_name),
+  ("Started", content.started_at | format_date_time(content.time_zone)),
+  ("Finished", content.submitted_at | format_date_time(content.time_zone)),
+] %}
+<table class="visit-details" role="presentation">
+  {% for row in details | batch(2) %}
+  <tr>
+    {% for label, value in row %}
+    <td><p class="label">{{ label }}</p><p><bdi>{{ value }}</bdi></p></td>
+    {% endfor %}
+  </tr>
+  {% endfor %}
+</table>
+{% endmacro %}
+
+{# Collapsed on the signing page. Mail clients and paper cannot expand anything. #}
+{% macro render_section(title) %}
+{% if is_interactive %}
+<details class="card"><summary class="row-title">{{ title }}</summary>{{ caller() }}</details>
+{% else %}
+<h2>{{ title }}</h2>
+<div class="card">{{ caller() }}</div>
+{% endif %}
+{% endmacro %}
