@@ -3,9 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from sheave.dependencies import PrincipalDep, ReadContextDep, WriteContextDep
-from sheave.job_sheets import history, service
-from sheave.job_sheets.schemas import HistoryPage, JobSubmission
+from sheave.dependencies import (
+    PrincipalDep,
+    ReadContextDep,
+    ServicesDep,
+    WriteContextDep,
+)
+from sheave.job_sheets import history, printing, service
+from sheave.job_sheets.schemas import HistoryPage, JobSheetDocument, JobSubmission
 from sheave.jobs.queries import get_job
 from sheave.jobs.schemas import JobResponse
 from sheave.pagination import PageQuery
@@ -22,6 +27,21 @@ async def submit_job(
 ) -> JobResponse:
     await service.submit_job(context, principal, id, body or JobSubmission())
     return await get_job(context, id)
+
+
+@router.post("/jobs/{id}/withdraw")
+async def withdraw_job_sheet(
+    id: UUID, context: WriteContextDep, principal: PrincipalDep
+) -> JobResponse:
+    await service.withdraw_job_sheet(context, principal, id)
+    return await get_job(context, id)
+
+
+@router.get("/jobs/{id}/sheet")
+async def get_job_sheet(
+    id: UUID, context: ReadContextDep, services: ServicesDep, principal: PrincipalDep
+) -> JobSheetDocument:
+    return await printing.render_job_sheet(context, services.storage, principal, id)
 
 
 @router.get("/lifts/{id}/history")

@@ -60,6 +60,13 @@ class JobSheetContent(ApiModel):
     general_photo_ids: list[UUID]
 
 
+class JobSheetDocument(ApiModel):
+    """Self-contained HTML for A4 pages, and a name for the PDF printed from it."""
+
+    html: str
+    file_name: str
+
+
 class FailedItem(ApiModel):
     item_id: UUID
     text: str

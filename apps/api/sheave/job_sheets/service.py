@@ -9,7 +9,7 @@ from sheave.firm_context import WriteContext
 from sheave.job_sheets.content import build_sheet_content
 from sheave.job_sheets.schemas import DisplayedResult, JobSubmission, SheetItem
 from sheave.job_sheets.submission_rule import SubmissionProblem, find_submission_problem
-from sheave.jobs.access import require_assignee, require_editable
+from sheave.jobs.access import require_assignee, require_editable, require_in_progress
 from sheave.jobs.service import save_job_work
 from sheave.models import Job, JobSheet, SignRequest, SignRequestState
 
@@ -26,6 +26,13 @@ class JobSheetOutdatedError(ConflictError):
             "job_sheet_outdated",
             "The job sheet changed on another device. Check it and sign off again.",
             {"itemIds": [str(item_id) for item_id in changed_item_ids]},
+        )
+
+
+class JobNotSubmittedError(ConflictError):
+    def __init__(self, job: Job) -> None:
+        super().__init__(
+            "job_not_submitted", f"Job {job.job_number} has no submitted job sheet."
         )
 
 
@@ -62,6 +69,24 @@ async def submit_job(
     await context.save(sheet)
     await supersede_sign_request(context, job)
     await save_job_work(context, job)
+
+
+async def withdraw_job_sheet(
+    context: WriteContext, principal: Principal, job_id: UUID
+) -> None:
+    """Unlock the job and expire its link. A job that is not locked stays as it is."""
+    job = await context.get_unarchived_record(Job, job_id)
+    require_assignee(job, principal)
+    require_in_progress(job)
+    if job.sheet_id is not None:
+        await supersede_sign_request(context, job)
+        await unlock_job(context, job)
+
+
+async def unlock_job(context: WriteContext, job: Job) -> None:
+    job.sheet_id = None
+    job.submitted_at = None
+    await context.save(job)
 
 
 def require_same_results(

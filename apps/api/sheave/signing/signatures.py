@@ -3,7 +3,11 @@ from uuid import UUID
 from sheave.auth.sessions import Principal
 from sheave.errors import ConflictError, InvalidInputError
 from sheave.firm_context import FirmContext, WriteContext, begin_write
-from sheave.job_sheets.service import JobSheetOutdatedError, supersede_sign_request
+from sheave.job_sheets.service import (
+    JobNotSubmittedError,
+    JobSheetOutdatedError,
+    supersede_sign_request,
+)
 from sheave.jobs.access import require_assignee, require_in_progress
 from sheave.jobs.service import save_job_work
 from sheave.media.images import prepare_signature
@@ -22,7 +26,8 @@ from sheave.signing.schemas import SignatureUpload
 
 async def upload_signature(
     services: Services, principal: Principal, upload: SignatureUpload
-) -> Signature:
+) -> tuple[Signature, bool]:
+    """Return the signature, and whether the request is a repeat."""
     content = await prepare_signature(await upload.image.read())
     async with stage_files(services.storage, principal.firm_id) as staged_files:
         image_key = await staged_files.add_file(content, "png")
@@ -30,9 +35,10 @@ async def upload_signature(
             signature = await add_device_signature(
                 context, principal, upload, image_key
             )
-        if signature.image_key != image_key:
+        is_repeat = signature.image_key != image_key
+        if is_repeat:
             await staged_files.discard_files()
-    return signature
+    return signature, is_repeat
 
 
 async def add_device_signature(
@@ -46,14 +52,11 @@ async def add_device_signature(
             raise ConflictError("id_conflict", "Another signature already has this id.")
         return existing_signature
 
-    sheet_id = get_submitted_sheet_id(job)
-    if upload.sheet_id not in (None, sheet_id):
-        raise JobSheetOutdatedError(changed_item_ids=[])
     signature = Signature(
         id=upload.id,
         firm_id=context.firm_id,
         job_id=job.id,
-        sheet_id=sheet_id,
+        sheet_id=get_submitted_sheet_id(job, upload.sheet_id),
         contact_id=upload.contact_id,
         signer_name=upload.signer_name,
         method=SignatureMethod.ON_DEVICE,
@@ -65,14 +68,13 @@ async def add_device_signature(
     return signature
 
 
-def get_submitted_sheet_id(job: Job) -> UUID:
+def get_submitted_sheet_id(job: Job, expected_id: UUID | None = None) -> UUID:
     """Return the id of the sheet that awaits sign-off, or raise 409."""
     require_in_progress(job)
     if job.sheet_id is None:
-        raise ConflictError(
-            "job_not_submitted",
-            f"Job {job.job_number} has no job sheet awaiting sign-off.",
-        )
+        raise JobNotSubmittedError(job)
+    if expected_id not in (None, job.sheet_id):
+        raise JobSheetOutdatedError(changed_item_ids=[])
     return job.sheet_id
 
 

@@ -1,0 +1,57 @@
+"""Background tasks that mail the building's contact."""
+
+from sheave.firm_context import begin_write
+from sheave.job_sheets.content import get_sheet_content
+from sheave.job_sheets.images import load_sheet_images
+from sheave.job_sheets.view import SheetView
+from sheave.mail.composition import Mail
+from sheave.mail.delivery import send_mail
+from sheave.models import Job, ManagerContact, Signature, SignRequest
+from sheave.services import Services
+from sheave.settings import Settings
+from sheave.signing.linked_sheets import get_linked_sheet
+from sheave.signing.links import begin_read, build_signing_url
+
+
+async def send_signing_link(
+    settings: Settings, services: Services, sign_request: SignRequest
+) -> None:
+    sheet = await get_linked_sheet(services, sign_request)
+    mail = Mail(
+        recipient_email=sign_request.recipient_email,
+        subject=f"Please sign job sheet {sheet.content.job_number}: {sheet.title}",
+        template_name="signing_link",
+        variables={
+            "sheet": sheet,
+            "sign_request": sign_request,
+            "signing_url": build_signing_url(settings, sign_request.id),
+        },
+    )
+    mail_state = await send_mail(settings, services, mail)
+
+    async with begin_write(services, sign_request.firm_id) as context:
+        sign_request = await context.get_record(SignRequest, sign_request.id)
+        job = await context.get_record(Job, sign_request.job_id)
+        sign_request.mail_state = mail_state
+        await context.save(sign_request, job)
+
+
+async def send_signed_copy(
+    settings: Settings, services: Services, signature: Signature
+) -> None:
+    if signature.contact_id is None:
+        return
+    async with begin_read(services, signature.firm_id) as context:
+        contact = await context.get_record(ManagerContact, signature.contact_id)
+        content = await get_sheet_content(context, signature.sheet_id)
+        sheet = SheetView(content, signature)
+        images = await load_sheet_images(context, services.storage, sheet)
+    image_urls = {id: image.get_content_id_url() for id, image in images.items()}
+    mail = Mail(
+        recipient_email=contact.email,
+        subject=f"Signed job sheet {content.job_number}: {sheet.title}",
+        template_name="signed_copy",
+        variables={"sheet": sheet, "image_urls": image_urls},
+        images=list(images.values()),
+    )
+    await send_mail(settings, services, mail)
