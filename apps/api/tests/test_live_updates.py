@@ -1,3 +1,4 @@
+import re
 from contextlib import ExitStack
 from datetime import timedelta
 
@@ -165,6 +166,20 @@ def test_logout_keeps_socket_of_other_session(factory, technician_client, open_s
     technician_client.post("/auth/logout").raise_for_status()
 
     assert receive_all_messages(socket) == [PULL_MESSAGE]
+
+
+def test_password_reset_closes_with_4401(
+    client, mailer, technician_client, technician_socket
+):
+    client.post("/auth/forgot", json={"email": technician_client.user.email})
+    mail_text = mailer.messages[0].get_body(["plain"]).get_content()
+    reset_path = re.search(r"/reset/[\w-]+", mail_text).group()
+
+    client.post(
+        reset_path, data={"password": "new password", "confirmation": "new password"}
+    ).raise_for_status()
+
+    assert receive_close_code(technician_socket) == 4401
 
 
 def test_session_expiry_closes_with_4401(clock, technician_client, open_socket):

@@ -1,6 +1,5 @@
 """Two server processes on one database."""
 
-
 import pytest
 
 from sheave.adapters.postgres_event_bus import APPLICATION_NAME
