@@ -4,7 +4,7 @@ from pydantic import Field
 from sqlalchemy import Select
 
 from sheave.firm_context import FirmContext
-from sheave.schemas import ApiModel
+from sheave.schemas import ApiModel, ShortText
 
 ItemT = TypeVar("ItemT", bound=ApiModel)
 
@@ -12,6 +12,10 @@ ItemT = TypeVar("ItemT", bound=ApiModel)
 class PageQuery(ApiModel):
     cursor: str | None = Field(default=None, pattern=r"^[0-9]{1,9}$")
     limit: int = Field(default=50, ge=1, le=200)
+
+
+class SearchQuery(PageQuery):
+    search: ShortText = ""
 
 
 class Page(ApiModel, Generic[ItemT]):

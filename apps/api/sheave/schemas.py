@@ -1,7 +1,7 @@
 """Base classes and field types shared by every request and response schema."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated, TypeVar
+from typing import Annotated, Any, TypeVar, get_args
 from uuid import UUID
 
 from pydantic import (
@@ -10,6 +10,7 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     EmailStr,
+    GetPydanticSchema,
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
@@ -20,12 +21,28 @@ MIN_YEAR = 1900
 MAX_YEAR = 2200
 
 DateT = TypeVar("DateT", bound=date)
+ValueT = TypeVar("ValueT")
 
 
 class ApiModel(BaseModel):
     model_config = ConfigDict(
         alias_generator=to_camel, validate_by_name=True, from_attributes=True
     )
+
+
+class PatchModel(ApiModel):
+    """A PATCH body. An omitted field keeps its value, and null clears it."""
+
+    def get_sent_values(self) -> dict[str, Any]:
+        return self.model_dump(exclude_unset=True)
+
+    def get_changes(self, record: BaseModel) -> dict[str, Any]:
+        """Return the sent values that differ from those of `record`."""
+        return {
+            field_name: value
+            for field_name, value in self.get_sent_values().items()
+            if value != getattr(record, field_name)
+        }
 
 
 def reject_null_character(value: str) -> str:
@@ -64,6 +81,13 @@ Email = Annotated[EmailStr, AfterValidator(str.lower)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
 Timestamp = Annotated[
     AwareDatetime, AfterValidator(validate_year), AfterValidator(convert_to_utc)
+]
+
+# A PATCH field that is None when omitted. It is validated and documented as ValueT
+# alone, so an explicit null is refused.
+Omittable = Annotated[
+    ValueT | None,
+    GetPydanticSchema(lambda union, handler: handler(get_args(union)[0])),
 ]
 
 
