@@ -1,4 +1,6 @@
-from sheave.buildings.schemas import ContactCreate
+from uuid import UUID
+
+from sheave.buildings.schemas import ContactCreate, ContactUpdate
 from sheave.firm_context import WriteContext
 from sheave.models import Building, ManagerContact
 
@@ -13,3 +15,18 @@ async def create_contact(
     contact = ManagerContact(firm_id=context.firm_id, **request.model_dump())
     await context.save(contact)
     return contact
+
+
+async def update_contact(
+    context: WriteContext, contact_id: UUID, update: ContactUpdate
+) -> ManagerContact:
+    contact = await context.get_unarchived_record(ManagerContact, contact_id)
+    await context.save(contact.sqlmodel_update(update.get_sent_values()))
+    return contact
+
+
+async def delete_contact(context: WriteContext, contact_id: UUID) -> None:
+    contact = await context.get_record(ManagerContact, contact_id)
+    if contact.archived_at is None:
+        contact.archived_at = context.now
+        await context.save(contact)

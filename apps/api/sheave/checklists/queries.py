@@ -1,11 +1,15 @@
 from typing import Any
+from uuid import UUID
 
 import sqlalchemy as sa
 from sqlmodel import col
 
-from sheave.checklists.schemas import TemplateResponse
+from sheave.checklists.schemas import TemplateDetailResponse, TemplateResponse
 from sheave.firm_context import FirmContext
-from sheave.models import Job, TemplateVersion
+from sheave.models import ChecklistTemplate, Job, MaintenancePlan, TemplateVersion
+from sheave.pagination import Page, PageQuery, SearchQuery, fetch_page
+from sheave.record_queries import fetch_one, match_unarchived, select_count
+from sheave.text_search import match_words
 
 
 def select_template_versions(context: FirmContext) -> sa.Select[Any]:
@@ -25,3 +29,59 @@ async def get_job_template(context: FirmContext, job: Job) -> TemplateResponse:
     )
     [template] = await context.fetch_all(TemplateResponse, statement)
     return template
+
+
+def match_current_version() -> sa.ColumnElement[bool]:
+    return sa.and_(
+        col(TemplateVersion.template_id) == ChecklistTemplate.id,
+        col(TemplateVersion.version) == ChecklistTemplate.version,
+    )
+
+
+def select_templates(context: FirmContext) -> sa.Select[Any]:
+    active_plan_count = select_count(
+        context,
+        MaintenancePlan,
+        col(MaintenancePlan.template_id) == ChecklistTemplate.id,
+        col(MaintenancePlan.active).is_(True),
+    )
+    return (
+        select_template_versions(context)
+        .add_columns(active_plan_count.label("active_plan_count"))
+        .join_from(TemplateVersion, ChecklistTemplate, match_current_version())
+        .where(match_unarchived(ChecklistTemplate))
+    )
+
+
+async def list_templates(
+    context: FirmContext, query: SearchQuery
+) -> Page[TemplateDetailResponse]:
+    statement = (
+        select_templates(context)
+        .where(match_words(query.search, col(TemplateVersion.name)))
+        .order_by(col(TemplateVersion.name), col(ChecklistTemplate.id))
+    )
+    return await fetch_page(context, TemplateDetailResponse, statement, query)
+
+
+async def get_template(
+    context: FirmContext, template_id: UUID
+) -> TemplateDetailResponse:
+    statement = select_templates(context).where(
+        col(ChecklistTemplate.id) == template_id
+    )
+    return await fetch_one(
+        context, ChecklistTemplate, TemplateDetailResponse, statement
+    )
+
+
+async def list_template_versions(
+    context: FirmContext, template_id: UUID, query: PageQuery
+) -> Page[TemplateResponse]:
+    template = await context.get_unarchived_record(ChecklistTemplate, template_id)
+    statement = (
+        select_template_versions(context)
+        .where(col(TemplateVersion.template_id) == template.id)
+        .order_by(col(TemplateVersion.version).desc())
+    )
+    return await fetch_page(context, TemplateResponse, statement, query)

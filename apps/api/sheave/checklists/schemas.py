@@ -4,7 +4,7 @@ from uuid import UUID, uuid4
 from pydantic import AfterValidator, Field
 
 from sheave.limits import MAX_TEMPLATE_ITEMS
-from sheave.schemas import ApiModel, Name
+from sheave.schemas import ApiModel, Name, Omittable, PatchModel
 
 
 class ChecklistItem(ApiModel):
@@ -42,6 +42,13 @@ class TemplateCreate(ApiModel):
     items: TemplateItems
 
 
+class TemplateUpdate(PatchModel):
+    """`items` replaces the whole list. Send the `itemId` of each item that stays."""
+
+    name: Omittable[Name] = None
+    items: Omittable[TemplateItems] = None
+
+
 class TemplateResponse(ApiModel):
     """One version of a checklist template. `id` is the template's."""
 
@@ -50,3 +57,9 @@ class TemplateResponse(ApiModel):
     version: int
     name: str
     items: list[ChecklistItem]
+
+
+class TemplateDetailResponse(TemplateResponse):
+    """The current version of a checklist template."""
+
+    active_plan_count: int

@@ -5,7 +5,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator
 
-from sheave.schemas import ApiModel, Email, Name
+from sheave.schemas import ApiModel, Email, Name, Omittable, PatchModel, ShortText
 
 # These two are files in the system's zone directory, but phones do not know them.
 TIME_ZONE_NAMES = available_timezones() - {"Factory", "localtime"}
@@ -26,6 +26,12 @@ class FirmCreate(ApiModel):
     name: Name
     admin_email: Email
     time_zone: TimeZoneName
+
+
+class FirmUpdate(PatchModel):
+    name: Omittable[Name] = None
+    phone: Omittable[ShortText] = None
+    time_zone: Omittable[TimeZoneName] = None
 
 
 class FirmResponse(ApiModel):

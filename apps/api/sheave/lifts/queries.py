@@ -5,12 +5,12 @@ import sqlalchemy as sa
 from sqlmodel import col
 
 from sheave.codes import normalize_code
-from sheave.errors import NotFoundError
 from sheave.firm_context import FirmContext
 from sheave.lifts.compliance import build_compliance_expression
 from sheave.lifts.schemas import LiftQuery, LiftResponse
 from sheave.models import Building, Lift
 from sheave.pagination import Page, fetch_page
+from sheave.record_queries import fetch_one, match_unarchived
 from sheave.text_search import match_words
 
 
@@ -19,7 +19,7 @@ def select_lifts(context: FirmContext) -> sa.Select[Any]:
     return (
         context.select_columns(Lift, LiftResponse)
         .add_columns(compliance_status.label("compliance_status"))
-        .where(col(Lift.archived_at).is_(None))
+        .where(match_unarchived(Lift))
     )
 
 
@@ -54,9 +54,5 @@ async def get_lift_by_code(context: FirmContext, code: str) -> LiftResponse:
 async def get_matching_lift(
     context: FirmContext, condition: sa.ColumnElement[bool]
 ) -> LiftResponse:
-    lifts = await context.fetch_all(
-        LiftResponse, select_lifts(context).where(condition)
-    )
-    if not lifts:
-        raise NotFoundError(Lift.not_found_message)
-    return lifts[0]
+    statement = select_lifts(context).where(condition)
+    return await fetch_one(context, Lift, LiftResponse, statement)

@@ -3,13 +3,14 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from sheave.dependencies import ReadContextDep
-from sheave.lifts import queries
-from sheave.lifts.schemas import LiftQuery, LiftResponse
+from sheave.dependencies import ReadContextDep, WriteContextDep
+from sheave.lifts import queries, service
+from sheave.lifts.schemas import LiftCreate, LiftQuery, LiftResponse, LiftUpdate
 from sheave.pagination import Page
-from sheave.schemas import ShortText
+from sheave.schemas import DeletionResponse, ShortText
 
 router = APIRouter(tags=["lifts"])
+admin_router = APIRouter(tags=["lifts"])
 
 
 @router.get("/lifts")
@@ -27,3 +28,29 @@ async def get_lift_by_code(token: ShortText, context: ReadContextDep) -> LiftRes
 @router.get("/lifts/{id}")
 async def get_lift(id: UUID, context: ReadContextDep) -> LiftResponse:
     return await queries.get_lift(context, id)
+
+
+@admin_router.post("/lifts", status_code=201)
+async def create_lift(body: LiftCreate, context: WriteContextDep) -> LiftResponse:
+    await service.create_lift(context, body)
+    return await queries.get_lift(context, body.id)
+
+
+@admin_router.patch("/lifts/{id}")
+async def update_lift(
+    id: UUID, body: LiftUpdate, context: WriteContextDep
+) -> LiftResponse:
+    await service.update_lift(context, id, body)
+    return await queries.get_lift(context, id)
+
+
+@admin_router.post("/lifts/{id}/regenerate-code")
+async def regenerate_lift_code(id: UUID, context: WriteContextDep) -> LiftResponse:
+    await service.regenerate_code(context, id)
+    return await queries.get_lift(context, id)
+
+
+@admin_router.delete("/lifts/{id}")
+async def delete_lift(id: UUID, context: WriteContextDep) -> DeletionResponse:
+    await service.delete_lift(context, id)
+    return DeletionResponse(id=id)

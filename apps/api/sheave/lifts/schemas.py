@@ -1,16 +1,50 @@
 from datetime import date, datetime
-from uuid import UUID
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from pydantic import Field
 
 from sheave.lifts.compliance import ComplianceStatus
+from sheave.limits import MAX_FLOORS_SERVED
 from sheave.models import LiftType
-from sheave.pagination import PageQuery
-from sheave.schemas import ApiModel, ShortText
+from sheave.pagination import SearchQuery
+from sheave.schemas import (
+    ApiModel,
+    CalendarDate,
+    Name,
+    Omittable,
+    PatchModel,
+    ShortText,
+)
+
+FloorCount = Annotated[int, Field(ge=1, le=MAX_FLOORS_SERVED)]
 
 
-class LiftQuery(PageQuery):
-    search: ShortText = ""
+class LiftQuery(SearchQuery):
     compliance_status: ComplianceStatus | None = None
     building_id: UUID | None = None
+
+
+class LiftCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4)
+    building_id: UUID
+    name: Name
+    type: LiftType
+    manufacturer: ShortText = ""
+    floors_served: FloorCount | None = None
+    last_inspection_at: CalendarDate | None = None
+    next_due_at: CalendarDate | None = None
+
+
+class LiftUpdate(PatchModel):
+    building_id: Omittable[UUID] = None
+    name: Omittable[Name] = None
+    type: Omittable[LiftType] = None
+    manufacturer: Omittable[ShortText] = None
+    floors_served: FloorCount | None = None
+    last_inspection_at: CalendarDate | None = None
+    next_due_at: CalendarDate | None = None
+    suspended: Omittable[bool] = None
 
 
 class LiftResponse(ApiModel):

@@ -1,8 +1,14 @@
 from uuid import UUID
 
+import sqlalchemy as sa
+from sqlmodel import col
+
+from sheave.errors import ConflictError
 from sheave.firm_context import WriteContext
-from sheave.models import User
-from sheave.users.schemas import ProfileUpdate
+from sheave.models import User, UserSession
+from sheave.record_queries import count_records
+from sheave.users.queries import match_active_admins
+from sheave.users.schemas import ProfileUpdate, UserUpdate
 
 
 async def update_profile(
@@ -13,3 +19,20 @@ async def update_profile(
     await context.save(user)
     context.notify_user(user.id)
     return user
+
+
+async def update_user(context: WriteContext, user_id: UUID, update: UserUpdate) -> None:
+    user = await context.get_record(User, user_id)
+    if update.active and not user.active:
+        # Sessions outlive a deactivation so that their requests get 403, not 401.
+        await context.session.exec(
+            sa.delete(UserSession).where(col(UserSession.user_id) == user.id)
+        )
+    await context.save(user.sqlmodel_update(update.get_sent_values()))
+    if await count_records(context, User, match_active_admins()) == 0:
+        raise ConflictError(
+            "last_admin",
+            f"{user.display_name} is the only active administrator. "
+            "Make someone else an administrator first.",
+        )
+    context.notify_user(user.id)

@@ -1,0 +1,18 @@
+from fastapi import APIRouter
+
+from sheave.dependencies import ReadContextDep, WriteContextDep
+from sheave.firms import service
+from sheave.firms.schemas import FirmResponse, FirmUpdate
+
+router = APIRouter(tags=["firm"])
+admin_router = APIRouter(tags=["firm"])
+
+
+@router.get("/firm")
+async def get_firm(context: ReadContextDep) -> FirmResponse:
+    return FirmResponse.model_validate(await service.get_firm(context))
+
+
+@admin_router.patch("/firm")
+async def update_firm(body: FirmUpdate, context: WriteContextDep) -> FirmResponse:
+    return FirmResponse.model_validate(await service.update_firm(context, body))
