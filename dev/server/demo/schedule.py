@@ -1,14 +1,14 @@
 """Creates the demo firm's plans and jobs, dated relative to today."""
 
 from dataclasses import dataclass
-from datetime import datetime, time, timedelta
+from datetime import UTC, datetime, time, timedelta
 from random import Random
 from uuid import UUID
 
 from dev.server.demo.content import DEFECT_NOTES
 from dev.server.demo.visits import DemoMedia, DemoVisit
 from sheave.firm_context import WriteContext
-from sheave.jobs.creation import insert_job
+from sheave.jobs.creation import JobInsert, insert_job
 from sheave.jobs.schemas import JobCreate
 from sheave.models import JobType, Lift, LiftType, MaintenancePlan, ManagerContact, User
 
@@ -59,7 +59,9 @@ class DemoScheduler:
 
     def get_timestamp(self, day_offset: int, time_of_day: time) -> datetime:
         day = self.context.today + timedelta(days=day_offset)
-        return datetime.combine(day, time_of_day, self.context.time_zone)
+        return datetime.combine(day, time_of_day, self.context.time_zone).astimezone(
+            UTC
+        )
 
     async def create_plan(self, lift_key: str) -> DemoVisit:
         """Create a plan with its closed jobs, and return its unstarted visit."""
@@ -152,7 +154,8 @@ class DemoScheduler:
         instructions: str = "",
         plan: MaintenancePlan | None = None,
     ) -> DemoVisit:
-        request = JobCreate(
+        request = JobInsert(
+            plan_id=plan.id if plan else None,
             lift_id=self.lifts[lift_key].lift.id,
             template_id=plan.template_id
             if plan
@@ -165,7 +168,7 @@ class DemoScheduler:
         return DemoVisit(
             context=self.context,
             media=self.media,
-            job=await insert_job(self.context, request, plan.id if plan else None),
+            job=await insert_job(self.context, request),
             technician=technician,
             contact=self.lifts[lift_key].contact,
             started_at=scheduled_at or self.context.now,

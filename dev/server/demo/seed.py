@@ -8,6 +8,7 @@ from sqlmodel import select
 from dev.server.demo import content
 from dev.server.demo.images import draw_door_photo, draw_signature
 from dev.server.demo.schedule import DemoLift, DemoScheduler
+from dev.server.demo.tickets import create_tickets
 from dev.server.demo.visits import DemoMedia
 from sheave.auth.invitation_codes import hash_invitation_code, issue_invitation
 from sheave.auth.passwords import hash_password
@@ -68,7 +69,8 @@ async def seed_demo_data(services: Services, secret: SecretStr) -> None:
         firm = await context.session.get_one(Firm, firm.id)
         firm.phone = "0113 496 0123"
         await create_invitation(context, secret)
-        technicians = await create_staff(context)
+        staff = await create_staff(context)
+        technicians = [user for user in staff if user.role == Role.TECHNICIAN]
         lifts = {}
         for site, technician in zip(content.SITES, cycle(technicians)):
             contact, site_lifts = await create_site(context, site)
@@ -79,6 +81,7 @@ async def seed_demo_data(services: Services, secret: SecretStr) -> None:
         await DemoScheduler(
             context, media, template_ids, technicians, lifts, Random(1)
         ).create_schedule()
+        await create_tickets(context, staff, lifts)
 
     foreign_firm, _ = await create_firm(services, secret, FOREIGN_FIRM)
     async with begin_write(services, foreign_firm.id) as context:
@@ -98,7 +101,6 @@ async def create_invitation(context: WriteContext, secret: SecretStr) -> None:
 
 
 async def create_staff(context: WriteContext) -> list[User]:
-    """Create every user, and return the technicians."""
     password_hash = await hash_password(content.PASSWORD)
     users = [
         User(
@@ -111,7 +113,7 @@ async def create_staff(context: WriteContext) -> list[User]:
         for name, email, role in content.STAFF
     ]
     await context.save(*users)
-    return [user for user in users if user.role == Role.TECHNICIAN]
+    return users
 
 
 async def create_site(

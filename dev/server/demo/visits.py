@@ -18,6 +18,7 @@ from sheave.models import (
     JobStatus,
     ManagerContact,
     Photo,
+    Role,
     Signature,
     SignatureMethod,
     User,
@@ -27,6 +28,16 @@ from sheave.results.service import save_results
 from sheave.signing.signatures import get_submitted_sheet_id, sign_job
 
 VISIT_DURATION = timedelta(minutes=55)
+
+
+def build_principal(context: WriteContext, user: User) -> Principal:
+    return Principal(
+        session_id=uuid4(),
+        user_id=user.id,
+        firm_id=context.firm_id,
+        is_admin=user.role == Role.ADMIN,
+        time_zone=context.time_zone.key,
+    )
 
 
 @dataclass(frozen=True)
@@ -46,13 +57,7 @@ class DemoVisit:
 
     @property
     def principal(self) -> Principal:
-        return Principal(
-            session_id=uuid4(),
-            user_id=self.technician.id,
-            firm_id=self.context.firm_id,
-            is_admin=False,
-            time_zone=self.context.time_zone.key,
-        )
+        return build_principal(self.context, self.technician)
 
     async def grade_items(
         self, failed_item_text: str | None = None, item_count: int | None = None

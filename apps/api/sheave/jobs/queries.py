@@ -7,11 +7,21 @@ from sqlmodel import col
 from sheave.auth.sessions import Principal
 from sheave.checklists.queries import get_job_template
 from sheave.firm_context import FirmContext
+from sheave.job_conditions import match_scheduled_dates
 from sheave.jobs.access import get_readable_job
+from sheave.jobs.attention import ATTENTION_TIMESTAMPS, match_attention_reason
 from sheave.jobs.child_records import attach_child_records
-from sheave.jobs.schemas import JobDetailResponse, JobQuery, JobResponse, JobSummary
-from sheave.models import Building, Job, Lift, User
+from sheave.jobs.schemas import (
+    JobDetailResponse,
+    JobListItem,
+    JobQuery,
+    JobResponse,
+    JobSummary,
+)
+from sheave.models import Building, Job, JobStatus, Lift, SignRequest, User
 from sheave.pagination import Page, fetch_page
+from sheave.record_queries import match_unarchived
+from sheave.text_search import match_words
 
 
 def select_job_summaries(context: FirmContext) -> sa.Select[Any]:
@@ -33,11 +43,25 @@ def select_job_summaries(context: FirmContext) -> sa.Select[Any]:
 
 async def list_jobs(
     context: FirmContext, principal: Principal, query: JobQuery
-) -> Page[JobSummary]:
+) -> Page[JobListItem]:
+    job_label = sa.literal("#") + sa.cast(col(Job.job_number), sa.String)
     statement = (
         select_job_summaries(context)
-        .where(col(Job.archived_at).is_(None))
-        .order_by(col(Job.scheduled_at).nulls_last(), col(Job.job_number))
+        .add_columns(
+            col(User.active).label("assignee_active"),
+            col(SignRequest.state).label("sign_request_state"),
+            col(SignRequest.mail_state).label("sign_request_mail_state"),
+        )
+        .outerjoin(
+            SignRequest,
+            sa.and_(col(SignRequest.job_id) == Job.id, col(SignRequest.is_current)),
+        )
+        .where(
+            match_unarchived(Job),
+            match_words(query.search, col(Lift.name), col(Building.name), job_label),
+            match_scheduled_dates(context, query.date_from, query.date_to),
+        )
+        .order_by(*get_sort_keys(query))
     )
     if query.assignee == "me" or not principal.is_admin:
         statement = statement.where(col(Job.assignee_uid) == principal.user_id)
@@ -47,7 +71,20 @@ async def list_jobs(
         statement = statement.where(col(Job.status).in_(query.status))
     if query.lift_id is not None:
         statement = statement.where(col(Job.lift_id) == query.lift_id)
-    return await fetch_page(context, JobSummary, statement, query)
+    if query.plan_id is not None:
+        statement = statement.where(col(Job.plan_id) == query.plan_id)
+    if query.attention is not None:
+        statement = statement.where(match_attention_reason(context, query.attention))
+    return await fetch_page(context, JobListItem, statement, query)
+
+
+def get_sort_keys(query: JobQuery) -> list[sa.ColumnElement[Any]]:
+    if query.status == [JobStatus.CLOSED]:
+        return [col(Job.closed_at).desc(), col(Job.job_number).desc()]
+    timestamp = col(Job.scheduled_at)
+    if query.attention is not None:
+        timestamp = ATTENTION_TIMESTAMPS[query.attention]
+    return [timestamp.nulls_last(), col(Job.job_number).asc()]
 
 
 async def get_job(context: FirmContext, job_id: UUID) -> JobResponse:

@@ -7,10 +7,10 @@ from sheave.dependencies import PrincipalDep, ReadContextDep, WriteContextDep
 from sheave.jobs import queries, service
 from sheave.jobs.schemas import (
     JobDetailResponse,
+    JobListItem,
     JobQuery,
     JobResponse,
     JobStart,
-    JobSummary,
 )
 from sheave.pagination import Page
 
@@ -22,7 +22,7 @@ async def list_jobs(
     query: Annotated[JobQuery, Query()],
     context: ReadContextDep,
     principal: PrincipalDep,
-) -> Page[JobSummary]:
+) -> Page[JobListItem]:
     return await queries.list_jobs(context, principal, query)
 
 

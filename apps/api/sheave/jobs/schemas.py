@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from sheave.checklists.schemas import TemplateResponse
+from sheave.jobs.attention import AttentionReason
 from sheave.models import (
     Grade,
     JobStatus,
@@ -13,14 +14,19 @@ from sheave.models import (
     SignatureMethod,
     SignRequestState,
 )
-from sheave.pagination import PageQuery
-from sheave.schemas import ApiModel, Note, Timestamp
+from sheave.pagination import SearchQuery
+from sheave.schemas import ApiModel, CalendarDate, Note, Timestamp
 
 
-class JobQuery(PageQuery):
+class JobQuery(SearchQuery):
     assignee: Literal["me"] | UUID | None = None
     status: list[JobStatus] | None = None
     lift_id: UUID | None = None
+    plan_id: UUID | None = None
+    # An inclusive range of scheduled dates, in the firm's time zone.
+    date_from: CalendarDate | None = None
+    date_to: CalendarDate | None = None
+    attention: AttentionReason | None = None
 
 
 class JobCreate(ApiModel):
@@ -81,7 +87,7 @@ class SignatureResponse(ApiModel):
 
 
 class JobSummary(ApiModel):
-    """A job as a list shows it."""
+    """A job with the names that it refers to."""
 
     id: UUID
     firm_id: UUID
@@ -107,6 +113,12 @@ class JobSummary(ApiModel):
     labour_minutes: int
     technician_notes: str
     sheet_id: UUID | None
+
+
+class JobListItem(JobSummary):
+    assignee_active: bool | None
+    sign_request_state: SignRequestState | None
+    sign_request_mail_state: MailState | None
 
 
 class JobResponse(JobSummary):

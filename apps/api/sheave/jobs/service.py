@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from sheave.auth.sessions import Principal
+from sheave.buildings.service import set_building_archived_at
 from sheave.firm_context import WriteContext
 from sheave.jobs.access import require_assignee
 from sheave.jobs.schemas import JobStart
@@ -29,6 +30,7 @@ async def save_job_work(context: WriteContext, job: Job) -> None:
         job.plan_id = None
         lift = await context.get_record(Lift, job.lift_id)
         building = await context.get_record(Building, lift.building_id)
-        job.archived_at = lift.archived_at = building.archived_at = None
-        await context.save(lift, building)
+        job.archived_at = lift.archived_at = None
+        await context.save(lift)
+        await set_building_archived_at(context, building, None)
     await context.save(job)

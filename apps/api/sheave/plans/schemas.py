@@ -1,8 +1,43 @@
-from datetime import date
-from uuid import UUID
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID, uuid4
 
-from sheave.models import JobType
-from sheave.schemas import ApiModel
+from pydantic import Field
+
+from sheave.limits import MAX_INTERVAL_DAYS, MIN_INTERVAL_DAYS
+from sheave.models import JobStatus, JobType
+from sheave.pagination import SearchQuery
+from sheave.schemas import ApiModel, CalendarDate, Omittable, PatchModel
+
+IntervalDays = Annotated[int, Field(ge=MIN_INTERVAL_DAYS, le=MAX_INTERVAL_DAYS)]
+
+
+class PlanQuery(SearchQuery):
+    lift_id: UUID | None = None
+    template_id: UUID | None = None
+    active: bool | None = None
+
+
+class PlanCreate(ApiModel):
+    id: UUID = Field(default_factory=uuid4)
+    lift_id: UUID
+    template_id: UUID
+    assignee_uid: UUID | None = None
+    job_type: JobType = JobType.ROUTINE
+    interval_days: IntervalDays
+    start_date: CalendarDate
+    active: bool = True
+
+
+class PlanUpdate(PatchModel):
+    """`templateId` and `jobType` apply to later jobs, not to the existing one."""
+
+    template_id: Omittable[UUID] = None
+    assignee_uid: UUID | None = None
+    job_type: Omittable[JobType] = None
+    interval_days: Omittable[IntervalDays] = None
+    start_date: Omittable[CalendarDate] = None
+    active: Omittable[bool] = None
 
 
 class PlanResponse(ApiModel):
@@ -15,3 +50,18 @@ class PlanResponse(ApiModel):
     start_date: date
     due_date: date
     active: bool
+
+
+class PlanSummary(PlanResponse):
+    """A plan with the names that it refers to. Its current job is the unclosed one."""
+
+    lift_name: str
+    building_id: UUID
+    building_name: str
+    template_name: str
+    assignee_name: str | None
+    assignee_active: bool | None
+    current_job_id: UUID | None
+    current_job_status: JobStatus | None
+    current_job_scheduled_at: datetime | None
+    last_closed_at: datetime | None

@@ -1,0 +1,104 @@
+from typing import Any
+from uuid import UUID
+
+import sqlalchemy as sa
+from sqlmodel import col, func, select
+
+from sheave.checklists.queries import match_current_version
+from sheave.firm_context import FirmContext
+from sheave.job_conditions import match_unclosed_jobs
+from sheave.models import (
+    Building,
+    ChecklistTemplate,
+    Job,
+    JobStatus,
+    Lift,
+    MaintenancePlan,
+    TemplateVersion,
+    User,
+)
+from sheave.pagination import Page, fetch_page
+from sheave.plans.schemas import PlanQuery, PlanSummary
+from sheave.record_queries import fetch_one, match_unarchived
+from sheave.text_search import match_words
+
+
+def select_plans(context: FirmContext) -> sa.Select[Any]:
+    is_plan_job = col(Job.plan_id) == MaintenancePlan.id
+    last_closed_at = (
+        select(func.max(Job.closed_at)).where(is_plan_job).correlate(MaintenancePlan)
+    )
+    return (
+        context.select_columns(MaintenancePlan, PlanSummary)
+        .add_columns(
+            col(Lift.name).label("lift_name"),
+            col(Lift.building_id),
+            col(Building.name).label("building_name"),
+            col(TemplateVersion.name).label("template_name"),
+            col(User.display_name).label("assignee_name"),
+            col(User.active).label("assignee_active"),
+            col(Job.id).label("current_job_id"),
+            col(Job.status).label("current_job_status"),
+            col(Job.scheduled_at).label("current_job_scheduled_at"),
+            last_closed_at.label("last_closed_at"),
+        )
+        .select_from(MaintenancePlan)
+        .join(Lift, col(Lift.id) == MaintenancePlan.lift_id)
+        .join(Building, col(Building.id) == Lift.building_id)
+        .join(
+            ChecklistTemplate, col(ChecklistTemplate.id) == MaintenancePlan.template_id
+        )
+        .join(TemplateVersion, match_current_version())
+        .outerjoin(User, col(User.id) == MaintenancePlan.assignee_uid)
+        .outerjoin(Job, is_plan_job & match_unclosed_jobs())
+        .where(context.match_firm(Building), match_unarchived(MaintenancePlan))
+    )
+
+
+async def list_plans(context: FirmContext, query: PlanQuery) -> Page[PlanSummary]:
+    matches_search = match_words(
+        query.search,
+        col(Lift.name),
+        col(Building.name),
+        col(TemplateVersion.name),
+        col(User.display_name),
+    )
+    statement = (
+        select_plans(context)
+        .where(matches_search)
+        .order_by(
+            col(Building.name),
+            col(Building.id),
+            col(Lift.name),
+            col(MaintenancePlan.id),
+        )
+    )
+    if query.lift_id is not None:
+        statement = statement.where(col(MaintenancePlan.lift_id) == query.lift_id)
+    if query.template_id is not None:
+        statement = statement.where(col(ChecklistTemplate.id) == query.template_id)
+    if query.active is not None:
+        statement = statement.where(col(MaintenancePlan.active) == query.active)
+    return await fetch_page(context, PlanSummary, statement, query)
+
+
+async def get_plan(context: FirmContext, plan_id: UUID) -> PlanSummary:
+    statement = select_plans(context).where(col(MaintenancePlan.id) == plan_id)
+    return await fetch_one(context, MaintenancePlan, PlanSummary, statement)
+
+
+async def find_unclosed_job(context: FirmContext, plan_id: UUID) -> Job | None:
+    statement = context.select_records(Job).where(
+        Job.plan_id == plan_id, match_unclosed_jobs()
+    )
+    return (await context.session.exec(statement)).one_or_none()
+
+
+async def find_last_closed_job(context: FirmContext, plan_id: UUID) -> Job | None:
+    statement = (
+        context.select_records(Job)
+        .where(Job.plan_id == plan_id, Job.status == JobStatus.CLOSED)
+        .order_by(col(Job.closed_at).desc())
+        .limit(1)
+    )
+    return (await context.session.exec(statement)).first()
