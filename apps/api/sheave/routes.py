@@ -2,26 +2,43 @@
 
 from fastapi import APIRouter, Depends
 
+from sheave.admin_dashboard import router as admin_dashboard
 from sheave.auth import router as auth
 from sheave.buildings import router as buildings
+from sheave.checklists import router as checklists
 from sheave.dependencies import get_principal, require_admin
+from sheave.firms import router as firms
+from sheave.health import router as health
+from sheave.invitations import router as invitations
+from sheave.job_lifecycle import router as job_lifecycle
 from sheave.job_sheets import router as job_sheets
 from sheave.jobs import router as jobs
 from sheave.lifts import router as lifts
+from sheave.live_updates import router as live_updates
+from sheave.password_resets import router as password_resets
 from sheave.photos import router as photos
+from sheave.plans import router as plans
 from sheave.results import router as results
 from sheave.schemas import ErrorResponse
+from sheave.signing import page_router as signing_pages
 from sheave.signing import router as signing
 from sheave.sync import router as sync
+from sheave.tickets import router as tickets
 from sheave.users import router as users
 
 PUBLIC_ROUTERS = [
     auth.public_router,
+    health.public_router,
+    live_updates.public_router,
+    password_resets.public_router,
+    signing_pages.public_router,
 ]
 
 USER_ROUTERS = [
     auth.router,
     buildings.router,
+    checklists.router,
+    firms.router,
     jobs.router,
     lifts.router,
     job_sheets.router,
@@ -29,10 +46,21 @@ USER_ROUTERS = [
     results.router,
     signing.router,
     sync.router,
+    tickets.router,
     users.router,
 ]
 
-ADMIN_ROUTERS: list[APIRouter] = []
+ADMIN_ROUTERS = [
+    admin_dashboard.admin_router,
+    buildings.admin_router,
+    checklists.admin_router,
+    firms.admin_router,
+    invitations.admin_router,
+    job_lifecycle.admin_router,
+    lifts.admin_router,
+    plans.admin_router,
+    users.admin_router,
+]
 
 
 def create_root_router() -> APIRouter:

@@ -1,0 +1,107 @@
+import sqlalchemy as sa
+from sqlmodel import col, func
+
+from sheave.admin_dashboard.schemas import (
+    AttentionMetrics,
+    ComplianceCounts,
+    DashboardResponse,
+    JobMetric,
+    RecordCounts,
+    TicketMetric,
+)
+from sheave.firm_context import FirmContext
+from sheave.job_conditions import match_unclosed_jobs
+from sheave.jobs.attention import (
+    ATTENTION_TIMESTAMPS,
+    AttentionReason,
+    match_attention_reason,
+)
+from sheave.lifts.compliance import ComplianceStatus, build_compliance_expression
+from sheave.models import (
+    Building,
+    ChecklistTemplate,
+    Invitation,
+    Job,
+    Lift,
+    MaintenancePlan,
+    SupportTicket,
+    TicketStatus,
+    User,
+)
+from sheave.record_queries import match_unarchived, select_count
+
+
+async def get_dashboard(context: FirmContext) -> DashboardResponse:
+    job_metrics = {
+        reason.value: await get_job_metric(context, reason)
+        for reason in AttentionReason
+    }
+    return DashboardResponse(
+        compliance=await get_compliance_counts(context),
+        attention=AttentionMetrics(
+            **job_metrics, open_tickets=await get_ticket_metric(context)
+        ),
+        counts=await get_record_counts(context),
+    )
+
+
+async def get_compliance_counts(context: FirmContext) -> ComplianceCounts:
+    compliance_status = build_compliance_expression(context.today)
+    columns = [
+        func.count().filter(compliance_status == status.value).label(status.value)
+        for status in ComplianceStatus
+    ]
+    statement = sa.select(*columns).where(
+        context.match_firm(Lift), match_unarchived(Lift)
+    )
+    [counts] = await context.fetch_all(ComplianceCounts, statement)
+    return counts
+
+
+async def get_job_metric(context: FirmContext, reason: AttentionReason) -> JobMetric:
+    statement = sa.select(
+        func.count().label("count"),
+        func.min(ATTENTION_TIMESTAMPS[reason]).label("earliest_at"),
+    ).where(
+        context.match_firm(Job),
+        match_unarchived(Job),
+        match_attention_reason(context, reason),
+    )
+    [metric] = await context.fetch_all(JobMetric, statement)
+    return metric
+
+
+async def get_ticket_metric(context: FirmContext) -> TicketMetric:
+    statement = sa.select(
+        func.count().label("count"),
+        func.max(SupportTicket.updated_at).label("latest_at"),
+    ).where(
+        context.match_firm(SupportTicket),
+        col(SupportTicket.status) == TicketStatus.OPEN,
+    )
+    [metric] = await context.fetch_all(TicketMetric, statement)
+    return metric
+
+
+async def get_record_counts(context: FirmContext) -> RecordCounts:
+    is_pending_invitation = sa.and_(
+        col(Invitation.used_at).is_(None),
+        col(Invitation.revoked_at).is_(None),
+        col(Invitation.expires_at) > context.now,
+    )
+    subqueries = {
+        "unclosed_jobs": select_count(context, Job, match_unclosed_jobs()),
+        "lifts": select_count(context, Lift, match_unarchived(Lift)),
+        "buildings": select_count(context, Building, match_unarchived(Building)),
+        "active_plans": select_count(
+            context, MaintenancePlan, col(MaintenancePlan.active).is_(True)
+        ),
+        "templates": select_count(
+            context, ChecklistTemplate, match_unarchived(ChecklistTemplate)
+        ),
+        "active_users": select_count(context, User, col(User.active).is_(True)),
+        "pending_invitations": select_count(context, Invitation, is_pending_invitation),
+    }
+    columns = [subquery.label(name) for name, subquery in subqueries.items()]
+    [counts] = await context.fetch_all(RecordCounts, sa.select(*columns))
+    return counts
