@@ -18,6 +18,8 @@ from sheave.models import (
     Role,
     User,
 )
+from sheave.plans.creation import create_plan
+from sheave.plans.schemas import PlanCreate
 from tests.support.user_client import UserClient
 
 PASSWORD = "correct horse battery"
@@ -131,6 +133,15 @@ class FirmFactory:
             **{"name": "Routine visit", "items": DEFAULT_ITEMS} | values
         )
         return self.run_write(lambda context: create_template(context, request))
+
+    def create_plan(self, lift_id=None, template_id=None, **values):
+        """Return a plan that has its first job. By default it is due on 2027-02-07."""
+        request = PlanCreate(
+            lift_id=lift_id or self.create_lift().id,
+            template_id=template_id or self.create_template().id,
+            **{"interval_days": 30, "start_date": "2027-01-08"} | values,
+        )
+        return self.run_write(lambda context: create_plan(context, request))
 
     def create_job(self, assignee=None, lift_id=None, template_id=None, **values):
         defaults = {
