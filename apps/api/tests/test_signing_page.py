@@ -1,5 +1,6 @@
 import re
 from datetime import timedelta
+from unittest.mock import Mock
 from urllib.parse import urljoin
 
 import pytest
@@ -136,6 +137,32 @@ def test_link_shows_signed_page_after_device_signature(
     post_signature(technician_client, started_job.id)
 
     assert "This job sheet is already signed" in client.get(signing_path).text
+
+
+def test_link_of_deleted_job_returns_410(
+    client, admin_client, started_job, signing_path
+):
+    admin_client.delete(f"/jobs/{started_job.id}")
+
+    assert client.get(signing_path).status_code == 410
+
+
+@pytest.mark.parametrize(
+    ("accept_header", "expected_type"),
+    [("text/html", "text/html"), ("*/*", "application/json")],
+)
+def test_outage_returns_503_in_accepted_format(
+    client, monkeypatch, accept_header, expected_type
+):
+    database = client.app.state.services.database
+    monkeypatch.setattr(
+        database, "open_read_session", Mock(side_effect=ConnectionRefusedError)
+    )
+
+    response = client.get("/sign/token", headers={"Accept": accept_header})
+
+    assert response.status_code == 503
+    assert response.headers["Content-Type"].startswith(expected_type)
 
 
 def test_unknown_token_shows_404_page(client):

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sheave.job_sheets.schemas import JobSheetContent, SheetItem
 from sheave.models import Grade, JobType, LiftType, Signature, SignatureMethod
-from sheave.rendering.formatting import format_count
+from sheave.pluralization import format_count
 
 JOB_TYPE_LABELS = {
     JobType.ROUTINE: "Routine visit",

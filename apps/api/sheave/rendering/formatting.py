@@ -22,10 +22,6 @@ def format_duration(total_minutes: int) -> str:
     return f"{hours} h {minutes} min" if minutes else f"{hours} h"
 
 
-def format_count(count: int, noun: str) -> str:
-    return f"{count} {noun}" if count == 1 else f"{count} {noun}s"
-
-
 def format_code(code: str) -> str:
     return f"{code[:4]}-{code[4:]}"
 

@@ -4,6 +4,7 @@ Every page is at /<feature>/<token> and uses relative URLs, so PUBLIC_URL may
 include a path.
 """
 
+import logging
 from collections.abc import Callable, Coroutine
 from typing import Any
 
@@ -14,6 +15,9 @@ from fastapi.staticfiles import StaticFiles
 
 from sheave.auth.links import UnusableLinkError
 from sheave.rendering.templates import STATIC_DIRECTORY, render_template
+from sheave.transient_errors import INFRASTRUCTURE_ERRORS, is_transient_error
+
+logger = logging.getLogger(__name__)
 
 # A page's URL is a credential, so it must not reach a cache, an index or a referrer.
 PAGE_HEADERS = {
@@ -48,7 +52,7 @@ def render_page(
 
 
 class PageRoute(APIRoute):
-    """Answers an `UnusableLinkError` with the page that explains it."""
+    """Answers an unusable link or an outage with the page that explains it."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         call_endpoint = super().get_route_handler()
@@ -58,5 +62,12 @@ class PageRoute(APIRoute):
                 return await call_endpoint(request)
             except UnusableLinkError as error:
                 return render_page(error.code, error.status_code, firm=error.firm)
+            except INFRASTRUCTURE_ERRORS as error:
+                # Scripts and the app expect the API's JSON error instead.
+                is_navigation = "text/html" in request.headers.get("Accept", "")
+                if not (is_navigation and is_transient_error(error)):
+                    raise
+                logger.exception("database or storage operation failed")
+                return render_page("unavailable", 503)
 
         return handle_request

@@ -2,6 +2,7 @@ from pathlib import Path
 
 from jinja2 import Environment, FileSystemLoader, StrictUndefined, select_autoescape
 
+from sheave.pluralization import format_count
 from sheave.rendering import formatting
 
 TEMPLATE_DIRECTORY = Path(__file__).parent.parent / "templates"
@@ -17,7 +18,7 @@ environment = Environment(
 )
 environment.filters.update(
     format_code=formatting.format_code,
-    format_count=formatting.format_count,
+    format_count=format_count,
     format_date=formatting.format_date,
     format_date_time=formatting.format_date_time,
     format_duration=formatting.format_duration,

@@ -37,8 +37,10 @@ class SigningLink:
         return self.sign_request.state in USED_STATES
 
     def require_usable(self) -> None:
-        if self.is_used:
-            raise UnusableLinkError("sign_link_used", self.firm)
+        if self.sign_request.state == SignRequestState.APPROVED:
+            raise UnusableLinkError("sign_link_used_to_approve", self.firm)
+        if self.sign_request.state == SignRequestState.DECLINED:
+            raise UnusableLinkError("sign_link_used_to_decline", self.firm)
         if self.job.signed_at is not None:
             raise UnusableLinkError("sign_link_already_signed", self.firm)
         if self.is_expired:

@@ -97,6 +97,7 @@ th {
 }
 
 .multiline {
+  text-align: left;
   white-space: pre-wrap;
 }
 

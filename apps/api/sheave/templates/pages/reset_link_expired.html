@@ -2,5 +2,5 @@
 {% set tone, icon = "warning", "clock" %}
 {% block title %}This link has expired{% endblock %}
 {% block message %}
-A reset link works once, for one hour. To get a new one, open the Sheave app and tap “Forgot password?”.
+A reset link works once, for one hour. Tap “Forgot password?” in the Sheave app to get a new one.
 {% endblock %}
