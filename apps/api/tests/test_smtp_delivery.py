@@ -52,7 +52,7 @@ def test_delivered_link_opens_signing_page(
 def test_non_latin_text_survives_delivery(
     factory, lift, contact, smtp_server, connect_mailer, send_link
 ):
-    factory.update_record(lift, name="Пассажирский лифт 二号")
+    factory.update_record(lift, name="House, лифт 二号 Пассажирский")
     factory.update_record(contact, name="王小明")
     connect_mailer()
 
@@ -61,7 +61,7 @@ def test_non_latin_text_survives_delivery(
     [message] = smtp_server.read_messages()
     assert (
         message["Subject"]
-        == "Please sign job sheet 1001: Пассажирский лифт 二号, Calder House"
+        == "Please sign job sheet 1001: House, лифт 二号 Пассажирский, Calder House"
     )
     assert "Hello 王小明," in get_text(message)
 

@@ -1,6 +1,7 @@
 import re
 from dataclasses import dataclass, field
 from datetime import datetime
+from email.header import Header
 from email.headerregistry import Address
 from email.message import EmailMessage
 from email.utils import make_msgid
@@ -29,7 +30,7 @@ def compose_message(settings: Settings, mail: Mail, now: datetime) -> EmailMessa
     message = EmailMessage()
     message["From"] = settings.mail_from
     message["To"] = build_address(mail.recipient_email)
-    message["Subject"] = sanitize_header_text(mail.subject)
+    message.set_raw("Subject", encode_subject(mail.subject))
     message["Date"] = now
     message["Message-ID"] = make_msgid(domain=settings.public_url.host)
     message["Auto-Submitted"] = "auto-generated"
@@ -64,7 +65,9 @@ def build_address(email: str) -> Address:
     return Address(username=parts.local_part, domain=parts.ascii_domain)
 
 
-def sanitize_header_text(text: str) -> str:
+def encode_subject(text: str) -> str:
     single_line = re.sub(r"[\s\x00-\x1f\x7f]+", " ", text).strip()
     # "=?" opens an RFC 2047 encoded word, which could decode to a line break.
-    return single_line.replace("=?", "= ?")
+    plain_text = single_line.replace("=?", "= ?")
+    # EmailMessage's own folding can drop the space between two non-ASCII words.
+    return Header(plain_text, header_name="Subject").encode()
