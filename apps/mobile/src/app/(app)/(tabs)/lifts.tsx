@@ -1,0 +1,1 @@
+export { LiftsScreen as default } from '@/features/lifts/lifts-screen';

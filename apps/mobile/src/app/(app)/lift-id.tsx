@@ -1,0 +1,1 @@
+export { LiftIdScreen as default } from '@/features/scan/lift-id-screen';

@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { contentColumn, space } from '@/theme';
+
+import { IconButton } from './button';
+import { Text } from './text';
+
+/** Goes back, or to Today if a deep link opened this screen. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+interface HeaderProps {
+  title: string;
+  action?: ReactNode;
+}
+
+/** The header of a pushed screen. */
+export function Header({
+  title,
+  action,
+  onBack = navigateBack,
+}: HeaderProps & { onBack?: () => void }): ReactNode {
+  return (
+    <View style={[contentColumn, styles.header]}>
+      <View style={[styles.side, styles.backSide]}>
+        <View style={styles.backButton}>
+          <IconButton icon="chevron-back" label="Back" onPress={onBack} />
+        </View>
+      </View>
+      <Text
+        role="heading"
+        variant="header"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+      >
+        {title}
+      </Text>
+      <View
+        style={[
+          styles.side,
+          styles.actionSide,
+          action !== undefined && styles.occupiedSide,
+        ]}
+      >
+        {action}
+      </View>
+    </View>
+  );
+}
+
+export function TabHeader({ title, action }: HeaderProps): ReactNode {
+  return (
+    <View style={[contentColumn, styles.header, styles.tabHeader]}>
+      <Text role="heading" variant="tabTitle" maxFontSizeMultiplier={1.3}>
+        {title}
+      </Text>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  tabHeader: { minHeight: 60, gap: space.md },
+  side: { flex: 1, flexDirection: 'row' },
+  backSide: { minWidth: space.xxxl },
+  // Aligns the chevron, rather than its touch target, with the screen margin.
+  backButton: { marginLeft: -space.lg },
+  actionSide: { justifyContent: 'flex-end' },
+  occupiedSide: { minWidth: 116 },
+});

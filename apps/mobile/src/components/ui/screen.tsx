@@ -1,0 +1,111 @@
+import {
+  createContext,
+  use,
+  useState,
+  type ComponentProps,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { contentColumn, space, usePalette } from '@/theme';
+
+import { Divider } from './card';
+import { useRefreshControl } from './use-refresh-control';
+
+const FooterHeightContext = createContext(0);
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The main action, kept under the thumb and above the keyboard. */
+  footer?: ReactNode;
+  /** On a tab, the tab bar supplies the bottom inset. */
+  isTab?: boolean;
+}
+
+export function Screen({ children, footer, isTab }: ScreenProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const canvasStyle = { backgroundColor: palette.canvas };
+  const insetStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+  return (
+    <View style={[styles.fill, canvasStyle, insetStyle]}>
+      <View style={styles.fill}>
+        <FooterHeightContext value={footerHeight}>
+          {children}
+        </FooterHeightContext>
+      </View>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={canvasStyle}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+        >
+          <Divider />
+          <View style={[contentColumn, styles.footer]}>{footer}</View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+/** Keeps the focused input clear of the keyboard and of the screen's footer. */
+export function KeyboardScrollView(
+  props: ComponentProps<typeof KeyboardAwareScrollView>,
+): ReactNode {
+  const footerHeight = use(FooterHeightContext);
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={footerHeight + space.xxxl}
+      keyboardShouldPersistTaps="handled"
+      {...props}
+    />
+  );
+}
+
+interface ScrollContentProps {
+  children: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+}
+
+export function ScrollContent({
+  children,
+  onRefresh,
+}: ScrollContentProps): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
+  return (
+    <KeyboardScrollView
+      refreshControl={refreshControl}
+      contentContainerStyle={[contentColumn, styles.content]}
+    >
+      {children}
+    </KeyboardScrollView>
+  );
+}
+
+/** Holds the search field and the filters that stay above a list. */
+export function Toolbar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={[contentColumn, styles.toolbar]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { paddingVertical: space.md, gap: space.sm },
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingTop: space.xs,
+    paddingBottom: space.xxl,
+  },
+  toolbar: { gap: space.sm, paddingBottom: space.sm },
+});

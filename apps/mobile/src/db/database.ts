@@ -1,0 +1,26 @@
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+
+import type { Database } from '@/services/types';
+
+import migrations from '../../drizzle/migrations';
+
+export type { Database };
+
+/** `work` is jobs, drafts and the outbox. `registry` is every other pulled record. */
+export type ChangeTopic = 'work' | 'registry';
+
+export async function migrateDatabase(database: Database): Promise<void> {
+  // The migrator uses only the dialect and the session, which every driver has.
+  await migrate(database as Parameters<typeof migrate>[0], migrations);
+}
+
+/**
+ * Runs `write` atomically. Its return type rejects an async function, which Drizzle
+ * would commit before it finished.
+ */
+export function runTransaction(
+  database: Database,
+  write: () => undefined,
+): void {
+  database.transaction(write);
+}

@@ -1,0 +1,59 @@
+import { and, eq, inArray, notInArray } from 'drizzle-orm';
+
+import type { JobResponse } from '@/api/generated';
+import { buildJobView, type JobView } from '@/domain/job-view';
+
+import type { Database } from './database';
+import { listOutboxRows } from './outbox';
+import { jobs, outbox } from './schema';
+
+export interface LocalJob {
+  job: JobView;
+  isRemoved: boolean;
+}
+
+export function findLocalJob(
+  database: Database,
+  jobId: string,
+): LocalJob | null {
+  const [row] = database.select().from(jobs).where(eq(jobs.id, jobId)).all();
+  if (!row) return null;
+  return {
+    job: buildJobView(row.data, listOutboxRows(database, jobId)),
+    isRemoved: row.isRemoved,
+  };
+}
+
+/** Changes the stored server copy of a job, if the phone still has one. */
+export function updateStoredJob(
+  database: Database,
+  jobId: string,
+  update: (job: JobResponse) => JobResponse,
+): void {
+  const [row] = database.select().from(jobs).where(eq(jobs.id, jobId)).all();
+  if (!row) return;
+  database
+    .update(jobs)
+    .set({ data: update(row.data) })
+    .where(eq(jobs.id, jobId))
+    .run();
+}
+
+export function markJobsRemoved(database: Database, jobIds: string[]): void {
+  database
+    .update(jobs)
+    .set({ isRemoved: true })
+    .where(inArray(jobs.id, jobIds))
+    .run();
+}
+
+/** Deletes the removed jobs that have no outbox rows, and returns their ids. */
+export function deleteRemovedJobs(database: Database): string[] {
+  const queueKeys = database.select({ queueKey: outbox.queueKey }).from(outbox);
+  return database
+    .delete(jobs)
+    .where(and(eq(jobs.isRemoved, true), notInArray(jobs.id, queueKeys)))
+    .returning({ id: jobs.id })
+    .all()
+    .map((row) => row.id);
+}

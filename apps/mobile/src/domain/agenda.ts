@@ -1,0 +1,83 @@
+import type { JobSummary } from '@/api/generated';
+
+import { addCalendarDays, getTimestamp, type FirmCalendar } from './dates';
+import { isEditable, isUnstarted } from './job-view';
+
+/** A technician's jobs by when they are due. Each list is in time order. */
+export interface Agenda {
+  /** Scheduled for today, in progress, or signed today. */
+  todayJobs: JobSummary[];
+  undatedJobs: JobSummary[];
+  missedJobs: JobSummary[];
+  upcomingJobs: JobSummary[];
+  /** The job to continue, or else today's first unstarted job. */
+  nextJob: JobSummary | null;
+}
+
+export function getJobTimestamp(job: JobSummary): string | null {
+  return job.scheduledAt ?? job.startedAt;
+}
+
+function getSortTimeMs(job: JobSummary): number {
+  const timestamp = getJobTimestamp(job);
+  return timestamp ? Date.parse(timestamp) : Number.MAX_SAFE_INTEGER;
+}
+
+export function sortJobs(jobs: JobSummary[]): JobSummary[] {
+  return [...jobs].sort(
+    (left, right) =>
+      getSortTimeMs(left) - getSortTimeMs(right) ||
+      left.jobNumber - right.jobNumber,
+  );
+}
+
+export function buildAgenda(
+  jobs: JobSummary[],
+  { timeZone, today }: FirmCalendar,
+): Agenda {
+  const dayStartMs = Date.parse(getTimestamp(today, '00:00', timeZone));
+  const dayEndMs = Date.parse(
+    getTimestamp(addCalendarDays(today, 1), '00:00', timeZone),
+  );
+
+  function getPeriod(
+    timestamp: string | null,
+  ): 'none' | 'past' | 'today' | 'future' {
+    if (!timestamp) return 'none';
+    if (Date.parse(timestamp) < dayStartMs) return 'past';
+    return Date.parse(timestamp) < dayEndMs ? 'today' : 'future';
+  }
+
+  const sortedJobs = sortJobs(jobs);
+  const unstartedJobs = sortedJobs.filter(isUnstarted);
+  const todayJobs = sortedJobs.filter(
+    (job) =>
+      job.status === 'in_progress' ||
+      getPeriod(job.scheduledAt) === 'today' ||
+      getPeriod(job.signedAt) === 'today',
+  );
+  return {
+    todayJobs,
+    undatedJobs: unstartedJobs.filter(
+      (job) => getPeriod(job.scheduledAt) === 'none',
+    ),
+    missedJobs: unstartedJobs.filter(
+      (job) => getPeriod(job.scheduledAt) === 'past',
+    ),
+    upcomingJobs: unstartedJobs.filter(
+      (job) => getPeriod(job.scheduledAt) === 'future',
+    ),
+    nextJob:
+      findLastStartedJob(todayJobs.filter(isEditable)) ??
+      todayJobs.find(isUnstarted) ??
+      null,
+  };
+}
+
+function findLastStartedJob(jobs: JobSummary[]): JobSummary | undefined {
+  const getStartTimeMs = (job: JobSummary): number =>
+    Date.parse(job.startedAt ?? '');
+  return [...jobs].sort(
+    (left, right) => getStartTimeMs(right) - getStartTimeMs(left),
+  )[0];
+}

@@ -1,0 +1,61 @@
+// These are stored in the outbox as JSON, so changing a shape needs a migration.
+import type {
+  ContactResponse,
+  Grade,
+  JobSubmission,
+  PhotoResponse,
+} from '@/api/generated';
+
+export interface ItemResult {
+  itemId: string;
+  grade: Grade;
+  note: string;
+  updatedAt: string;
+}
+
+export type PhotoDetails = Pick<
+  PhotoResponse,
+  'id' | 'itemId' | 'width' | 'height' | 'takenAt'
+>;
+
+export interface SignatureDetails {
+  id: string;
+  sheetId: string;
+  contactId: string;
+  signerName: string;
+  signedAt: string;
+}
+
+export type Submission = {
+  [Key in keyof JobSubmission]-?: NonNullable<JobSubmission[Key]>;
+};
+
+/** A change to the job whose id is the outbox row's `queueKey`. */
+export type Mutation =
+  | { type: 'startJob'; startedAt: string }
+  | { type: 'saveResult'; result: ItemResult }
+  | {
+      type: 'addPhoto';
+      photo: PhotoDetails;
+      filePath: string;
+      byteCount: number;
+    }
+  | { type: 'deletePhoto'; photoId: string }
+  | { type: 'addContact'; contact: Omit<ContactResponse, 'lastSignedAt'> }
+  | { type: 'submitJob'; submission: Submission }
+  | { type: 'signJob'; signature: SignatureDetails; filePath: string };
+
+/**
+ * `failed` is an upload that ran out of automatic attempts: it stays on screen.
+ * `refused` is a change that the server rejected: it is rolled back on screen.
+ */
+export type MutationState = 'pending' | 'failed' | 'refused';
+
+export interface QueuedMutation {
+  mutation: Mutation;
+  state: MutationState;
+}
+
+export function isSignOff(mutation: Mutation): boolean {
+  return mutation.type === 'submitJob' || mutation.type === 'signJob';
+}

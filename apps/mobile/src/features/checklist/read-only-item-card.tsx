@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Grade } from '@/api/generated';
+import { Badge, Card, Text, type StatusAppearance } from '@/components/ui';
+import type { ChecklistEntry } from '@/domain/checklist';
+import { GRADE_LABELS } from '@/domain/labels';
+import { PhotoStrip } from '@/features/photos/photo-strip';
+import { space } from '@/theme';
+
+const GRADE_APPEARANCES: Record<Grade, Omit<StatusAppearance, 'label'>> = {
+  pass: { icon: 'checkmark-circle', colorRole: 'success' },
+  fail: { icon: 'close-circle', colorRole: 'danger' },
+  na: { icon: 'remove-circle', colorRole: 'neutral' },
+  unset: { icon: 'ellipse-outline', colorRole: 'neutral' },
+};
+
+export function ReadOnlyItemCard({
+  jobId,
+  entry,
+}: {
+  jobId: string;
+  entry: ChecklistEntry;
+}): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titleRow}>
+        <Text variant="rowTitle" style={styles.title}>
+          {entry.text}
+        </Text>
+        <Badge
+          label={GRADE_LABELS[entry.grade]}
+          {...GRADE_APPEARANCES[entry.grade]}
+        />
+      </View>
+      {entry.note ? <Text color="neutral">{entry.note}</Text> : null}
+      <PhotoStrip jobId={jobId} entry={entry} isEditable={false} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.md, gap: space.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
+  title: { flex: 1 },
+});

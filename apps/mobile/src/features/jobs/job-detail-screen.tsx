@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+
+import {
+  Badge,
+  BadgeRow,
+  Header,
+  Screen,
+  ScrollContent,
+  TextSection,
+  TitleBlock,
+} from '@/components/ui';
+import { formatSchedule } from '@/domain/dates';
+import type { JobDetail } from '@/domain/job-detail';
+import { JOB_TYPE_LABELS } from '@/domain/labels';
+import { joinDetails } from '@/domain/text';
+import { useCalendar } from '@/features/session/clock';
+import { useRefresh } from '@/features/session/use-refresh';
+import { ChangedItemsSection } from '@/features/sign-off/changed-items-section';
+import { SignatureSection } from '@/features/sign-off/signature-section';
+import { AttentionBanner } from '@/features/sync-status/attention-banner';
+import { SyncBadge } from '@/features/sync-status/sync-badge';
+
+import { ChecklistSection } from './checklist-section';
+import { FailedItemsSection } from './failed-items-section';
+import { JobFigures } from './job-figures';
+import { JobFooter } from './job-footer';
+import { getJobAppearance } from './job-status';
+import { SiteSection } from './site-section';
+
+export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
+  const { job, isAssigned } = detail;
+  const calendar = useCalendar();
+  const refreshData = useRefresh();
+
+  return (
+    <Screen
+      footer={isAssigned && !job.signature && <JobFooter detail={detail} />}
+    >
+      <Header title={`Job ${job.jobNumber}`} action={<SyncBadge />} />
+      <ScrollContent onRefresh={refreshData}>
+        <TitleBlock
+          label={joinDetails(
+            JOB_TYPE_LABELS[job.type],
+            formatSchedule(job.scheduledAt, calendar),
+          )}
+          title={job.liftName}
+          subtitle={`${job.buildingName}, ${job.addressText}`}
+        >
+          <BadgeRow>
+            <Badge {...getJobAppearance(job)} />
+          </BadgeRow>
+        </TitleBlock>
+        <AttentionBanner queueKey={job.id} />
+        <ChangedItemsSection detail={detail} />
+        <JobFigures detail={detail} />
+        <TextSection title="From the office" text={job.instructions} />
+        <SignatureSection job={job} />
+        <ChecklistSection detail={detail} />
+        <FailedItemsSection detail={detail} />
+        <TextSection title="Technician's notes" text={job.technicianNotes} />
+        <SiteSection job={job} />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button, ButtonRow } from '@/components/ui';
+import type { JobDetail } from '@/domain/job-detail';
+import { isAwaitingSignOff, isUnstarted } from '@/domain/job-view';
+
+import { useJobNavigation } from './use-job-navigation';
+
+/** The assignee's actions on an unsigned job. */
+export function JobFooter({ detail }: { detail: JobDetail }): ReactNode {
+  const { job } = detail;
+  const { beginWork, beginSignOff } = useJobNavigation(detail);
+  if (isUnstarted(job))
+    return (
+      <Button label="Start" icon="play" variant="primary" onPress={beginWork} />
+    );
+  if (isAwaitingSignOff(job)) {
+    return (
+      <Button
+        label="Open job sheet"
+        icon="document-text"
+        variant="primary"
+        onPress={() => router.navigate(`/jobs/${job.id}/review`)}
+      />
+    );
+  }
+  return (
+    <ButtonRow>
+      <Button label="Submit for sign-off" onPress={beginSignOff} />
+      <Button
+        label="Checklist"
+        icon="list"
+        variant="primary"
+        onPress={beginWork}
+      />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ComplianceStatus, LiftResponse } from '@/api/generated';
+import type { StatusAppearance } from '@/components/ui';
+import { getComplianceStatus } from '@/domain/compliance';
+import {
+  countDaysBetween,
+  formatShortDate,
+  getLocalDate,
+  type FirmCalendar,
+} from '@/domain/dates';
+import { formatCount } from '@/domain/text';
+
+export const COMPLIANCE_APPEARANCES: Record<
+  ComplianceStatus,
+  StatusAppearance
+> = {
+  overdue: { label: 'Overdue', icon: 'alert-circle', colorRole: 'danger' },
+  due: { label: 'Due', icon: 'time', colorRole: 'warning' },
+  compliant: {
+    label: 'Compliant',
+    icon: 'shield-checkmark',
+    colorRole: 'success',
+  },
+  suspended: { label: 'Suspended', icon: 'ban', colorRole: 'neutral' },
+};
+
+/** Returns "6 days late", "Due in 3 days" or "Due 2 Mar". */
+export function describeDueDate(
+  lift: LiftResponse,
+  { timeZone, today }: FirmCalendar,
+): string {
+  if (lift.suspendedAt)
+    return `Suspended since ${formatShortDate(getLocalDate(lift.suspendedAt, timeZone), today)}`;
+  if (!lift.nextDueAt) return 'No due date set';
+  if (getComplianceStatus(lift, today) === 'compliant')
+    return `Due ${formatShortDate(lift.nextDueAt, today)}`;
+  const dayCount = countDaysBetween(today, lift.nextDueAt);
+  if (dayCount < 0) return `${formatCount(-dayCount, 'day')} late`;
+  return dayCount === 0
+    ? 'Due today'
+    : `Due in ${formatCount(dayCount, 'day')}`;
+}

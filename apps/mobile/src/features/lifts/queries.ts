@@ -1,0 +1,113 @@
+import { useEffect } from 'react';
+
+import type { ApiClient } from '@/api/client';
+import { listLiftHistory, type HistoryPage } from '@/api/generated';
+import type { Agenda } from '@/domain/agenda';
+import { useSession, useSyncStatus } from '@/features/session/context';
+import { useLocalQuery } from '@/hooks/use-local-query';
+import {
+  getPagedQueryOptions,
+  PERSISTED_KEY,
+  usePagedQuery,
+  type PagedQuery,
+  type PagedQueryResult,
+} from '@/hooks/use-server-query';
+
+import type { RegistryBuilding } from './registry';
+import { findLiftDetail, readRegistry, type LiftDetail } from './repository';
+
+const HISTORY_PAGE_SIZE = 20;
+const HOUR_MS = 60 * 60 * 1000;
+const PREFETCH_WINDOW_MS = 7 * 24 * HOUR_MS;
+const PREFETCH_STALE_TIME_MS = 6 * HOUR_MS;
+
+export function useRegistry(): RegistryBuilding[] {
+  const { database } = useSession();
+  return useLocalQuery({
+    key: ['registry'],
+    topics: ['registry'],
+    read: () => readRegistry(database),
+  });
+}
+
+export function useLiftDetail(liftId: string): LiftDetail | null {
+  const { database } = useSession();
+  return useLocalQuery({
+    key: ['lift', liftId],
+    topics: ['registry'],
+    read: () => findLiftDetail(database, liftId),
+  });
+}
+
+function getHistoryQuery(
+  client: ApiClient,
+  liftId: string,
+): PagedQuery<HistoryPage> {
+  return {
+    key: [PERSISTED_KEY, 'lift-history', liftId],
+    fetchPage: (cursor) =>
+      listLiftHistory({
+        client,
+        path: { id: liftId },
+        query: { cursor, limit: HISTORY_PAGE_SIZE },
+      }),
+  };
+}
+
+export function useLiftHistory(liftId: string): PagedQueryResult<HistoryPage> {
+  return usePagedQuery(getHistoryQuery(useSession().client, liftId));
+}
+
+/** Caches the history of each lift with a job in the next seven days, for use offline. */
+export function usePrefetchHistory({
+  todayJobs,
+  missedJobs,
+  undatedJobs,
+  upcomingJobs,
+}: Agenda): void {
+  const { client, engine, queryClient } = useSession();
+  const isOnline = useSyncStatus((status) => status.connection === 'online');
+
+  useEffect(() => {
+    if (!isOnline) return;
+    const windowEndMs = engine.getTimeMs() + PREFETCH_WINDOW_MS;
+    const liftIds = [
+      ...todayJobs,
+      ...missedJobs,
+      ...undatedJobs,
+      ...upcomingJobs,
+    ]
+      .filter(
+        (job) => !job.scheduledAt || Date.parse(job.scheduledAt) <= windowEndMs,
+      )
+      .map((job) => job.liftId);
+    let isCancelled = false;
+
+    // One request at a time leaves a weak connection free for the outbox.
+    async function prefetchInOrder(): Promise<void> {
+      for (const liftId of new Set(liftIds)) {
+        if (isCancelled) return;
+        const options = getPagedQueryOptions(getHistoryQuery(client, liftId));
+        await queryClient.prefetchInfiniteQuery({
+          ...options,
+          staleTime: PREFETCH_STALE_TIME_MS,
+          gcTime: PREFETCH_STALE_TIME_MS,
+        });
+      }
+    }
+
+    void prefetchInOrder();
+    return () => {
+      isCancelled = true;
+    };
+  }, [
+    client,
+    engine,
+    queryClient,
+    isOnline,
+    todayJobs,
+    missedJobs,
+    undatedJobs,
+    upcomingJobs,
+  ]);
+}

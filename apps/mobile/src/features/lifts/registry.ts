@@ -1,0 +1,70 @@
+import type { BuildingResponse, LiftResponse } from '@/api/generated';
+import type { ListGroup } from '@/components/list/grouped-list';
+import { groupBy } from '@/domain/collections';
+import {
+  createSearchMatcher,
+  formatCount,
+  normalizeSearchText,
+} from '@/domain/text';
+
+export interface RegistryBuilding {
+  building: BuildingResponse;
+  lifts: { lift: LiftResponse; searchText: string }[];
+}
+
+/** Sorts "Lift 2" before "Lift 10". Hermes's Intl.Collator is too slow for thousands of names. */
+function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+  return items
+    .map((item) => ({
+      item,
+      sortKey: normalizeSearchText(item.name).replace(/\d+/g, (digits) =>
+        digits.padStart(12, '0'),
+      ),
+    }))
+    .sort(
+      (left, right) =>
+        Number(left.sortKey > right.sortKey) -
+        Number(left.sortKey < right.sortKey),
+    )
+    .map(({ item }) => item);
+}
+
+/** Sorts the lifts by building and prepares their search text, once for all keystrokes. */
+export function buildRegistry(
+  buildings: BuildingResponse[],
+  lifts: LiftResponse[],
+): RegistryBuilding[] {
+  const liftsByBuildingId = groupBy(lifts, (lift) => lift.buildingId);
+  return sortByName(buildings).map((building) => ({
+    building,
+    lifts: sortByName(liftsByBuildingId.get(building.id) ?? []).map((lift) => ({
+      lift,
+      searchText: normalizeSearchText(
+        `${lift.name} ${building.name} ${building.addressText}`,
+      ),
+    })),
+  }));
+}
+
+export function searchRegistry(
+  registry: RegistryBuilding[],
+  search: string,
+  matchesFilter: (lift: LiftResponse) => boolean,
+): ListGroup<LiftResponse>[] {
+  const matchesSearch = createSearchMatcher(search);
+  return registry.flatMap(({ building, lifts }) => {
+    const items = lifts
+      .filter(
+        ({ lift, searchText }) =>
+          matchesSearch(searchText) && matchesFilter(lift),
+      )
+      .map(({ lift }) => lift);
+    if (items.length === 0) return [];
+    return {
+      key: building.id,
+      title: building.name,
+      detail: formatCount(items.length, 'lift'),
+      items,
+    };
+  });
+}

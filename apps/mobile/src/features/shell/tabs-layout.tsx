@@ -1,0 +1,54 @@
+import { Tabs, type BottomTabNavigationOptions } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui';
+import { textStyles, usePalette } from '@/theme';
+
+const TAB_BAR_HEIGHT = 58;
+
+function getTabOptions(
+  title: string,
+  icon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={icon} size={25} color={focused ? 'accent' : 'muted'} />
+    ),
+  };
+}
+
+export function TabsLayout(): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.accent,
+        tabBarInactiveTintColor: palette.muted,
+        // The bar's height is fixed, so a scaled label would clip.
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        // The navigator's own weight would make Android fall back to Roboto.
+        tabBarLabelStyle: { ...textStyles.badge, fontWeight: 'normal' },
+        tabBarStyle: {
+          height: TAB_BAR_HEIGHT + insets.bottom,
+          backgroundColor: palette.canvas,
+          borderTopColor: palette.divider,
+          elevation: 0,
+        },
+      }}
+    >
+      <Tabs.Screen name="index" options={getTabOptions('Today', 'today')} />
+      <Tabs.Screen name="scan" options={getTabOptions('Scan', 'qr-code')} />
+      <Tabs.Screen name="lifts" options={getTabOptions('Lifts', 'business')} />
+      <Tabs.Screen
+        name="more"
+        options={getTabOptions('More', 'ellipsis-horizontal-circle-sharp')}
+      />
+    </Tabs>
+  );
+}

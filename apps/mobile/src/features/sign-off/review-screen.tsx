@@ -1,0 +1,138 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { AutosaveField } from '@/components/form/autosave-field';
+import {
+  Button,
+  Figure,
+  FigureRow,
+  Header,
+  Screen,
+  ScrollContent,
+  Section,
+  TextSection,
+  TitleBlock,
+} from '@/components/ui';
+import { canSubmit, countGrades } from '@/domain/checklist';
+import { formatDate, formatMinutes, getLocalDate } from '@/domain/dates';
+import { canEditJob, type JobDetail } from '@/domain/job-detail';
+import { JOB_TYPE_LABELS } from '@/domain/labels';
+import { joinDetails } from '@/domain/text';
+import { FailedItemsSection } from '@/features/jobs/failed-items-section';
+import { FailureFigure } from '@/features/jobs/job-figures';
+import { useJobNavigation } from '@/features/jobs/use-job-navigation';
+import { useCalendar } from '@/features/session/clock';
+import { SyncBadge } from '@/features/sync-status/sync-badge';
+
+import { ChangedItemsSection } from './changed-items-section';
+import { LabourField } from './labour-field';
+import { SignatureSection } from './signature-section';
+import { SignerSection } from './signer-section';
+import { useSheet, type SheetState } from './use-sheet';
+
+export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
+  const { job, entries, isAssigned } = detail;
+  const { timeZone, today } = useCalendar();
+  const state = useSheet(detail);
+  const { sheet, isLabourEdited, saveDraft } = state;
+  const counts = countGrades(entries);
+  const visitDate = job.startedAt
+    ? getLocalDate(job.startedAt, timeZone)
+    : today;
+  const canSignOff = isAssigned && job.status === 'in_progress';
+
+  return (
+    <Screen
+      footer={canSignOff && <ReviewFooter detail={detail} state={state} />}
+    >
+      <Header title="Job sheet" action={<SyncBadge />} />
+      <ScrollContent>
+        <TitleBlock
+          title={job.liftName}
+          subtitle={joinDetails(
+            job.buildingName,
+            JOB_TYPE_LABELS[job.type],
+            formatDate(visitDate),
+          )}
+        />
+        <FigureRow>
+          <Figure label="Passed" value={counts.pass} color="success" />
+          <FailureFigure label="Failed" count={counts.fail} />
+          <Figure label="N/A" value={counts.na} />
+        </FigureRow>
+        <ChangedItemsSection detail={detail} />
+        <FailedItemsSection detail={detail} />
+        {canEditJob(detail) ? (
+          <>
+            <Section title="Your notes">
+              <AutosaveField
+                label="Your notes"
+                isLabelHidden
+                placeholder="What you did, and anything that the manager should know"
+                multiline
+                value={sheet.technicianNotes}
+                onSave={(technicianNotes) => saveDraft({ technicianNotes })}
+              />
+            </Section>
+            <LabourField
+              minutes={sheet.labourMinutes}
+              isEdited={isLabourEdited}
+              onChange={(labourMinutes) => saveDraft({ labourMinutes })}
+            />
+          </>
+        ) : (
+          <>
+            <TextSection title="Notes" text={sheet.technicianNotes} />
+            <TextSection
+              title="Labour"
+              text={formatMinutes(sheet.labourMinutes)}
+            />
+          </>
+        )}
+        {canSignOff ? (
+          <SignerSection state={state} />
+        ) : (
+          <SignatureSection job={job} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function ReviewFooter({
+  detail,
+  state,
+}: {
+  detail: JobDetail;
+  state: SheetState;
+}): ReactNode {
+  const { job, entries } = detail;
+  const { beginSignOff } = useJobNavigation(detail);
+  // A pull can change the results while this screen is open.
+  if (!canSubmit(entries))
+    return (
+      <Button
+        label="Finish the checklist"
+        variant="primary"
+        onPress={beginSignOff}
+      />
+    );
+  if (!state.signer) {
+    return (
+      <Button
+        label="Add who signs"
+        icon="person-add"
+        variant="primary"
+        onPress={() => router.navigate(`/jobs/${job.id}/contact`)}
+      />
+    );
+  }
+  return (
+    <Button
+      label="Sign here"
+      icon="pencil"
+      variant="primary"
+      onPress={() => router.navigate(`/jobs/${job.id}/signature`)}
+    />
+  );
+}

@@ -1,0 +1,153 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef, useState, type ReactNode } from 'react';
+import type { Svg } from 'react-native-svg';
+
+import { MissingRecordScreen } from '@/components/query-content';
+import {
+  Button,
+  ButtonRow,
+  Header,
+  IconTile,
+  navigateBack,
+  Row,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Text,
+  TitleBlock,
+} from '@/components/ui';
+import { canSubmit, countGrades } from '@/domain/checklist';
+import { formatMinutes } from '@/domain/dates';
+import type { JobDetail } from '@/domain/job-detail';
+import type { JobView } from '@/domain/job-view';
+import { formatCount, joinDetails } from '@/domain/text';
+import { useSession } from '@/features/session/context';
+import { reportWriteFailure } from '@/features/session/local-write';
+import { useDiscardPrompt } from '@/hooks/use-discard-prompt';
+import { useScreenWakeLock } from '@/hooks/use-screen-wake-lock';
+import { useServices } from '@/services/context';
+import {
+  signSheet,
+  type DisplayedSheet,
+  type Signer,
+} from '@/sync/sign-off-actions';
+
+import { SignaturePad } from './signature-pad';
+import { SignedScreen } from './signed-screen';
+import { isBlankDrawing, type Stroke } from './strokes';
+import { useSheet } from './use-sheet';
+
+export function SignatureScreen({ detail }: { detail: JobDetail }): ReactNode {
+  const { job } = detail;
+  // Captured once: the signature is for the sheet that the signer has just been shown.
+  const [{ sheet, signer }] = useState(useSheet(detail));
+  if (job.signature) return <SignedScreen job={job} />;
+  if (!signer || job.status !== 'in_progress' || !canSubmit(sheet.entries)) {
+    return (
+      <MissingRecordScreen
+        title="Signature"
+        message="This job sheet is not ready to be signed."
+      />
+    );
+  }
+  return <SignatureForm job={job} sheet={sheet} signer={signer} />;
+}
+
+interface SignatureFormProps {
+  job: JobView;
+  sheet: DisplayedSheet;
+  signer: Signer;
+}
+
+function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
+  const { engine } = useSession();
+  const { images, playHaptic } = useServices();
+  const svgRef = useRef<Svg>(null);
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const [hasTriedBlank, setHasTriedBlank] = useState(false);
+  const isBlank = isBlankDrawing(strokes);
+  const counts = countGrades(sheet.entries);
+  useScreenWakeLock();
+  useDiscardPrompt(!isBlank);
+
+  const save = useMutation({
+    mutationFn: async (svg: Svg) =>
+      signSheet(engine, sheet, signer, await images.exportSvg(svg)),
+    onSuccess: () => playHaptic('success'),
+    onError: reportWriteFailure,
+  });
+
+  function confirmSignature(): void {
+    setHasTriedBlank(isBlank);
+    if (isBlank) playHaptic('error');
+    else if (svgRef.current) save.mutate(svgRef.current);
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {hasTriedBlank && isBlank && (
+            <Text
+              role="alert"
+              variant="captionStrong"
+              color="danger"
+              align="center"
+            >
+              Sign in the white box first.
+            </Text>
+          )}
+          <ButtonRow>
+            <Button
+              label="Clear"
+              isDisabled={save.isPending}
+              onPress={() => setStrokes([])}
+            />
+            <Button
+              label="Confirm"
+              icon="checkmark"
+              variant="primary"
+              isBusy={save.isPending || save.isSuccess}
+              onPress={confirmSignature}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <Header title="Signature" />
+      <ScrollContent>
+        <TitleBlock
+          label={`Signing for ${job.buildingName}`}
+          title={signer.name}
+        />
+        <RowGroup>
+          <Row
+            leading={
+              counts.fail > 0 ? (
+                <IconTile name="alert-circle" colorRole="warning" />
+              ) : (
+                <IconTile name="checkmark-circle" colorRole="success" />
+              )
+            }
+            title={job.liftName}
+            subtitle={joinDetails(
+              `${counts.pass} passed`,
+              formatCount(counts.fail, 'defect'),
+              formatMinutes(sheet.labourMinutes),
+            )}
+            onPress={navigateBack}
+          />
+        </RowGroup>
+        <SignaturePad
+          svgRef={svgRef}
+          strokes={strokes}
+          setStrokes={setStrokes}
+        />
+        <Text variant="caption" color="muted">
+          Your signature confirms that this visit took place and that you have
+          seen the job sheet. It does not approve any cost.
+        </Text>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import {
+  Button,
+  EmptyState,
+  Header,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  Section,
+} from '@/components/ui';
+import type { JobView } from '@/domain/job-view';
+import { SyncBadge } from '@/features/sync-status/sync-badge';
+import { JobRow } from '@/features/today/job-row';
+import { useAgenda } from '@/features/today/use-agenda';
+
+import { SignatureSection } from './signature-section';
+
+function returnToToday(): void {
+  router.dismissTo('/');
+}
+
+export function SignedScreen({ job }: { job: JobView }): ReactNode {
+  const { nextJob } = useAgenda();
+  return (
+    <Screen
+      footer={
+        <Button
+          label="Back to Today"
+          variant="primary"
+          onPress={returnToToday}
+        />
+      }
+    >
+      <Header
+        title={`Job ${job.jobNumber}`}
+        action={<SyncBadge />}
+        onBack={returnToToday}
+      />
+      <ScrollContent>
+        <EmptyState
+          icon="checkmark-circle"
+          colorRole="success"
+          title="Job signed"
+          message={`${job.liftName}, ${job.buildingName}`}
+        />
+        <SignatureSection job={job} />
+        {nextJob && (
+          <Section title="Next job">
+            <RowGroup>
+              <JobRow job={nextJob} />
+            </RowGroup>
+          </Section>
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { JobSummary } from '@/api/generated';
+import { Badge, Row, Text } from '@/components/ui';
+import { getJobTimestamp } from '@/domain/agenda';
+import { formatTime, formatTimeOrDate } from '@/domain/dates';
+import { JOB_TYPE_LABELS } from '@/domain/labels';
+import { joinDetails } from '@/domain/text';
+import { getJobAppearance } from '@/features/jobs/job-status';
+import { useCalendar } from '@/features/session/clock';
+
+interface JobRowProps {
+  job: JobSummary;
+  /** Shows the time even if the job is not today's, because the list names the day. */
+  isGroupedByDay?: boolean;
+}
+
+export function JobRow({ job, isGroupedByDay }: JobRowProps): ReactNode {
+  const calendar = useCalendar();
+  const timestamp = getJobTimestamp(job);
+  const timeLabel =
+    timestamp &&
+    (isGroupedByDay
+      ? formatTime(timestamp, calendar.timeZone)
+      : formatTimeOrDate(timestamp, calendar));
+  return (
+    <Row
+      leading={
+        timeLabel ? (
+          <Text
+            variant="bodyStrong"
+            color="neutral"
+            maxFontSizeMultiplier={1.2}
+            style={styles.time}
+          >
+            {timeLabel}
+          </Text>
+        ) : null
+      }
+      title={job.liftName}
+      subtitle={joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type])}
+      trailing={<Badge {...getJobAppearance(job)} />}
+      onPress={() => router.navigate(`/jobs/${job.id}`)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  time: { minWidth: 44, maxWidth: 60, flexShrink: 0 },
+});

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Badge,
+  Button,
+  Card,
+  SegmentedProgress,
+  Text,
+  TitleBlock,
+} from '@/components/ui';
+import { formatProgress, getSectionProgress } from '@/domain/checklist';
+import { formatDateTime, formatTimeOrDate } from '@/domain/dates';
+import type { JobDetail } from '@/domain/job-detail';
+import { JOB_TYPE_LABELS } from '@/domain/labels';
+import { formatCount, joinDetails } from '@/domain/text';
+import { getJobAppearance } from '@/features/jobs/job-status';
+import { useLocalJobDetail } from '@/features/jobs/queries';
+import { useJobNavigation } from '@/features/jobs/use-job-navigation';
+import { useCalendar } from '@/features/session/clock';
+import { space } from '@/theme';
+
+/** Starts or continues a job in one tap. */
+export function NextJobCard({ jobId }: { jobId: string }): ReactNode {
+  const detail = useLocalJobDetail(jobId);
+  return detail && <NextJobContent detail={detail} />;
+}
+
+function NextJobContent({ detail }: { detail: JobDetail }): ReactNode {
+  const { job, entries } = detail;
+  const calendar = useCalendar();
+  const { beginWork } = useJobNavigation(detail);
+  const buttonLabel = job.startedAt
+    ? `Continue · ${formatProgress(entries)} checked`
+    : `Start · ${formatCount(entries.length, 'check')}`;
+
+  return (
+    <Card>
+      <View style={styles.statusLine}>
+        <Badge {...getJobAppearance(job)} />
+        <Text variant="caption" color="muted">
+          {job.startedAt
+            ? `Started ${formatTimeOrDate(job.startedAt, calendar)}`
+            : job.scheduledAt && formatDateTime(job.scheduledAt, calendar)}
+        </Text>
+      </View>
+      <TitleBlock
+        title={job.liftName}
+        subtitle={joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type])}
+      />
+      {job.instructions ? (
+        <Text variant="caption" color="neutral" numberOfLines={3}>
+          From the office: {job.instructions}
+        </Text>
+      ) : null}
+      {job.startedAt ? (
+        <SegmentedProgress
+          label="Checklist progress"
+          segments={getSectionProgress(entries)}
+        />
+      ) : null}
+      <Button label={buttonLabel} variant="primary" onPress={beginWork} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,19 @@
+import { drizzle } from 'drizzle-orm/expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { DatabaseService } from '../types';
+
+export const databases: DatabaseService = {
+  async openDatabase(name) {
+    const connection = await openDatabaseAsync(name);
+    // FULL makes each commit survive a flat battery, at one fsync in WAL mode.
+    await connection.execAsync(
+      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;',
+    );
+    return {
+      database: drizzle(connection),
+      close: () => connection.closeAsync(),
+    };
+  },
+  deleteDatabase: (name) => deleteDatabaseAsync(name),
+};

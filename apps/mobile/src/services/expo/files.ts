@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStorage } from '../types';
+
+function prepareDestination(path: string): File {
+  const file = new File(Paths.document, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const files: FileStorage = {
+  async moveFile(sourceUri, path) {
+    await new File(sourceUri).move(prepareDestination(path));
+  },
+  async writeBase64File(base64, path) {
+    prepareDestination(path).write(base64, { encoding: 'base64' });
+  },
+  findFileUri(path) {
+    const file = new File(Paths.document, path);
+    return file.exists ? file.uri : null;
+  },
+  getFileBlob: (path) => new File(Paths.document, path),
+  deleteFile(path) {
+    const file = new File(Paths.document, path);
+    if (file.exists) file.delete();
+  },
+  deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) directory.delete();
+  },
+};

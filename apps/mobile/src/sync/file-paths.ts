@@ -1,0 +1,24 @@
+export function getUserDirectory(userId: string): string {
+  return `media/${userId}`;
+}
+
+/** Returns the directory of a job's or a ticket's files. */
+export function getQueueDirectory(userId: string, queueKey: string): string {
+  return `${getUserDirectory(userId)}/${queueKey}`;
+}
+
+export function getPhotoPath(
+  userId: string,
+  jobId: string,
+  photoId: string,
+): string {
+  return `${getQueueDirectory(userId, jobId)}/${photoId}.jpg`;
+}
+
+export function getSignaturePath(
+  userId: string,
+  jobId: string,
+  signatureId: string,
+): string {
+  return `${getQueueDirectory(userId, jobId)}/${signatureId}.png`;
+}

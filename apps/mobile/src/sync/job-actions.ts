@@ -1,0 +1,122 @@
+// A technician's changes to a job. Each is committed to the outbox before it returns.
+import type { ContactResponse } from '@/api/generated';
+import { findLocalJob } from '@/db/jobs';
+import { deleteOutboxRows, enqueueMutation, listOutboxRows } from '@/db/outbox';
+import { writeSheetDraft, type SheetDraft } from '@/db/sheet-drafts';
+import { MAX_PHOTO_EDGE_PIXELS } from '@/domain/limits';
+import type { ItemResult, Mutation } from '@/domain/mutations';
+
+import { getPhotoPath } from './file-paths';
+import type { SyncEngine } from './sync-engine';
+
+export type ResultChange = Partial<Omit<ItemResult, 'itemId' | 'updatedAt'>>;
+
+function commitMutation(
+  engine: SyncEngine,
+  jobId: string,
+  mutation: Mutation,
+): void {
+  engine.commitWrite(() => {
+    enqueueMutation(engine.context.database, jobId, mutation);
+  });
+}
+
+export function startJob(engine: SyncEngine, jobId: string): void {
+  commitMutation(engine, jobId, {
+    type: 'startJob',
+    startedAt: engine.getTimestamp(),
+  });
+}
+
+export function saveResult(
+  engine: SyncEngine,
+  jobId: string,
+  itemId: string,
+  change: ResultChange,
+): void {
+  const previous = findLocalJob(engine.context.database, jobId)?.job
+    .resultsByItemId[itemId];
+  // An edit must win over the value that it replaces, whatever the clocks say.
+  const updatedAtMs = Math.max(
+    engine.getTimeMs(),
+    previous ? Date.parse(previous.updatedAt) + 1 : 0,
+  );
+  const result = {
+    itemId,
+    grade: previous?.grade ?? 'unset',
+    note: previous?.note ?? '',
+    ...change,
+    updatedAt: new Date(updatedAtMs).toISOString(),
+  };
+  commitMutation(engine, jobId, { type: 'saveResult', result });
+}
+
+export async function addPhoto(
+  engine: SyncEngine,
+  jobId: string,
+  itemId: string,
+  sourceUri: string,
+): Promise<void> {
+  const { files, images, userId, createId } = engine.context;
+  const { uri, width, height } = await images.resizePhoto(
+    sourceUri,
+    MAX_PHOTO_EDGE_PIXELS,
+  );
+  const photo = {
+    id: createId(),
+    itemId,
+    width,
+    height,
+    takenAt: engine.getTimestamp(),
+  };
+  const filePath = getPhotoPath(userId, jobId, photo.id);
+  await files.moveFile(uri, filePath);
+  const byteCount = files.getFileBlob(filePath).size;
+  commitMutation(engine, jobId, {
+    type: 'addPhoto',
+    photo,
+    filePath,
+    byteCount,
+  });
+}
+
+export function removePhoto(
+  engine: SyncEngine,
+  jobId: string,
+  photoId: string,
+): void {
+  const { database, files, userId } = engine.context;
+  const uploadRow = listOutboxRows(database, jobId).find(
+    ({ mutation }) =>
+      mutation.type === 'addPhoto' && mutation.photo.id === photoId,
+  );
+  engine.commitWrite(() => {
+    if (uploadRow) deleteOutboxRows(database, [uploadRow]);
+    if (!uploadRow || uploadRow.wasSent)
+      enqueueMutation(database, jobId, { type: 'deletePhoto', photoId });
+  });
+  files.deleteFile(getPhotoPath(userId, jobId, photoId));
+}
+
+/** Adds a contact on site and selects it as the job's signer. */
+export function addContact(
+  engine: SyncEngine,
+  jobId: string,
+  values: Omit<ContactResponse, 'id' | 'lastSignedAt'>,
+): void {
+  const { database, createId } = engine.context;
+  const contact = { ...values, id: createId() };
+  engine.commitWrite(() => {
+    enqueueMutation(database, jobId, { type: 'addContact', contact });
+    writeSheetDraft(database, jobId, { contactId: contact.id });
+  });
+}
+
+export function saveSheetDraft(
+  engine: SyncEngine,
+  jobId: string,
+  values: Partial<SheetDraft>,
+): void {
+  writeSheetDraft(engine.context.database, jobId, values);
+  engine.context.onChange('work');
+}

@@ -1,0 +1,78 @@
+import type { Database } from '@/db/database';
+import { deleteOutboxRows, enqueueMutation, listOutboxRows } from '@/db/outbox';
+import { writeSheetDraft } from '@/db/sheet-drafts';
+import type { ChecklistEntry } from '@/domain/checklist';
+import { isSignOff } from '@/domain/mutations';
+import { getDisplayedResult } from '@/domain/sheet-changes';
+
+import { getSignaturePath } from './file-paths';
+import type { SyncEngine } from './sync-engine';
+
+/** A job sheet exactly as the screen showed it. */
+export interface DisplayedSheet {
+  jobId: string;
+  /** Null until the sheet has been submitted. */
+  sheetId: string | null;
+  entries: ChecklistEntry[];
+  technicianNotes: string;
+  labourMinutes: number;
+}
+
+export interface Signer {
+  id: string;
+  name: string;
+}
+
+/** Submits `sheet` if necessary and signs it, in one transaction. */
+export async function signSheet(
+  engine: SyncEngine,
+  sheet: DisplayedSheet,
+  signer: Signer,
+  base64Png: string,
+): Promise<void> {
+  const { database, files, userId, createId } = engine.context;
+  const id = createId();
+  const filePath = getSignaturePath(userId, sheet.jobId, id);
+  await files.writeBase64File(base64Png, filePath);
+
+  engine.commitWrite(() => {
+    deleteRefusedSignOff(database, sheet.jobId);
+    const signature = {
+      id,
+      sheetId: sheet.sheetId ?? enqueueSubmission(engine, sheet),
+      contactId: signer.id,
+      signerName: signer.name,
+      signedAt: engine.getTimestamp(),
+    };
+    enqueueMutation(database, sheet.jobId, {
+      type: 'signJob',
+      signature,
+      filePath,
+    });
+  });
+}
+
+/** Returns the new sheet's id. */
+function enqueueSubmission(engine: SyncEngine, sheet: DisplayedSheet): string {
+  const submission = {
+    sheetId: engine.context.createId(),
+    submittedAt: engine.getTimestamp(),
+    labourMinutes: sheet.labourMinutes,
+    technicianNotes: sheet.technicianNotes,
+    results: sheet.entries.map(getDisplayedResult),
+  };
+  const { database } = engine.context;
+  enqueueMutation(database, sheet.jobId, { type: 'submitJob', submission });
+  // If the sheet is refused hours later, its labour must not have kept running.
+  writeSheetDraft(database, sheet.jobId, {
+    labourMinutes: sheet.labourMinutes,
+  });
+  return submission.sheetId;
+}
+
+function deleteRefusedSignOff(database: Database, jobId: string): void {
+  const refusedRows = listOutboxRows(database, jobId).filter(
+    (row) => row.state === 'refused' && isSignOff(row.mutation),
+  );
+  deleteOutboxRows(database, refusedRows);
+}

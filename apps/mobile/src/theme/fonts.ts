@@ -1,0 +1,13 @@
+// Imported by weight, so that the bundle holds only these files.
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import type { FontSource } from 'expo-font';
+
+export const fontSources: Record<string, FontSource> = {
+  Figtree_400Regular,
+  Figtree_600SemiBold,
+  Figtree_700Bold,
+  ...Ionicons.font,
+};

@@ -1,0 +1,3 @@
+export * from './color-scheme';
+export * from './palettes';
+export * from './tokens';

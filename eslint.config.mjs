@@ -1,0 +1,79 @@
+import { defineConfig, globalIgnores } from 'eslint/config';
+import expoConfig from 'eslint-config-expo/flat.js';
+import globals from 'globals';
+import { configs as typescriptConfigs } from 'typescript-eslint';
+
+const SOURCE_DIRECTORY = './apps/mobile/src';
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'apps/*/tests/**', 'e2e/**'];
+
+// A directory may import only from its own layer and the layers after it.
+const LAYERS = [
+  ['app'],
+  ['features'],
+  ['sync', 'components'],
+  ['hooks', 'store'],
+  ['db', 'api', 'services', 'domain', 'theme'],
+];
+
+const getPaths = (directories) =>
+  directories.map((directory) => `${SOURCE_DIRECTORY}/${directory}`);
+const layerZones = LAYERS.slice(1).map((layer, index) => ({
+  target: getPaths(layer),
+  from: getPaths(LAYERS.slice(0, index + 1).flat()),
+}));
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    '**/.venv',
+    '**/expo-env.d.ts',
+    'apps/mobile/drizzle',
+    `${SOURCE_DIRECTORY}/api/generated`,
+  ]),
+  expoConfig,
+  {
+    languageOptions: { globals: globals.node },
+    settings: {
+      'import/internal-regex': '^@(tests|dev)?/',
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+    },
+    rules: {
+      'import/order': [
+        'error',
+        {
+          groups: [
+            ['builtin', 'external'],
+            'internal',
+            ['parent', 'sibling', 'index'],
+          ],
+          alphabetize: { order: 'asc' },
+          'newlines-between': 'always',
+        },
+      ],
+      // These parse every imported package, which is slow, and tsc checks the same.
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['**/*.{ts,tsx}'], extends: [typescriptConfigs.strict] },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: [...layerZones, { target: './apps', from: './dev' }],
+        },
+      ],
+    },
+  },
+);
