@@ -1,6 +1,6 @@
 """Creates the demo firm's plans and jobs, dated relative to today."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, datetime, time, timedelta
 from random import Random
 from uuid import UUID
@@ -48,7 +48,8 @@ class DemoScheduler:
             for key in self.lifts
             if key != SUSPENDED_LIFT_KEY
         }
-        await due_visits["Calder House/Passenger Lift 2"].grade_items(
+        current_visit = replace(due_visits["Calder House/Passenger Lift 2"], started_at=self.context.now - timedelta(minutes=38))
+        await current_visit.grade_items(
             "Emergency light works", item_count=15
         )
         await self.create_unplanned_jobs()

@@ -1,8 +1,8 @@
 // Draws on a signing page, applies one interruption, checks the drawing, and approves.
+import { chromium } from '@playwright/test';
 import assert from 'node:assert/strict';
 import { argv } from 'node:process';
 
-import { chromium } from '@playwright/test';
 
 const [executablePath, signingUrl, signerName, interruptionName] =
   argv.slice(2);

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { argv, stdout } from 'node:process';
-
 import { SMTPServer } from 'smtp-server';
 
 const [outputDirectory, expectedPassword, refusedAddress] = argv.slice(2);

@@ -1,0 +1,25 @@
+// Runs the app in a browser, with stand-ins for everything that needs a phone.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Suspense, use, type ReactNode } from 'react';
+
+import { AppRoot } from '@/app-root';
+
+import { createPreviewServices } from './stand-ins';
+
+const servicesPromise = createPreviewServices();
+
+function LoadedApp(): ReactNode {
+  return <AppRoot services={use(servicesPromise)} />;
+}
+
+function PreviewApp(): ReactNode {
+  return (
+    <Suspense>
+      <LoadedApp />
+    </Suspense>
+  );
+}
+
+registerRootComponent(PreviewApp);
