@@ -1,23 +1,41 @@
 // What the browser tests, the screenshots and the benchmarks share.
+import type {
+  BrowserContextOptions,
+  LaunchOptions,
+  Locator,
+} from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import path from 'node:path';
-import type { BrowserContextOptions, LaunchOptions, Locator, Page } from '@playwright/test';
 import sirv from 'sirv';
 
-import { reservePort, ROOT_DIRECTORY, type ServerProcess } from '../server-process';
+import {
+  reservePort,
+  ROOT_DIRECTORY,
+  type ServerProcess,
+} from '../server-process';
 
-export const PHONE_OPTIONS: BrowserContextOptions = { viewport: { width: 390, height: 844 }, hasTouch: true, colorScheme: 'dark' };
+export const PHONE_OPTIONS: BrowserContextOptions = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  colorScheme: 'dark',
+};
 
 export function getLaunchOptions(): LaunchOptions {
-  return { executablePath: process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim() };
+  return {
+    executablePath:
+      process.env.CHROMIUM_PATH ??
+      execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+  };
 }
 
 /** Serves the preview that `npm run export --workspace dev/preview` has built. */
 export async function servePreview(): Promise<ServerProcess> {
   const port = await reservePort();
-  const server = createServer(sirv(path.join(ROOT_DIRECTORY, 'dev/preview/dist'), { single: true }));
+  const server = createServer(
+    sirv(path.join(ROOT_DIRECTORY, 'dev/preview/dist'), { single: true }),
+  );
   await once(server.listen(port, '127.0.0.1'), 'listening');
   return {
     url: `http://127.0.0.1:${port}`,
@@ -26,12 +44,6 @@ export async function servePreview(): Promise<ServerProcess> {
       await once(server.close(), 'close');
     },
   };
-}
-
-/** Shows `code` to the preview's scanner stand-in. */
-export async function scanCode(page: Page, code: string): Promise<void> {
-  await page.getByLabel('Label to scan').waitFor({ state: 'attached' });
-  await page.evaluate((detail) => dispatchEvent(new CustomEvent('scan', { detail })), code);
 }
 
 export async function drawSignature(pad: Locator): Promise<void> {

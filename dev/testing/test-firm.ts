@@ -8,7 +8,8 @@ import {
 } from '@/api/client';
 import * as api from '@/api/generated';
 
-export const TEST_PASSWORD = 'correct horse battery';
+/** Also the password of the demo firm's users. */
+export const TEST_PASSWORD = 'sheave-demo';
 
 export const ALARM_ITEM = 'Alarm works';
 export const DOORS_ITEM = 'Doors reopen';

@@ -1,12 +1,20 @@
 // Captures the demo firm's screens into screenshots/<variant>/.
 // Usage: npm run screenshots -- [scenario...] [--variant dark] [--variant light-small]
+import { chromium, type BrowserContextOptions } from '@playwright/test';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { chromium, type BrowserContextOptions } from '@playwright/test';
 
-import { reservePort, ROOT_DIRECTORY, startDevServer } from '@dev/server-process';
-import { getLaunchOptions, PHONE_OPTIONS, servePreview } from '@dev/testing/browser';
+import {
+  reservePort,
+  ROOT_DIRECTORY,
+  startDevServer,
+} from '@dev/server-process';
+import {
+  getLaunchOptions,
+  PHONE_OPTIONS,
+  servePreview,
+} from '@dev/testing/browser';
 
 import { ScreenDriver, type Scenario } from './screen-driver';
 
@@ -19,12 +27,30 @@ const VARIANTS: Record<string, BrowserContextOptions> = {
 };
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 
-async function captureScenario(previewUrl: string, scenarioName: string, variantName: string): Promise<void> {
-  const { captureScreens }: { captureScreens: Scenario } = await import(path.join(SCENARIO_DIRECTORY, `${scenarioName}.ts`));
-  const server = await startDevServer(await reservePort(), ['--database', 'temporary']);
+async function captureScenario(
+  previewUrl: string,
+  scenarioName: string,
+  variantName: string,
+): Promise<void> {
+  const { captureScreens }: { captureScreens: Scenario } = await import(
+    path.join(SCENARIO_DIRECTORY, `${scenarioName}.ts`)
+  );
+  const server = await startDevServer(await reservePort(), [
+    '--database',
+    'temporary',
+  ]);
   const browser = await chromium.launch(getLaunchOptions());
-  const page = await browser.newPage({ ...PHONE_OPTIONS, ...VARIANTS[variantName], baseURL: previewUrl, deviceScaleFactor: 2 });
-  const driver = new ScreenDriver(page, server.url, path.join(ROOT_DIRECTORY, 'screenshots', variantName, scenarioName));
+  const page = await browser.newPage({
+    ...PHONE_OPTIONS,
+    ...VARIANTS[variantName],
+    baseURL: previewUrl,
+    deviceScaleFactor: 2,
+  });
+  const driver = new ScreenDriver(
+    page,
+    server.url,
+    path.join(ROOT_DIRECTORY, 'screenshots', variantName, scenarioName),
+  );
   try {
     await driver.openApp();
     await captureScreens(driver);
@@ -39,14 +65,25 @@ async function captureScenario(previewUrl: string, scenarioName: string, variant
 
 async function captureAll(): Promise<void> {
   const { values, positionals } = parseArgs({
-    options: { variant: { type: 'string', multiple: true, default: Object.keys(VARIANTS) } },
+    options: {
+      variant: {
+        type: 'string',
+        multiple: true,
+        default: Object.keys(VARIANTS),
+      },
+    },
     allowPositionals: true,
   });
-  const allScenarioNames = readdirSync(SCENARIO_DIRECTORY).map((fileName) => path.parse(fileName).name);
+  const allScenarioNames = readdirSync(SCENARIO_DIRECTORY).map(
+    (fileName) => path.parse(fileName).name,
+  );
   const preview = await servePreview();
   try {
-    for (const scenarioName of positionals.length > 0 ? positionals : allScenarioNames) {
-      for (const variantName of values.variant) await captureScenario(preview.url, scenarioName, variantName);
+    for (const scenarioName of positionals.length > 0
+      ? positionals
+      : allScenarioNames) {
+      for (const variantName of values.variant)
+        await captureScenario(preview.url, scenarioName, variantName);
     }
   } finally {
     await preview.stopServer();

@@ -1,4 +1,3 @@
-
 import pytest
 import sqlalchemy as sa
 from fastapi.testclient import TestClient

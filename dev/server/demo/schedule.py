@@ -48,10 +48,11 @@ class DemoScheduler:
             for key in self.lifts
             if key != SUSPENDED_LIFT_KEY
         }
-        current_visit = replace(due_visits["Calder House/Passenger Lift 2"], started_at=self.context.now - timedelta(minutes=38))
-        await current_visit.grade_items(
-            "Emergency light works", item_count=15
+        current_visit = replace(
+            due_visits["Calder House/Passenger Lift 2"],
+            started_at=self.context.now - timedelta(minutes=38),
         )
+        await current_visit.grade_items("Emergency light works", item_count=15)
         await self.create_unplanned_jobs()
 
         suspended_lift = self.lifts[SUSPENDED_LIFT_KEY].lift

@@ -4,7 +4,9 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.page.getByRole('button', { name: 'Sign in' }).waitFor();
   await driver.captureScreen('sign-in');
   await driver.setOffline(true);
-  await driver.signIn('maya.brooks@example.com');
+  await driver.fillField('E-mail', 'maya.brooks@example.com');
+  await driver.fillField('Password', 'correct horse battery');
+  await driver.tapButton('Sign in');
   await driver.captureScreen('sign-in-offline');
   await driver.setOffline(false);
   await driver.tapButton('I have an invite code');

@@ -1,5 +1,3 @@
-import { scanCode } from '@dev/testing/browser';
-
 import { TECHNICIAN_EMAIL, type ScreenDriver } from '../screen-driver';
 
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
@@ -15,7 +13,7 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
 
   await driver.openTab('Scan');
   await driver.captureScreen('scan');
-  await scanCode(driver.page, 'https://example.com');
+  await driver.scanCode('https://example.com');
   await driver.captureScreen('scan-unknown');
   await driver.tapButton('Type the lift ID');
   await driver.setOffline(true);
@@ -35,7 +33,9 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.scrollDown(600);
   await driver.captureScreen('lift-history');
 
-  await driver.page.evaluate(() => localStorage.setItem('cameraPermission', 'denied'));
+  await driver.page.evaluate(() =>
+    localStorage.setItem('cameraPermission', 'denied'),
+  );
   await driver.page.goto('/scan');
   await driver.page.getByText('Camera access is off').waitFor();
   await driver.captureScreen('scan-without-camera');

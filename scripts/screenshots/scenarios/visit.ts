@@ -1,10 +1,10 @@
-import { drawSignature } from '@dev/testing/browser';
-
 import { TECHNICIAN_EMAIL, type ScreenDriver } from '../screen-driver';
 
 async function passRemainingItems({ page }: ScreenDriver): Promise<void> {
   const nextButton = page.getByRole('button', { name: 'Go to next' });
-  const ungradedItems = page.getByRole('radiogroup').filter({ hasNot: page.getByRole('radio', { checked: true }) });
+  const ungradedItems = page
+    .getByRole('radiogroup')
+    .filter({ hasNot: page.getByRole('radio', { checked: true }) });
   while (await nextButton.isVisible()) {
     if ((await ungradedItems.count()) === 0) await nextButton.click();
     await ungradedItems.first().getByRole('radio').first().click();
@@ -14,7 +14,6 @@ async function passRemainingItems({ page }: ScreenDriver): Promise<void> {
 
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.signIn(TECHNICIAN_EMAIL);
-  await driver.page.getByRole('button', { name: 'Synced' }).waitFor();
   await driver.captureScreen('today');
   await driver.setOffline(true);
   await driver.tapButton(/Passenger Lift 2/);
@@ -28,7 +27,10 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.tapRadio('Pass: Inspection controls');
   await driver.tapRadio('Fail: Door operator');
   await driver.fillField('Note: Door operator', 'Drive belt is cracked.');
-  await driver.page.getByRole('button', { name: 'Add photo' }).filter({ hasText: 'Add photo' }).click();
+  await driver.page
+    .getByRole('button', { name: 'Add photo' })
+    .filter({ hasText: 'Add photo' })
+    .click();
   await driver.captureScreen('camera');
   await driver.tapButton('Take photo');
   await driver.tapButton('Photo: Waiting to upload');
@@ -41,14 +43,17 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
 
   await passRemainingItems(driver);
   await driver.tapButton('Submit for sign-off');
-  await driver.fillField('Your notes', 'Cleaned sills and topped up the oilers.');
+  await driver.fillField(
+    'Your notes',
+    'Cleaned sills and topped up the oilers.',
+  );
   await driver.captureScreen('job-sheet');
   await driver.tapButton('Add a contact');
   await driver.tapButton('Save contact');
   await driver.captureScreen('contact-errors');
   await driver.goBack();
   await driver.tapButton('Sign here');
-  await drawSignature(driver.page.getByRole('img', { name: 'Signature pad' }));
+  await driver.drawSignature();
   await driver.captureScreen('signature');
   await driver.tapButton('Confirm');
   await driver.captureScreen('signed');

@@ -3,7 +3,6 @@ import { chromium } from '@playwright/test';
 import assert from 'node:assert/strict';
 import { argv } from 'node:process';
 
-
 const [executablePath, signingUrl, signerName, interruptionName] =
   argv.slice(2);
 

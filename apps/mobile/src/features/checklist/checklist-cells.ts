@@ -38,8 +38,9 @@ export function buildCells(
   return cells;
 }
 
-/** Returns the sections that are fully graded and have no failed item. */
-export function listPassedSections(entries: ChecklistEntry[]): string[] {
+/** While items remain to grade, returns the complete sections with no failed item. */
+export function listSectionsToCollapse(entries: ChecklistEntry[]): string[] {
+  if (entries.every(({ grade }) => grade !== 'unset')) return [];
   return [...groupBy(entries, (entry) => entry.section)]
     .filter(([, sectionEntries]) =>
       sectionEntries.every(({ grade }) => grade === 'pass' || grade === 'na'),

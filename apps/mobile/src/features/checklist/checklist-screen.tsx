@@ -22,7 +22,7 @@ import { useServices } from '@/services/context';
 import { startJob } from '@/sync/job-actions';
 import { contentColumn, space } from '@/theme';
 
-import { listPassedSections, type ChecklistCell } from './checklist-cells';
+import type { ChecklistCell } from './checklist-cells';
 import { ChecklistSummary } from './checklist-summary';
 import { EditableItemCard } from './editable-item-card';
 import { ReadOnlyItemCard } from './read-only-item-card';
@@ -38,10 +38,8 @@ export function ChecklistScreen({ detail }: { detail: JobDetail }): ReactNode {
     showProblems === 'true',
   );
   const isEditable = canEditJob(detail);
-  const { listRef, cells, toggleSection, revealEntry } = useChecklistList(
-    entries,
-    () => (isEditable ? listPassedSections(entries) : []),
-  );
+  const { listRef, cells, toggleSection, revealEntry } =
+    useChecklistList(entries);
   useScreenWakeLock();
 
   const ungradedEntries = entries.filter((entry) => entry.grade === 'unset');

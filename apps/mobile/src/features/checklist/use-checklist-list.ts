@@ -10,7 +10,11 @@ import {
 
 import type { ChecklistEntry } from '@/domain/checklist';
 
-import { buildCells, type ChecklistCell } from './checklist-cells';
+import {
+  buildCells,
+  listSectionsToCollapse,
+  type ChecklistCell,
+} from './checklist-cells';
 
 interface ChecklistList {
   listRef: RefObject<FlashListRef<ChecklistCell> | null>;
@@ -21,13 +25,10 @@ interface ChecklistList {
 }
 
 /** Sections never collapse by themselves, which would move rows under the thumb. */
-export function useChecklistList(
-  entries: ChecklistEntry[],
-  getInitiallyCollapsed: () => string[],
-): ChecklistList {
+export function useChecklistList(entries: ChecklistEntry[]): ChecklistList {
   const listRef = useRef<FlashListRef<ChecklistCell>>(null);
-  const [collapsedSections, setCollapsedSections] = useState(
-    getInitiallyCollapsed,
+  const [collapsedSections, setCollapsedSections] = useState(() =>
+    listSectionsToCollapse(entries),
   );
   // A new object for each request, so that the same item can be requested twice.
   const [scrollRequest, setScrollRequest] = useState<{ itemId: string } | null>(

@@ -13,7 +13,6 @@ import { formatProgress, getSectionProgress } from '@/domain/checklist';
 import type { JobDetail } from '@/domain/job-detail';
 import { space } from '@/theme';
 
-
 export function ChecklistSection({
   detail: { job, templateName, entries },
 }: {

@@ -4,7 +4,6 @@ import { IconTile, Row, RowGroup, Section } from '@/components/ui';
 import type { JobDetail } from '@/domain/job-detail';
 import { PhotoThumbnail } from '@/features/photos/photo-thumbnail';
 
-
 export function FailedItemsSection({
   detail: { job, entries },
 }: {

@@ -7,7 +7,6 @@ import type { JobDetail } from '@/domain/job-detail';
 import { getLabourMinutes, type JobView } from '@/domain/job-view';
 import { useCalendar, useNowMs } from '@/features/session/clock';
 
-
 export function LabourFigure({ job }: { job: JobView }): ReactNode {
   const nowMs = useNowMs();
   return (

@@ -8,7 +8,6 @@ import { attemptLocalWrite } from '@/features/session/local-write';
 import { useServices } from '@/services/context';
 import { startJob } from '@/sync/job-actions';
 
-
 interface JobNavigation {
   /** Starts the job if necessary, then opens its checklist. */
   beginWork: () => void;

@@ -9,10 +9,10 @@ import type { ApiError } from '@/api/errors';
 import { logOut, type SessionResponse } from '@/api/generated';
 import type { AppServices } from '@/services/types';
 import { dismissDialog } from '@/store/dialog';
+import { deleteUserData } from '@/sync/user-data';
 
 import {
   credentialSchema,
-  deleteLocalData,
   openSession,
   type Credential,
   type Session,
@@ -72,7 +72,7 @@ export class SessionManager {
     logOut({ client: this.createClient(session.token) }).catch(() => undefined);
     this.endSession(null, async () => {
       const { hasUnsentWork } = await session.closeSession();
-      if (!hasUnsentWork) await deleteLocalData(this.services, session.userId);
+      if (!hasUnsentWork) await deleteUserData(this.services, session.userId);
     });
   }
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { Svg } from 'react-native-svg';
 
 import { MissingRecordScreen } from '@/components/query-content';
@@ -41,7 +42,16 @@ export function SignatureScreen({ detail }: { detail: JobDetail }): ReactNode {
   const { job } = detail;
   // Captured once: the signature is for the sheet that the signer has just been shown.
   const [{ sheet, signer }] = useState(useSheet(detail));
-  if (job.signature) return <SignedScreen job={job} />;
+  const isSigned = job.signature !== null;
+  const [wasSigned, setWasSigned] = useState(isSigned);
+  if (isSigned && !wasSigned) setWasSigned(true);
+
+  // The server has refused the sign-off. Job detail gives the reason.
+  useEffect(() => {
+    if (wasSigned && !isSigned) router.dismissTo(`/jobs/${job.id}`);
+  }, [wasSigned, isSigned, job.id]);
+
+  if (wasSigned) return isSigned && <SignedScreen job={job} />;
   if (!signer || job.status !== 'in_progress' || !canSubmit(sheet.entries)) {
     return (
       <MissingRecordScreen

@@ -1,0 +1,102 @@
+import { screen } from '@testing-library/react-native';
+
+import { createJob, createVisit } from '@dev/testing/test-firm';
+import {
+  launchApp,
+  launchSignedIn,
+  pressButton,
+  pressRadio,
+} from '@tests/render-app';
+import { API_URL, createTestPhone } from '@tests/test-phone';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+let visit;
+
+beforeEach(async () => {
+  visit = await createVisit(API_URL);
+});
+
+test('a row shows the lift, building, type and status', async () => {
+  await launchSignedIn(visit.technician);
+
+  expect(
+    await screen.findByRole('button', { name: /Passenger Lift 2/ }),
+  ).toHaveTextContent(/Calder House · Routine.*Scheduled/);
+});
+
+test('Today opens from the phone after a restart with no connection', async () => {
+  const phone = await launchSignedIn(visit.technician);
+  phone.network.setOnline(false);
+
+  await launchApp(phone);
+
+  expect(
+    await screen.findByRole('button', { name: 'Start · 3 checks' }),
+  ).toBeVisible();
+});
+
+test('a first launch with no connection continues when it returns', async () => {
+  const phone = createTestPhone();
+  phone.network.setOnline(false);
+  await launchSignedIn(visit.technician, '/', phone);
+  await screen.findByText("Couldn't download your jobs");
+
+  phone.network.setOnline(true);
+
+  expect(
+    await screen.findByRole('button', { name: 'Start · 3 checks' }),
+  ).toBeVisible();
+});
+
+test('a status chip hides jobs with other statuses', async () => {
+  await launchSignedIn(visit.technician);
+
+  await pressRadio('Signed');
+
+  expect(await screen.findByText('No matches')).toBeVisible();
+});
+
+test('the Open chip counts and lists the jobs without a date', async () => {
+  await createJob(visit, { type: 'repair', scheduledAt: null });
+  await launchSignedIn(visit.technician);
+
+  await pressRadio('Open · 1');
+
+  expect(await screen.findByText('Calder House · Repair')).toBeVisible();
+});
+
+test.each([
+  [/1 missed job/, -2],
+  [/Upcoming/, 2],
+])(
+  '%s leads to a job that is %i days from today',
+  async (linkName, dayOffset) => {
+    await createJob(visit, {
+      type: 'repair',
+      scheduledAt: new Date(Date.now() + dayOffset * DAY_MS).toISOString(),
+    });
+    await launchSignedIn(visit.technician);
+
+    await pressButton(linkName);
+
+    expect(await screen.findByText('Calder House · Repair')).toBeVisible();
+  },
+);
+
+test('a new assignment appears without a tap', async () => {
+  await launchSignedIn(visit.technician);
+
+  await createJob(visit, { type: 'callout' });
+
+  expect(await screen.findByText('Calder House · Call-out')).toBeVisible();
+});
+
+test("Job detail calls the building's contact", async () => {
+  const phone = await launchSignedIn(visit.technician);
+  await pressButton(/Passenger Lift 2/);
+
+  await pressButton('Call Priya Nair');
+
+  expect(phone.services.links.openUrl).toHaveBeenCalledWith('tel:01134960200');
+});
