@@ -31,9 +31,11 @@ class LiftCreate(ApiModel):
     name: Name
     type: LiftType
     manufacturer: ShortText = ""
+    registration_number: ShortText = ""
     floors_served: FloorCount | None = None
     last_inspection_at: CalendarDate | None = None
     next_due_at: CalendarDate | None = None
+    certificate_expires_at: CalendarDate | None = None
 
 
 class LiftUpdate(PatchModel):
@@ -41,9 +43,11 @@ class LiftUpdate(PatchModel):
     name: Omittable[Name] = None
     type: Omittable[LiftType] = None
     manufacturer: Omittable[ShortText] = None
+    registration_number: Omittable[ShortText] = None
     floors_served: FloorCount | None = None
     last_inspection_at: CalendarDate | None = None
     next_due_at: CalendarDate | None = None
+    certificate_expires_at: CalendarDate | None = None
     suspended: Omittable[bool] = None
 
 
@@ -56,9 +60,11 @@ class LiftResponse(ApiModel):
     short_code: str
     type: LiftType
     manufacturer: str
+    registration_number: str
     floors_served: int | None
     compliance_status: ComplianceStatus
     suspended_at: datetime | None
     last_inspection_at: date | None
     next_due_at: date | None
+    certificate_expires_at: date | None
     created_at: datetime

@@ -37,6 +37,8 @@ class Lift(ArchivableRecord, table=True):
     type: LiftType = Field(sa_type=create_enum_type(LiftType))
     manufacturer: str = ""
     floors_served: int | None = None
+    registration_number: str = ""
+    certificate_expires_at: date | None = None
     suspended_at: datetime | None = None
     last_inspection_at: date | None = None
     next_due_at: date | None = None
