@@ -1,7 +1,5 @@
-import type { JobSummary } from '@/api/generated';
-
 import { addCalendarDays, getTimestamp, type FirmCalendar } from './dates';
-import { isEditable, isUnstarted } from './job-view';
+import { isEditable, isUnstarted, type JobSummary } from './job-view';
 
 /** A technician's jobs by when they are due. Each list is in time order. */
 export interface Agenda {

@@ -7,6 +7,12 @@ import type {
 import { MAX_LABOUR_MINUTES } from './limits';
 import type { ItemResult, PhotoDetails, QueuedMutation } from './mutations';
 
+/** The fields that a job on the phone shares with a row of `GET /jobs`. */
+export type JobSummary = Omit<
+  JobResponse,
+  'results' | 'photos' | 'signRequest' | 'signature'
+>;
+
 export interface JobPhoto extends PhotoDetails {
   uploadState: 'pending' | 'uploaded' | 'failed';
 }

@@ -1,6 +1,6 @@
-import type { JobStatus, JobSummary } from '@/api/generated';
+import type { JobStatus } from '@/api/generated';
 import type { StatusAppearance } from '@/components/ui';
-import { isAwaitingSignOff } from '@/domain/job-view';
+import { isAwaitingSignOff, type JobSummary } from '@/domain/job-view';
 
 export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
   open: { label: 'Open', icon: 'ellipse-outline', colorRole: 'neutral' },

@@ -1,7 +1,7 @@
-import { getJob, type JobSummary } from '@/api/generated';
+import { getJob } from '@/api/generated';
 import type { QueryState } from '@/components/query-content';
 import { buildJobDetail, type JobDetail } from '@/domain/job-detail';
-import { buildJobView } from '@/domain/job-view';
+import { buildJobView, type JobSummary } from '@/domain/job-view';
 import { useSession } from '@/features/session/context';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useServerQuery } from '@/hooks/use-server-query';

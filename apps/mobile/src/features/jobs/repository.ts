@@ -1,17 +1,13 @@
 import { and, eq } from 'drizzle-orm';
 
-import type {
-  BuildingResponse,
-  ContactResponse,
-  JobSummary,
-} from '@/api/generated';
+import type { BuildingResponse, ContactResponse } from '@/api/generated';
 import type { Database } from '@/db/database';
 import { findLocalJob } from '@/db/jobs';
 import { listOutboxRows, listOutboxRowsOfType } from '@/db/outbox';
 import { buildings, contacts, jobs, templates } from '@/db/schema';
 import { groupBy } from '@/domain/collections';
 import { buildJobDetail, type JobDetail } from '@/domain/job-detail';
-import { buildJobView } from '@/domain/job-view';
+import { buildJobView, type JobSummary } from '@/domain/job-view';
 
 export interface Site {
   building: BuildingResponse | null;

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { JobSummary } from '@/api/generated';
 import { Badge, Row, Text } from '@/components/ui';
 import { getJobTimestamp } from '@/domain/agenda';
 import { formatTime, formatTimeOrDate } from '@/domain/dates';
+import type { JobSummary } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { getJobAppearance } from '@/features/jobs/job-status';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import type { JobStatus, JobSummary } from '@/api/generated';
+import type { JobStatus } from '@/api/generated';
 import { GroupedList } from '@/components/list/grouped-list';
 import {
   Banner,
@@ -17,6 +17,7 @@ import {
 } from '@/components/ui';
 import type { Agenda } from '@/domain/agenda';
 import { formatDateTime, formatLongDate } from '@/domain/dates';
+import type { JobSummary } from '@/domain/job-view';
 import { formatCount, joinDetails } from '@/domain/text';
 import { usePrefetchHistory } from '@/features/lifts/queries';
 import { useCalendar } from '@/features/session/clock';
