@@ -15,8 +15,7 @@ import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { useCalendar } from '@/features/session/clock';
 import { useRefresh } from '@/features/session/use-refresh';
-import { ChangedItemsSection } from '@/features/sign-off/changed-items-section';
-import { SignatureSection } from '@/features/sign-off/signature-section';
+import { SignOffSections } from '@/features/sign-off/sign-off-sections';
 import { AttentionBanner } from '@/features/sync-status/attention-banner';
 import { SyncBadge } from '@/features/sync-status/sync-badge';
 
@@ -51,10 +50,9 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
           </BadgeRow>
         </TitleBlock>
         <AttentionBanner queueKey={job.id} />
-        <ChangedItemsSection detail={detail} />
         <JobFigures detail={detail} />
         <TextSection title="From the office" text={job.instructions} />
-        <SignatureSection job={job} />
+        <SignOffSections detail={detail} />
         <ChecklistSection detail={detail} />
         <FailedItemsSection detail={detail} />
         <TextSection title="Technician's notes" text={job.technicianNotes} />
