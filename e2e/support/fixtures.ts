@@ -1,4 +1,4 @@
-import { test as baseTest } from '@playwright/test';
+import { test as baseTest, type Page } from '@playwright/test';
 
 import { startTestServer } from '@dev/server-process';
 import { AppDriver } from '@dev/testing/app-driver';
@@ -10,12 +10,25 @@ export { expect } from '@playwright/test';
 interface TestFixtures {
   /** The app on its sign-in screen. */
   app: AppDriver;
+  /** The app on a second phone, which shares no storage or network state with `app`. */
+  secondApp: AppDriver;
   visit: TestVisit;
 }
 
 interface WorkerFixtures {
   /** Each worker has its own API server, so a test may move that server's clock. */
   urls: { apiUrl: string; previewUrl: string };
+}
+
+async function provideApp(
+  page: Page,
+  apiUrl: string,
+  provide: (app: AppDriver) => Promise<void>,
+): Promise<void> {
+  const app = new AppDriver(page, apiUrl);
+  await app.openApp();
+  await provide(app);
+  baseTest.expect(await page.pageErrors()).toEqual([]);
 }
 
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
@@ -33,10 +46,11 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   ],
   baseURL: ({ urls }, provide) => provide(urls.previewUrl),
   visit: async ({ urls }, provide) => provide(await createVisit(urls.apiUrl)),
-  async app({ page, urls }, provide) {
-    const app = new AppDriver(page, urls.apiUrl);
-    await app.openApp();
-    await provide(app);
-    baseTest.expect(await page.pageErrors()).toEqual([]);
+  app: ({ page, urls }, provide) => provideApp(page, urls.apiUrl, provide),
+  async secondApp({ browser, urls }, provide) {
+    // A context that a test creates inherits the configuration's `use` options.
+    const context = await browser.newContext({ baseURL: urls.previewUrl });
+    await provideApp(await context.newPage(), urls.apiUrl, provide);
+    await context.close();
   },
 });
