@@ -7,12 +7,14 @@ from sheave.auth import router as auth
 from sheave.buildings import router as buildings
 from sheave.checklists import router as checklists
 from sheave.dependencies import get_principal, require_admin
+from sheave.exports import router as exports
 from sheave.firms import router as firms
 from sheave.health import router as health
 from sheave.invitations import router as invitations
 from sheave.job_lifecycle import router as job_lifecycle
 from sheave.job_sheets import router as job_sheets
 from sheave.jobs import router as jobs
+from sheave.lift_imports import router as lift_imports
 from sheave.lifts import router as lifts
 from sheave.live_updates import router as live_updates
 from sheave.password_resets import router as password_resets
@@ -54,9 +56,11 @@ ADMIN_ROUTERS = [
     admin_dashboard.admin_router,
     buildings.admin_router,
     checklists.admin_router,
+    exports.admin_router,
     firms.admin_router,
     invitations.admin_router,
     job_lifecycle.admin_router,
+    lift_imports.admin_router,
     lifts.admin_router,
     plans.admin_router,
     users.admin_router,
