@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from sheave.models import Role
 from tests.support.firm_factory import PASSWORD
 from tests.support.mail import get_html, get_text
 from tests.support.responses import get_error, get_item_values
@@ -197,3 +198,27 @@ def test_id_of_other_firms_invitation_returns_404(admin_client, other_firm_facto
 
 def test_technician_cannot_invite(technician_client):
     assert get_error(post_invitation(technician_client)) == (403, "permission_denied")
+
+
+def test_get_invitation_reports_use(client, admin_client, invitation):
+    redeem_invitation(client, invitation)
+
+    response = admin_client.get(f"/invitations/{invitation['id']}")
+
+    assert response.json()["state"] == "used"
+
+
+def test_get_invitation_reports_revocation(admin_client, invitation):
+    admin_client.delete(f"/invitations/{invitation['id']}")
+
+    response = admin_client.get(f"/invitations/{invitation['id']}")
+
+    assert response.json()["state"] == "revoked"
+
+
+def test_get_invitation_of_other_firm_returns_404(other_firm_factory, invitation):
+    other_admin_client = other_firm_factory.create_client(role=Role.ADMIN)
+
+    response = other_admin_client.get(f"/invitations/{invitation['id']}")
+
+    assert response.status_code == 404

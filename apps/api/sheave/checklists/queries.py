@@ -85,3 +85,13 @@ async def list_template_versions(
         .order_by(col(TemplateVersion.version).desc())
     )
     return await fetch_page(context, TemplateResponse, statement, query)
+
+
+async def get_template_version(
+    context: FirmContext, template_id: UUID, version: int
+) -> TemplateResponse:
+    statement = select_template_versions(context).where(
+        col(TemplateVersion.template_id) == template_id,
+        col(TemplateVersion.version) == version,
+    )
+    return await fetch_one(context, ChecklistTemplate, TemplateResponse, statement)

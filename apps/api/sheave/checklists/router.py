@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Path, Query
 
 from sheave.checklists import queries, service
 from sheave.checklists.schemas import (
@@ -13,6 +13,9 @@ from sheave.checklists.schemas import (
 from sheave.dependencies import ReadContextDep, WriteContextDep
 from sheave.pagination import Page, PageQuery, SearchQuery
 from sheave.schemas import DeletionResponse
+
+# The upper bound is that of the INTEGER column.
+VersionNumber = Annotated[int, Path(ge=1, lt=2**31)]
 
 router = APIRouter(tags=["templates"])
 admin_router = APIRouter(tags=["templates"])
@@ -35,6 +38,13 @@ async def list_template_versions(
     id: UUID, query: Annotated[PageQuery, Query()], context: ReadContextDep
 ) -> Page[TemplateResponse]:
     return await queries.list_template_versions(context, id, query)
+
+
+@router.get("/templates/{id}/versions/{version}")
+async def get_template_version(
+    id: UUID, version: VersionNumber, context: ReadContextDep
+) -> TemplateResponse:
+    return await queries.get_template_version(context, id, version)
 
 
 @admin_router.post("/templates", status_code=201)

@@ -14,6 +14,9 @@ async def create_template(
     context: WriteContext, request: TemplateCreate
 ) -> ChecklistTemplate:
     if existing_template := await context.find_record(ChecklistTemplate, request.id):
+        # The template may have been edited between a lost response and this retry.
+        update = TemplateUpdate(name=request.name, items=request.items)
+        await update_template(context, request.id, update)
         return existing_template
     template = ChecklistTemplate(id=request.id, firm_id=context.firm_id)
     items = [ChecklistItem.model_validate(item) for item in request.items]

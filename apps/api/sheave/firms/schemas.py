@@ -40,3 +40,7 @@ class FirmResponse(ApiModel):
     phone: str
     time_zone: str
     created_at: datetime
+
+
+class TimeZoneList(ApiModel):
+    names: list[str]

@@ -5,7 +5,7 @@ from sheave.auth.invitation_codes import issue_invitation
 from sheave.checklists.service import create_starter_templates
 from sheave.errors import ConflictError
 from sheave.firm_context import FirmContext, WriteContext, begin_write
-from sheave.firms.schemas import FirmCreate, FirmUpdate
+from sheave.firms.schemas import TIME_ZONE_NAMES, FirmCreate, FirmUpdate
 from sheave.models import Firm, Role, User
 from sheave.services import Services
 
@@ -46,3 +46,11 @@ async def update_firm(context: WriteContext, update: FirmUpdate) -> Firm:
     firm.sqlmodel_update(update.get_sent_values())
     context.notify_all_users()
     return firm
+
+
+def list_time_zone_names() -> list[str]:
+    """Omit names such as EST and Etc/GMT+5, which ignore daylight saving time."""
+    location_names = [
+        name for name in TIME_ZONE_NAMES if "/" in name and not name.startswith("Etc/")
+    ]
+    return [*sorted(location_names), "UTC"]

@@ -30,6 +30,11 @@ async def list_invitations(
     return await service.list_invitations(context, query)
 
 
+@admin_router.get("/invitations/{id}")
+async def get_invitation(id: UUID, context: ReadContextDep) -> InvitationResponse:
+    return await service.get_invitation(context, id)
+
+
 @admin_router.post("/invitations", status_code=201)
 async def create_invitation(
     body: InvitationCreate,

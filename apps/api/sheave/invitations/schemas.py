@@ -11,6 +11,8 @@ from sheave.schemas import ApiModel, Email, ShortText
 class InvitationState(StrEnum):
     PENDING = "pending"
     EXPIRED = "expired"
+    USED = "used"
+    REVOKED = "revoked"
 
 
 class InvitationCreate(ApiModel):

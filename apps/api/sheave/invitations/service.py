@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -20,26 +21,41 @@ from sheave.invitations.schemas import (
 )
 from sheave.models import Invitation, MailState, User
 from sheave.pagination import Page, PageQuery, fetch_page
+from sheave.record_queries import fetch_one
 
 IS_OUTSTANDING = sa.and_(
     col(Invitation.used_at).is_(None), col(Invitation.revoked_at).is_(None)
 )
 
 
-async def list_invitations(
-    context: FirmContext, query: PageQuery
-) -> Page[InvitationResponse]:
+def select_invitations(context: FirmContext) -> sa.Select[Any]:
     state = sa.case(
+        (col(Invitation.used_at).is_not(None), InvitationState.USED.value),
+        (col(Invitation.revoked_at).is_not(None), InvitationState.REVOKED.value),
         (col(Invitation.expires_at) > context.now, InvitationState.PENDING.value),
         else_=InvitationState.EXPIRED.value,
     )
+    return context.select_columns(Invitation, InvitationResponse).add_columns(
+        state.label("state")
+    )
+
+
+async def list_invitations(
+    context: FirmContext, query: PageQuery
+) -> Page[InvitationResponse]:
     statement = (
-        context.select_columns(Invitation, InvitationResponse)
-        .add_columns(state.label("state"))
+        select_invitations(context)
         .where(IS_OUTSTANDING)
         .order_by(col(Invitation.issued_at).desc(), col(Invitation.id))
     )
     return await fetch_page(context, InvitationResponse, statement, query)
+
+
+async def get_invitation(
+    context: FirmContext, invitation_id: UUID
+) -> InvitationResponse:
+    statement = select_invitations(context).where(col(Invitation.id) == invitation_id)
+    return await fetch_one(context, Invitation, InvitationResponse, statement)
 
 
 async def create_invitation(

@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 
 from tests.support.firm_factory import ALARM_ITEM_ID
@@ -82,3 +84,35 @@ def test_delete_template_of_active_plan_returns_409(admin_client, plan):
     response = admin_client.delete(f"/templates/{plan.template_id}")
 
     assert get_error(response) == (409, "template_in_use")
+
+
+def test_get_version_returns_earlier_content(admin_client, template_url):
+    admin_client.patch(template_url, json={"name": "Monthly visit"})
+
+    response = admin_client.get(f"{template_url}/versions/1")
+
+    assert response.json()["name"] == "Routine visit"
+
+
+@pytest.mark.parametrize(("version", "expected_status"), [(2, 404), (2**31, 422)])
+def test_get_version_refuses_unknown_number(
+    admin_client, template_url, version, expected_status
+):
+    response = admin_client.get(f"{template_url}/versions/{version}")
+
+    assert response.status_code == expected_status
+
+
+def test_get_version_of_other_firm_returns_404(other_firm_factory, template_url):
+    response = other_firm_factory.create_client().get(f"{template_url}/versions/1")
+
+    assert response.status_code == 404
+
+
+def test_retried_create_keeps_edits_made_since_first_attempt(admin_client):
+    body = {"id": str(uuid4()), "name": "Pit check", "items": [NEW_ITEM]}
+    admin_client.post("/templates", json=body)
+
+    response = admin_client.post("/templates", json=body | {"name": "Pit visit"})
+
+    assert response.json()["name"] == "Pit visit"
