@@ -9,12 +9,20 @@ from sheave.models.account import (
 from sheave.models.base import ArchivableRecord, FirmRecord, MailState, SyncedRecord
 from sheave.models.building import Building, ManagerContact
 from sheave.models.checklist import ChecklistTemplate, TemplateVersion
-from sheave.models.evidence import CancelledUpload, ChecklistResult, Grade, Photo
+from sheave.models.defect import Defect, DefectFinding, DefectResolution
+from sheave.models.evidence import (
+    CancelledUpload,
+    ChecklistResult,
+    Grade,
+    Photo,
+    Severity,
+)
 from sheave.models.firm import Firm
 from sheave.models.job import Job, JobStatus, JobType, JobUnassignment, MaintenancePlan
-from sheave.models.lift import Lift, LiftType
+from sheave.models.lift import Lift, LiftType, ServiceReport
 from sheave.models.sign_off import (
     JobSheet,
+    SafetyAlert,
     Signature,
     SignatureMethod,
     SignRequest,
@@ -28,6 +36,9 @@ __all__ = [
     "CancelledUpload",
     "ChecklistResult",
     "ChecklistTemplate",
+    "Defect",
+    "DefectFinding",
+    "DefectResolution",
     "Firm",
     "FirmRecord",
     "Grade",
@@ -46,6 +57,9 @@ __all__ = [
     "Photo",
     "RateLimitWindow",
     "Role",
+    "SafetyAlert",
+    "ServiceReport",
+    "Severity",
     "SignRequest",
     "SignRequestState",
     "Signature",

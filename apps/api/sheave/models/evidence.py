@@ -14,6 +14,12 @@ class Grade(StrEnum):
     UNSET = "unset"
 
 
+class Severity(StrEnum):
+    UNSAFE = "unsafe"
+    REPAIR_SOON = "repair_soon"
+    MONITOR = "monitor"
+
+
 class ChecklistResult(SQLModel, table=True):
     """Has no `firm_id`: it is only queried through a job that is already scoped."""
 
@@ -22,6 +28,8 @@ class ChecklistResult(SQLModel, table=True):
     job_id: UUID = Field(foreign_key="job.id", primary_key=True)
     item_id: UUID = Field(primary_key=True)
     grade: Grade = Field(sa_type=create_enum_type(Grade))
+    # Set if and only if the grade is FAIL.
+    severity: Severity | None = Field(default=None, sa_type=create_enum_type(Severity))
     note: str = ""
     author_uid: UUID = Field(foreign_key="user_account.id")
     updated_at: datetime

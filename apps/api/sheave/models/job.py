@@ -3,6 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 import sqlalchemy as sa
+from pydantic import JsonValue
 from sqlmodel import Field
 
 from sheave.models.base import ArchivableRecord, SyncedRecord, create_enum_type
@@ -75,6 +76,10 @@ class Job(ArchivableRecord, table=True):
     technician_notes: str = ""
     # The sheet that awaits or holds the signature. The job is locked while it is set.
     sheet_id: UUID | None = None
+    # The serialized `SheetOutcome` of the latest sheet, kept after a withdrawal.
+    sheet_outcome: dict[str, JsonValue] | None = Field(default=None, sa_type=sa.JSON)
+    # The defect that this job repairs. A foreign key would make the tables cyclic.
+    defect_id: UUID | None = Field(default=None, index=True)
 
 
 class JobUnassignment(SyncedRecord, table=True):

@@ -7,7 +7,7 @@ import sqlalchemy as sa
 from sqlmodel import Field
 
 from sheave.codes import generate_code
-from sheave.models.base import ArchivableRecord, create_enum_type
+from sheave.models.base import ArchivableRecord, FirmRecord, create_enum_type
 
 
 class LiftType(StrEnum):
@@ -40,6 +40,21 @@ class Lift(ArchivableRecord, table=True):
     registration_number: str = ""
     certificate_expires_at: date | None = None
     suspended_at: datetime | None = None
+    # Derived from the lift's service reports and defects, so that lists need no join.
+    out_of_service_at: datetime | None = None
+    has_unsafe_defect: bool = False
     last_inspection_at: date | None = None
     next_due_at: date | None = None
     created_at: datetime
+
+
+class ServiceReport(FirmRecord, table=True):
+    """A job's or, without `job_id`, an admin's statement of a lift's service state."""
+
+    __tablename__ = "service_report"
+
+    lift_id: UUID = Field(foreign_key="lift.id", index=True)
+    job_id: UUID | None = Field(default=None, foreign_key="job.id", unique=True)
+    author_uid: UUID = Field(foreign_key="user_account.id")
+    is_in_service: bool
+    reported_at: datetime

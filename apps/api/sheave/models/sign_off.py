@@ -64,3 +64,14 @@ class Signature(FirmRecord, table=True):
     method: SignatureMethod = Field(sa_type=create_enum_type(SignatureMethod))
     image_key: str
     signed_at: datetime
+
+
+class SafetyAlert(FirmRecord, table=True):
+    """A mail about a job sheet to one admin. The row is deleted once it is sent."""
+
+    __tablename__ = "safety_alert"
+
+    sheet_id: UUID = Field(foreign_key="job_sheet.id")
+    recipient_uid: UUID = Field(foreign_key="user_account.id")
+    attempt_count: int = 0
+    next_attempt_at: datetime
