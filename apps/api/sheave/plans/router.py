@@ -5,8 +5,15 @@ from fastapi import APIRouter, Query
 
 from sheave.dependencies import ReadContextDep, WriteContextDep
 from sheave.pagination import Page
-from sheave.plans import creation, queries, service
-from sheave.plans.schemas import PlanCreate, PlanQuery, PlanSummary, PlanUpdate
+from sheave.plans import bulk, creation, queries, service
+from sheave.plans.schemas import (
+    BulkPlanCreate,
+    BulkPlanResponse,
+    PlanCreate,
+    PlanQuery,
+    PlanSummary,
+    PlanUpdate,
+)
 from sheave.schemas import DeletionResponse
 
 admin_router = APIRouter(tags=["plans"])
@@ -28,6 +35,13 @@ async def get_plan(id: UUID, context: ReadContextDep) -> PlanSummary:
 async def create_plan(body: PlanCreate, context: WriteContextDep) -> PlanSummary:
     await creation.create_plan(context, body)
     return await queries.get_plan(context, body.id)
+
+
+@admin_router.post("/plans/bulk")
+async def create_plans(
+    body: BulkPlanCreate, context: WriteContextDep
+) -> BulkPlanResponse:
+    return await bulk.create_missing_plans(context, body)
 
 
 @admin_router.patch("/plans/{id}")

@@ -9,6 +9,9 @@ from sheave.models import JobStatus, JobType
 from sheave.pagination import SearchQuery
 from sheave.schemas import ApiModel, CalendarDate, Omittable, PatchModel
 
+# A bulk request holds the firm's write lock until its last plan is stored.
+MAX_BULK_PLANS = 5000
+
 IntervalDays = Annotated[int, Field(ge=MIN_INTERVAL_DAYS, le=MAX_INTERVAL_DAYS)]
 
 
@@ -18,15 +21,34 @@ class PlanQuery(SearchQuery):
     active: bool | None = None
 
 
-class PlanCreate(ApiModel):
-    id: UUID = Field(default_factory=uuid4)
-    lift_id: UUID
+class PlanSettings(ApiModel):
     template_id: UUID
     assignee_uid: UUID | None = None
     job_type: JobType = JobType.ROUTINE
     interval_days: IntervalDays
+
+
+class PlanCreate(PlanSettings):
+    id: UUID = Field(default_factory=uuid4)
+    lift_id: UUID
     start_date: CalendarDate
     active: bool = True
+
+
+class BulkPlanCreate(PlanSettings):
+    lift_ids: list[UUID] = Field(min_length=1, max_length=MAX_BULK_PLANS)
+    earliest_visit_date: CalendarDate | None = Field(
+        default=None, description="Defaults to tomorrow, in the firm's time zone."
+    )
+
+
+class BulkPlanResponse(ApiModel):
+    """The dates span the created plans' first visits, and are null without any."""
+
+    created_count: int
+    skipped_count: int
+    first_visit_date: date | None
+    last_visit_date: date | None
 
 
 class PlanUpdate(PatchModel):
