@@ -1,0 +1,108 @@
+from collections.abc import Mapping
+from typing import Any
+
+import sqlalchemy as sa
+from sqlalchemy.orm import Mapped, aliased
+from sqlmodel import col, select
+
+from sheave.exports.schemas import JobExportQuery
+from sheave.exports.streaming import ExportQuery
+from sheave.firm_context import FirmContext
+from sheave.job_conditions import match_scheduled_dates
+from sheave.job_sheets.view import JOB_TYPE_LABELS, LIFT_TYPE_LABELS
+from sheave.lift_imports.schemas import ImportField
+from sheave.lift_imports.vocabulary import HEADERS
+from sheave.models import (
+    Building,
+    Job,
+    JobStatus,
+    Lift,
+    ManagerContact,
+    Signature,
+    User,
+)
+from sheave.record_queries import match_unarchived
+
+JOB_STATUS_LABELS = {
+    status: status.replace("_", " ").capitalize() for status in JobStatus
+}
+LIFT_COLUMNS: list[sa.Label[str]] = [
+    col(Lift.name).label("Lift"),
+    col(Lift.registration_number).label("Registration number"),
+    col(Building.name).label("Building"),
+    col(Building.address_text).label("Address"),
+]
+
+
+def translate_enum(
+    column: Mapped[Any], labels: Mapping[Any, str]
+) -> sa.ColumnElement[str]:
+    return sa.case(*((column == member, label) for member, label in labels.items()))
+
+
+def build_lift_export(context: FirmContext) -> ExportQuery:
+    contact = aliased(ManagerContact)
+    main_contact_id = (
+        select(contact.id)
+        .where(contact.building_id == Lift.building_id, match_unarchived(contact))
+        .order_by(col(contact.last_signed_at).desc().nulls_last(), col(contact.name))
+        .limit(1)
+        .correlate(Lift)
+        .scalar_subquery()
+    )
+    columns: dict[ImportField, sa.SQLColumnExpression[Any]] = {
+        ImportField.LIFT_NAME: col(Lift.name),
+        ImportField.BUILDING_NAME: col(Building.name),
+        ImportField.ADDRESS: col(Building.address_text),
+        ImportField.LIFT_TYPE: translate_enum(col(Lift.type), LIFT_TYPE_LABELS),
+        ImportField.MANUFACTURER: col(Lift.manufacturer),
+        ImportField.FLOORS: col(Lift.floors_served),
+        ImportField.REGISTRATION_NUMBER: col(Lift.registration_number),
+        ImportField.LAST_INSPECTION: col(Lift.last_inspection_at),
+        ImportField.NEXT_DUE: col(Lift.next_due_at),
+        ImportField.CERTIFICATE_EXPIRY: col(Lift.certificate_expires_at),
+        ImportField.CONTACT_NAME: col(ManagerContact.name),
+        ImportField.CONTACT_EMAIL: col(ManagerContact.email),
+        ImportField.CONTACT_PHONE: col(ManagerContact.phone),
+    }
+    statement = (
+        sa.select(*(columns[field].label(header) for field, header in HEADERS.items()))
+        .join_from(Lift, Building, col(Building.id) == Lift.building_id)
+        .outerjoin(ManagerContact, col(ManagerContact.id) == main_contact_id)
+        .where(context.match_firm(Building), match_unarchived(Lift))
+    )
+    return ExportQuery(
+        "lifts",
+        statement,
+        [col(Building.name), col(Building.id), col(Lift.name), col(Lift.id)],
+    )
+
+
+def build_job_export(context: FirmContext, query: JobExportQuery) -> ExportQuery:
+    statement = (
+        sa.select(
+            col(Job.job_number).label("Job number"),
+            translate_enum(col(Job.type), JOB_TYPE_LABELS).label("Type"),
+            translate_enum(col(Job.status), JOB_STATUS_LABELS).label("Status"),
+            *LIFT_COLUMNS,
+            col(User.display_name).label("Technician"),
+            col(Job.scheduled_at).label("Scheduled"),
+            col(Job.started_at).label("Started"),
+            col(Job.signed_at).label("Signed"),
+            col(Signature.signer_name).label("Signed by"),
+            col(Job.closed_at).label("Closed"),
+            col(Job.labour_minutes).label("Labour minutes"),
+            col(Job.instructions).label("Instructions"),
+            col(Job.technician_notes).label("Technician notes"),
+        )
+        .join_from(Job, Lift, col(Lift.id) == Job.lift_id)
+        .join(Building, col(Building.id) == Lift.building_id)
+        .outerjoin(User, col(User.id) == Job.assignee_uid)
+        .outerjoin(Signature, col(Signature.job_id) == Job.id)
+        .where(
+            context.match_firm(Job),
+            match_unarchived(Job),
+            match_scheduled_dates(context, query.date_from, query.date_to),
+        )
+    )
+    return ExportQuery("jobs", statement, [col(Job.job_number)])
