@@ -3,6 +3,24 @@ import type { PlanResponse } from '@/api/generated';
 import { addCalendarDays, formatShortDate } from './dates';
 import { JOB_TYPE_LABELS } from './labels';
 
+// plans.test.ts compares these with the server's OpenAPI file.
+export const MIN_INTERVAL_DAYS = 7;
+export const MAX_INTERVAL_DAYS = 365;
+
+export type PlanDates = Pick<PlanResponse, 'startDate' | 'intervalDays'>;
+
+/** Mirrors the server's `compute_due_date`, for previews. */
+export function computeDueDate(
+  { startDate, intervalDays }: PlanDates,
+  lastClosingDate?: string | null,
+): string {
+  const baseDate =
+    lastClosingDate && lastClosingDate > startDate
+      ? lastClosingDate
+      : startDate;
+  return addCalendarDays(baseDate, intervalDays);
+}
+
 export function describePlan({
   jobType,
   intervalDays,

@@ -57,7 +57,7 @@ export function LiftDetailScreen({ liftId }: { liftId: string }): ReactNode {
               <Figure label="Floors" value={lift.floorsServed ?? '–'} />
             </FigureRow>
             <AssignedJobsSection liftId={lift.id} />
-            <PlansSection plans={plans} />
+            <PlansSection liftId={lift.id} plans={plans} />
             <Section
               title="History"
               detail={visitCount ? formatCount(visitCount, 'visit') : undefined}

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { PlanResponse } from '@/api/generated';
 import {
+  ActionRow,
   IconTile,
   PlaceholderRow,
   Row,
@@ -10,24 +12,44 @@ import {
 } from '@/components/ui';
 import { describePlan, describeUpcomingVisits } from '@/domain/plans';
 import { useCalendar } from '@/features/session/clock';
+import { useIsAdmin } from '@/features/session/context';
 
-export function PlansSection({ plans }: { plans: PlanResponse[] }): ReactNode {
+export function PlansSection({
+  liftId,
+  plans,
+}: {
+  liftId: string;
+  plans: PlanResponse[];
+}): ReactNode {
   const { today } = useCalendar();
-  const activePlans = plans.filter((plan) => plan.active);
+  const isAdmin = useIsAdmin();
+  const visiblePlans = plans.filter((plan) => plan.active || isAdmin);
   return (
     <Section title="Maintenance plans">
       <RowGroup>
-        {activePlans.length === 0 && (
+        {visiblePlans.length === 0 && (
           <PlaceholderRow text="This lift has no active plan." />
         )}
-        {activePlans.map((plan) => (
+        {visiblePlans.map((plan) => (
           <Row
             key={plan.id}
             leading={<IconTile name="repeat" />}
             title={describePlan(plan)}
             subtitle={describeUpcomingVisits(plan, today)}
+            onPress={
+              isAdmin
+                ? () => router.navigate(`/admin/plans/${plan.id}`)
+                : undefined
+            }
           />
         ))}
+        {isAdmin && (
+          <ActionRow
+            title="Add a plan"
+            icon="add"
+            onPress={() => router.navigate(`/admin/plans/new?liftId=${liftId}`)}
+          />
+        )}
       </RowGroup>
     </Section>
   );

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { JobListItem } from '@/api/generated';
+import { Badge, ChoiceRow, Row, Text } from '@/components/ui';
+import { formatTime } from '@/domain/dates';
+import { isAwaitingSignOff, isUnstarted } from '@/domain/job-view';
+import { JOB_TYPE_LABELS } from '@/domain/labels';
+import { joinDetails } from '@/domain/text';
+import { getJobAppearance } from '@/features/jobs/job-status';
+import { useCalendar } from '@/features/session/clock';
+
+import { describeSigningLink, formatAssignee } from './job-text';
+
+interface AdminJobRowProps {
+  job: JobListItem;
+  isSelected: boolean;
+  /** Makes the row a checkbox. Without it, the row opens the job. */
+  onToggle?: () => void;
+}
+
+export function AdminJobRow({
+  job,
+  isSelected,
+  onToggle,
+}: AdminJobRowProps): ReactNode {
+  const { timeZone } = useCalendar();
+  const needsAssignee = !job.assigneeActive && !job.signedAt;
+  const content = {
+    title: job.liftName,
+    subtitle: joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type]),
+    trailing: <Badge {...getJobAppearance(job)} />,
+    children: (
+      <Text variant="caption" color={needsAssignee ? 'warning' : 'neutral'}>
+        {joinDetails(
+          `#${job.jobNumber}`,
+          isUnstarted(job) &&
+            job.scheduledAt &&
+            formatTime(job.scheduledAt, timeZone),
+          formatAssignee(job),
+          isAwaitingSignOff(job) && describeSigningLink(job),
+        )}
+      </Text>
+    ),
+  };
+  return onToggle ? (
+    <ChoiceRow
+      {...content}
+      kind="checkbox"
+      isChecked={isSelected}
+      onPress={onToggle}
+    />
+  ) : (
+    <Row {...content} onPress={() => router.navigate(`/jobs/${job.id}`)} />
+  );
+}

@@ -1,0 +1,172 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { getErrorMessage } from '@/api/errors';
+import {
+  closeJob,
+  createJob,
+  deleteJob,
+  getTemplate,
+  getUser,
+  listJobs,
+  listTemplates,
+  listUsers,
+  updateJob,
+  type ClosedJobResponse,
+  type DeletionResponse,
+  type JobClosure,
+  type JobCreate,
+  type JobListItem,
+  type JobResponse,
+  type JobUpdate,
+  type TemplateDetailResponse,
+  type UserSummary,
+} from '@/api/generated';
+import type { QueryState } from '@/components/query-content';
+import { formatDate, getLocalDate } from '@/domain/dates';
+import type { JobSummary } from '@/domain/job-view';
+import { useFirm, useSession } from '@/features/session/context';
+import {
+  useServerMutation,
+  type ServerMutation,
+} from '@/features/session/use-server-mutation';
+import {
+  usePagedQuery,
+  useServerQuery,
+  type Page,
+  type PagedQueryResult,
+} from '@/hooks/use-server-query';
+import { showErrorToast } from '@/store/toast';
+
+import {
+  sendBulkChange,
+  type BulkChange,
+  type BulkResults,
+} from './bulk-requests';
+import type { JobQuery } from './job-filters';
+
+const MAX_PAGE_SIZE = 200;
+
+export function useJobs(query: JobQuery): PagedQueryResult<Page<JobListItem>> {
+  const { client } = useSession();
+  return usePagedQuery({
+    key: ['jobs', query],
+    fetchPage: (cursor) => listJobs({ client, query: { ...query, cursor } }),
+  });
+}
+
+/** Fetches every page of a job query on demand. */
+export function useFetchAllJobs(): UseMutationResult<
+  JobListItem[],
+  Error,
+  JobQuery
+> {
+  const { client } = useSession();
+  return useMutation({
+    async mutationFn(query: JobQuery) {
+      const jobs: JobListItem[] = [];
+      let cursor: string | undefined;
+      do {
+        const page = await listJobs({
+          client,
+          query: { ...query, cursor, limit: MAX_PAGE_SIZE },
+        });
+        jobs.push(...page.items);
+        cursor = page.nextCursor ?? undefined;
+      } while (cursor);
+      return jobs;
+    },
+    onError: (error) => showErrorToast(getErrorMessage(error)),
+  });
+}
+
+export function useTechnicianChoices(query: {
+  search: string;
+  date?: string;
+  active?: boolean;
+}): PagedQueryResult<Page<UserSummary>> {
+  const { client } = useSession();
+  return usePagedQuery({
+    key: ['technician-choices', query],
+    fetchPage: (cursor) => listUsers({ client, query: { ...query, cursor } }),
+  });
+}
+
+/** Fetches nothing while `uid` is null. */
+export function useAssignee(uid: string | null): QueryState<UserSummary> {
+  const { client } = useSession();
+  return useServerQuery(
+    ['assignee', uid],
+    () => getUser({ client, path: { id: uid ?? '' } }),
+    { isEnabled: uid !== null },
+  );
+}
+
+export function useTemplateChoices(
+  search: string,
+): PagedQueryResult<Page<TemplateDetailResponse>> {
+  const { client } = useSession();
+  return usePagedQuery({
+    key: ['template-choices', search],
+    fetchPage: (cursor) => listTemplates({ client, query: { search, cursor } }),
+  });
+}
+
+/** Fetches nothing while `id` is null. */
+export function useSelectedTemplate(
+  id: string | null,
+): QueryState<TemplateDetailResponse> {
+  const { client } = useSession();
+  return useServerQuery(
+    ['selected-template', id],
+    () => getTemplate({ client, path: { id: id ?? '' } }),
+    { isEnabled: id !== null },
+  );
+}
+
+export function useCreateJob(): ServerMutation<JobResponse, JobCreate> {
+  return useServerMutation({
+    send: (client, body) => createJob({ client, body }),
+    getSuccessMessage: (job) => `Job ${job.jobNumber} created`,
+  });
+}
+
+export function useUpdateJob(
+  id: string,
+): ServerMutation<JobResponse, JobUpdate> {
+  return useServerMutation({
+    send: (client, body) => updateJob({ client, path: { id }, body }),
+    getSuccessMessage: (job) => `Job ${job.jobNumber} saved`,
+  });
+}
+
+export function useDeleteJob({
+  id,
+  jobNumber,
+}: JobSummary): ServerMutation<DeletionResponse, { replacementDate?: string }> {
+  return useServerMutation({
+    send: (client, query) => deleteJob({ client, path: { id }, query }),
+    getSuccessMessage: () => `Job ${jobNumber} deleted`,
+  });
+}
+
+export function useCloseJob(
+  id: string,
+): ServerMutation<ClosedJobResponse, JobClosure> {
+  const { timeZone } = useFirm();
+  return useServerMutation({
+    send: (client, body) => closeJob({ client, path: { id }, body }),
+    getSuccessMessage: ({ jobNumber, nextJob }) =>
+      nextJob?.scheduledAt
+        ? `Job ${jobNumber} closed. The next is due on ${formatDate(getLocalDate(nextJob.scheduledAt, timeZone))}.`
+        : `Job ${jobNumber} closed`,
+  });
+}
+
+export function useBulkChange(): ServerMutation<
+  BulkResults,
+  { jobs: JobSummary[]; change: BulkChange }
+> {
+  return useServerMutation({
+    send: (client, { jobs, change }) => sendBulkChange(client, jobs, change),
+  });
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+
+import { DateTimeField } from '@/components/form/date-time-field';
+import { FormScreen } from '@/components/form/form-screen';
+import { Banner, Text } from '@/components/ui';
+import type { JobDetail } from '@/domain/job-detail';
+import { useCalendar } from '@/features/session/clock';
+
+import { getDeletionWarning } from './job-text';
+import { JobTitle } from './job-title';
+import { useDeleteJob } from './queries';
+
+/** Deletes an active plan's job, which needs a date for its replacement. */
+export function ReplaceJobScreen({
+  detail: { job },
+}: {
+  detail: JobDetail;
+}): ReactNode {
+  const { today } = useCalendar();
+  const deletion = useDeleteJob(job);
+  const [replacementDate, setReplacementDate] = useState<string | null>(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+
+  function replaceJob(): void {
+    setIsSubmitted(true);
+    if (replacementDate) deletion.mutate({ replacementDate });
+  }
+
+  return (
+    <FormScreen
+      title="Delete job"
+      submitLabel="Delete and replace"
+      isDirty={replacementDate !== null}
+      request={deletion}
+      onSubmit={replaceJob}
+      // The screen under this one shows the deleted job.
+      onSaved={() => router.dismiss(2)}
+    >
+      <JobTitle job={job} />
+      <Text color="neutral">
+        This job belongs to an active maintenance plan, so a new job takes its
+        place. To stop the visits, deactivate the plan instead.
+      </Text>
+      <DateTimeField
+        mode="date"
+        label="Date of the new job"
+        placeholder="Choose a date"
+        error={
+          isSubmitted && !replacementDate
+            ? 'Choose a date for the new job.'
+            : null
+        }
+        value={replacementDate}
+        initialValue={today}
+        onChange={setReplacementDate}
+      />
+      <Banner
+        icon="warning"
+        colorRole="warning"
+        title="Before you delete"
+        detail={getDeletionWarning(job)}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+
+import type { PlanSummary } from '@/api/generated';
+import { Button, navigateBack } from '@/components/ui';
+import { useCalendar } from '@/features/session/clock';
+import { requestConfirmation } from '@/store/dialog';
+
+import { describeDeactivation, previewNextJob } from './plan-text';
+import { useDeletePlan, useSetPlanActive } from './queries';
+
+export function PlanActivationButton({
+  plan,
+}: {
+  plan: PlanSummary;
+}): ReactNode {
+  const calendar = useCalendar();
+  const activation = useSetPlanActive(plan.id);
+  const verb = plan.active ? 'Deactivate' : 'Reactivate';
+
+  function describeReactivation(): string {
+    const { title, detail } = previewNextJob(plan, calendar, {
+      ...plan,
+      active: true,
+    });
+    return `${title}. ${detail}`;
+  }
+
+  async function confirmChange(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `${verb} the plan for ${plan.liftName}?`,
+      message: plan.active
+        ? describeDeactivation(plan)
+        : describeReactivation(),
+      confirmLabel: verb,
+      isDestructive: plan.active,
+    });
+    if (isConfirmed) activation.mutate(!plan.active);
+  }
+
+  return (
+    <Button
+      label={verb}
+      icon={plan.active ? 'pause' : 'play'}
+      variant={plan.active ? 'secondary' : 'primary'}
+      isBusy={activation.isPending}
+      onPress={confirmChange}
+    />
+  );
+}
+
+export function DeletePlanButton({ plan }: { plan: PlanSummary }): ReactNode {
+  const deletion = useDeletePlan(plan.id);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete the plan for ${plan.liftName}?`,
+      message: `The plan cannot be restored. ${describeDeactivation(plan)}`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: navigateBack });
+  }
+
+  return (
+    <Button
+      label="Delete plan"
+      icon="trash"
+      variant="destructive"
+      isBusy={deletion.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
