@@ -101,7 +101,7 @@ export interface PickedDocument {
 
 /** Each function also resolves when the user cancels the system's dialog. */
 export interface DocumentService {
-  /** Opens the print dialog for `html`, laid out on A4. */
+  /** Opens the print dialog for `html`, on A4 with its `@page` margin in mm. */
   printHtml: (html: string) => Promise<void>;
   sharePdf: (html: string, fileName: string) => Promise<void>;
   shareCsv: (content: string, fileName: string) => Promise<void>;

@@ -48,3 +48,23 @@ test('pickDocument returns null when the user cancels', async () => {
 
   expect(await documents.pickDocument()).toBeNull();
 });
+
+test('sharePdf keeps the non-Latin letters of a name', async () => {
+  await documents.sharePdf('<p>Sheet</p>', 'Лифт 2.pdf');
+
+  expect(decodeURI(getSharedFile().name)).toBe('Лифт-2.pdf');
+});
+
+test("a PDF is rendered on A4 with the document's margins", async () => {
+  const html = '<style>@page { size: A4; margin: 25.4mm 0 }</style>';
+
+  await documents.sharePdf(html, 'sheet.pdf');
+
+  expect(printToFileAsync).toHaveBeenLastCalledWith({
+    html,
+    width: 595,
+    height: 842,
+    margins: { top: 72, right: 0, bottom: 72, left: 0 },
+    textZoom: 100,
+  });
+});

@@ -5,12 +5,28 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { DocumentService } from '../types';
+import { parsePageMargins } from './page-margins';
 
 const A4_POINTS = { width: 595, height: 842 };
 
+/** Returns the URI of a temporary A4 PDF. */
+async function renderPdf(html: string): Promise<string> {
+  const { uri } = await printToFileAsync({
+    html,
+    // Both platforms default to US Letter.
+    ...A4_POINTS,
+    // iOS takes its margins from this option, and Android from the `@page` rule.
+    margins: parsePageMargins(html),
+    // Android's WebView would otherwise apply the system's font scale.
+    textZoom: 100,
+  });
+  return uri;
+}
+
 function createCacheFile(fileName: string): File {
   // A name can hold user text, such as a lift called "East 1/2".
-  const file = new File(Paths.cache, fileName.replace(/[^\w.-]+/g, '-'));
+  const safeName = fileName.replace(/[^\w.\u00c0-\uffff-]+/g, '-');
+  const file = new File(Paths.cache, safeName);
   file.create({ overwrite: true });
   return file;
 }
@@ -25,7 +41,7 @@ function isPrintCancellation(error: unknown): boolean {
 
 export const documents: DocumentService = {
   async printHtml(html) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    const uri = await renderPdf(html);
     try {
       await printAsync({ uri });
     } catch (error) {
@@ -35,7 +51,7 @@ export const documents: DocumentService = {
   },
 
   async sharePdf(html, fileName) {
-    const { uri } = await printToFileAsync({ html, ...A4_POINTS });
+    const uri = await renderPdf(html);
     const file = createCacheFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareAsync(file.uri, {
