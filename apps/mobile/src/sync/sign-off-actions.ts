@@ -1,5 +1,11 @@
 import type { Database } from '@/db/database';
-import { deleteOutboxRows, enqueueMutation, listOutboxRows } from '@/db/outbox';
+import {
+  deleteOutboxRows,
+  enqueueMutation,
+  listOutboxRows,
+  listOutboxRowsOfType,
+  type OutboxRowOfType,
+} from '@/db/outbox';
 import { writeSheetDraft } from '@/db/sheet-drafts';
 import type { ChecklistEntry } from '@/domain/checklist';
 import { isSignOff } from '@/domain/mutations';
@@ -37,9 +43,11 @@ export async function signSheet(
 
   engine.commitWrite(() => {
     deleteRefusedSignOff(database, sheet.jobId);
+    const sheetId = sheet.sheetId ?? createId();
+    if (!sheet.sheetId) enqueueSubmission(engine, sheet, sheetId);
     const signature = {
       id,
-      sheetId: sheet.sheetId ?? enqueueSubmission(engine, sheet),
+      sheetId,
       contactId: signer.id,
       signerName: signer.name,
       signedAt: engine.getTimestamp(),
@@ -52,10 +60,38 @@ export async function signSheet(
   });
 }
 
-/** Returns the new sheet's id. */
-function enqueueSubmission(engine: SyncEngine, sheet: DisplayedSheet): string {
+/** Submits `sheet` if necessary, which locks its job. Returns the sheet's id. */
+export function submitSheet(engine: SyncEngine, sheet: DisplayedSheet): string {
+  const { database, createId } = engine.context;
+  if (sheet.sheetId) return sheet.sheetId;
+  // A second tap can arrive before the screen shows the first one's submission.
+  const queuedRow = findQueuedSubmission(database, sheet.jobId);
+  if (queuedRow) return queuedRow.mutation.submission.sheetId;
+
+  const sheetId = createId();
+  engine.commitWrite(() => {
+    deleteRefusedSignOff(database, sheet.jobId);
+    enqueueSubmission(engine, sheet, sheetId);
+  });
+  return sheetId;
+}
+
+export function findQueuedSubmission(
+  database: Database,
+  jobId: string,
+): OutboxRowOfType<'submitJob'> | undefined {
+  return listOutboxRowsOfType(database, 'submitJob').find(
+    (row) => row.queueKey === jobId && row.state === 'pending',
+  );
+}
+
+function enqueueSubmission(
+  engine: SyncEngine,
+  sheet: DisplayedSheet,
+  sheetId: string,
+): void {
   const submission = {
-    sheetId: engine.context.createId(),
+    sheetId,
     submittedAt: engine.getTimestamp(),
     labourMinutes: sheet.labourMinutes,
     technicianNotes: sheet.technicianNotes,
@@ -67,7 +103,6 @@ function enqueueSubmission(engine: SyncEngine, sheet: DisplayedSheet): string {
   writeSheetDraft(database, sheet.jobId, {
     labourMinutes: sheet.labourMinutes,
   });
-  return submission.sheetId;
 }
 
 function deleteRefusedSignOff(database: Database, jobId: string): void {

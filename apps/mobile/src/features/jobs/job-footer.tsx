@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Button, ButtonRow } from '@/components/ui';
 import type { JobDetail } from '@/domain/job-detail';
 import { isAwaitingSignOff, isUnstarted } from '@/domain/job-view';
+import { SubmittedJobActions } from '@/features/sign-off/submitted-job-actions';
 
 import { useJobNavigation } from './use-job-navigation';
 
@@ -15,16 +15,7 @@ export function JobFooter({ detail }: { detail: JobDetail }): ReactNode {
     return (
       <Button label="Start" icon="play" variant="primary" onPress={beginWork} />
     );
-  if (isAwaitingSignOff(job)) {
-    return (
-      <Button
-        label="Open job sheet"
-        icon="document-text"
-        variant="primary"
-        onPress={() => router.navigate(`/jobs/${job.id}/review`)}
-      />
-    );
-  }
+  if (isAwaitingSignOff(job)) return <SubmittedJobActions detail={detail} />;
   return (
     <ButtonRow>
       <Button label="Submit for sign-off" onPress={beginSignOff} />

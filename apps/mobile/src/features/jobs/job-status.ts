@@ -1,6 +1,7 @@
-import type { JobStatus } from '@/api/generated';
+import type { JobListItem, JobStatus } from '@/api/generated';
 import type { StatusAppearance } from '@/components/ui';
-import { isAwaitingSignOff, type JobSummary } from '@/domain/job-view';
+import { isAwaitingSignOff } from '@/domain/job-view';
+import type { JobWithSignRequest } from '@/domain/signing-link';
 
 export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
   open: { label: 'Open', icon: 'ellipse-outline', colorRole: 'neutral' },
@@ -10,14 +11,28 @@ export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
   closed: { label: 'Closed', icon: 'lock-closed', colorRole: 'neutral' },
 };
 
-export function getJobAppearance(
-  job: Pick<JobSummary, 'status' | 'sheetId'>,
-): StatusAppearance {
-  if (isAwaitingSignOff(job))
+/** A job on the phone, or a row of `GET /jobs`, which flattens its sign request. */
+type JobState = JobWithSignRequest &
+  Partial<Pick<JobListItem, 'signRequestState' | 'signRequestMailState'>>;
+
+export function getJobAppearance(job: JobState): StatusAppearance {
+  if (!isAwaitingSignOff(job)) return JOB_STATUS_APPEARANCES[job.status];
+
+  const linkState = job.signRequest?.state ?? job.signRequestState;
+  const mailState = job.signRequest?.mailState ?? job.signRequestMailState;
+  if (!linkState)
+    return { label: 'Link not sent', icon: 'mail', colorRole: 'warning' };
+  if (linkState === 'expired')
+    return { label: 'Link expired', icon: 'time', colorRole: 'danger' };
+  if (mailState === 'failed')
     return {
-      label: 'Awaiting sign-off',
-      icon: 'hourglass',
-      colorRole: 'warning',
+      label: 'E-mail failed',
+      icon: 'alert-circle',
+      colorRole: 'danger',
     };
-  return JOB_STATUS_APPEARANCES[job.status];
+  return {
+    label: 'Awaiting sign-off',
+    icon: 'hourglass',
+    colorRole: 'warning',
+  };
 }

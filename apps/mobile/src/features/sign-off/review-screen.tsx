@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { AutosaveField } from '@/components/form/autosave-field';
 import {
-  Button,
   Figure,
   FigureRow,
   Header,
@@ -13,22 +11,25 @@ import {
   TextSection,
   TitleBlock,
 } from '@/components/ui';
-import { canSubmit, countGrades } from '@/domain/checklist';
+import { countGrades } from '@/domain/checklist';
 import { formatDate, formatMinutes, getLocalDate } from '@/domain/dates';
 import { canEditJob, type JobDetail } from '@/domain/job-detail';
+import { isAwaitingSignOff } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { FailedItemsSection } from '@/features/jobs/failed-items-section';
 import { FailureFigure } from '@/features/jobs/job-figures';
-import { useJobNavigation } from '@/features/jobs/use-job-navigation';
 import { useCalendar } from '@/features/session/clock';
+import { useIsAdmin } from '@/features/session/context';
 import { SyncBadge } from '@/features/sync-status/sync-badge';
 
 import { ChangedItemsSection } from './changed-items-section';
+import { DeclineBanner } from './decline-banner';
 import { LabourField } from './labour-field';
+import { ReviewFooter } from './review-footer';
 import { SignatureSection } from './signature-section';
 import { SignerSection } from './signer-section';
-import { useSheet, type SheetState } from './use-sheet';
+import { useSheet } from './use-sheet';
 
 export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
   const { job, entries, isAssigned } = detail;
@@ -39,7 +40,10 @@ export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
   const visitDate = job.startedAt
     ? getLocalDate(job.startedAt, timeZone)
     : today;
-  const canSignOff = isAssigned && job.status === 'in_progress';
+  const isAdmin = useIsAdmin();
+  const canSignOff = isAssigned
+    ? job.status === 'in_progress'
+    : isAdmin && isAwaitingSignOff(job);
 
   return (
     <Screen
@@ -60,6 +64,7 @@ export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
           <FailureFigure label="Failed" count={counts.fail} />
           <Figure label="N/A" value={counts.na} />
         </FigureRow>
+        <DeclineBanner job={job} />
         <ChangedItemsSection detail={detail} />
         <FailedItemsSection detail={detail} />
         {canEditJob(detail) ? (
@@ -96,43 +101,5 @@ export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
         )}
       </ScrollContent>
     </Screen>
-  );
-}
-
-function ReviewFooter({
-  detail,
-  state,
-}: {
-  detail: JobDetail;
-  state: SheetState;
-}): ReactNode {
-  const { job, entries } = detail;
-  const { beginSignOff } = useJobNavigation(detail);
-  // A pull can change the results while this screen is open.
-  if (!canSubmit(entries))
-    return (
-      <Button
-        label="Finish the checklist"
-        variant="primary"
-        onPress={beginSignOff}
-      />
-    );
-  if (!state.signer) {
-    return (
-      <Button
-        label="Add who signs"
-        icon="person-add"
-        variant="primary"
-        onPress={() => router.navigate(`/jobs/${job.id}/contact`)}
-      />
-    );
-  }
-  return (
-    <Button
-      label="Sign here"
-      icon="pencil"
-      variant="primary"
-      onPress={() => router.navigate(`/jobs/${job.id}/signature`)}
-    />
   );
 }

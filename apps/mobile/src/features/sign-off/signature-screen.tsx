@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { Svg } from 'react-native-svg';
 
@@ -9,7 +9,6 @@ import {
   ButtonRow,
   Header,
   IconTile,
-  navigateBack,
   Row,
   RowGroup,
   Screen,
@@ -40,8 +39,12 @@ import { useSheet } from './use-sheet';
 
 export function SignatureScreen({ detail }: { detail: JobDetail }): ReactNode {
   const { job } = detail;
+  const { contactId } = useLocalSearchParams<{ contactId?: string }>();
   // Captured once: the signature is for the sheet that the signer has just been shown.
-  const [{ sheet, signer }] = useState(useSheet(detail));
+  const [{ sheet, contacts, signer: defaultSigner }] = useState(
+    useSheet(detail),
+  );
+  const signer = contacts.find(({ id }) => id === contactId) ?? defaultSigner;
   const isSigned = job.signature !== null;
   const [wasSigned, setWasSigned] = useState(isSigned);
   if (isSigned && !wasSigned) setWasSigned(true);
@@ -86,6 +89,10 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
     onSuccess: () => playHaptic('success'),
     onError: reportWriteFailure,
   });
+
+  function showReview(): void {
+    router.dismissTo(`/jobs/${job.id}/review`);
+  }
 
   function confirmSignature(): void {
     setHasTriedBlank(isBlank);
@@ -145,7 +152,7 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
               formatCount(counts.fail, 'defect'),
               formatMinutes(sheet.labourMinutes),
             )}
-            onPress={navigateBack}
+            onPress={showReview}
           />
         </RowGroup>
         <SignaturePad
@@ -157,6 +164,12 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
           Your signature confirms that this visit took place and that you have
           seen the job sheet. It does not approve any cost.
         </Text>
+        <Button
+          label="Someone else signs"
+          variant="plain"
+          isCompact
+          onPress={showReview}
+        />
       </ScrollContent>
     </Screen>
   );

@@ -15,6 +15,7 @@ import { SyncBadge } from '@/features/sync-status/sync-badge';
 import { JobRow } from '@/features/today/job-row';
 import { useAgenda } from '@/features/today/use-agenda';
 
+import { SheetPdfButtons } from './sheet-pdf-buttons';
 import { SignatureSection } from './signature-section';
 
 function returnToToday(): void {
@@ -46,6 +47,9 @@ export function SignedScreen({ job }: { job: JobView }): ReactNode {
           message={`${job.liftName}, ${job.buildingName}`}
         />
         <SignatureSection job={job} />
+        <Section title="Job sheet">
+          <SheetPdfButtons jobId={job.id} />
+        </Section>
         {nextJob && (
           <Section title="Next job">
             <RowGroup>

@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ActionRow, ChoiceRow, RowGroup, Section } from '@/components/ui';
+import {
+  ActionRow,
+  Button,
+  ChoiceRow,
+  RowGroup,
+  Section,
+} from '@/components/ui';
 
 import type { SheetState } from './use-sheet';
 
@@ -30,5 +36,23 @@ export function SignerSection({
         />
       </RowGroup>
     </Section>
+  );
+}
+
+/** Replaces the sign-off buttons while the building has no contact. */
+export function AddSignerButton({
+  jobId,
+  variant,
+}: {
+  jobId: string;
+  variant: 'primary' | 'secondary';
+}): ReactNode {
+  return (
+    <Button
+      label="Add who signs"
+      icon="person-add"
+      variant={variant}
+      onPress={() => router.navigate(`/jobs/${jobId}/contact`)}
+    />
   );
 }

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import type { ContactResponse } from '@/api/generated';
 import { readSheetDraft, type SheetDraft } from '@/db/sheet-drafts';
 import type { JobDetail } from '@/domain/job-detail';
@@ -14,7 +16,7 @@ export interface SheetState {
   sheet: DisplayedSheet;
   isLabourEdited: boolean;
   contacts: ContactResponse[];
-  /** The chosen contact, or else the one who signed last. */
+  /** The chosen contact, or else the link's recipient, or else the one who signed last. */
   signer: ContactResponse | null;
   /** Returns whether the values were stored. */
   saveDraft: (values: Partial<SheetDraft>) => boolean;
@@ -31,6 +33,11 @@ export function useSheet({ job, entries }: JobDetail): SheetState {
     read: () => readSheetDraft(database, job.id),
   });
   const edits = job.sheetId ? null : draft;
+  // The draft is deleted when the submission arrives, which must not change the signer.
+  const [chosenId, setChosenId] = useState(draft.contactId);
+  if (draft.contactId && draft.contactId !== chosenId)
+    setChosenId(draft.contactId);
+  const signerId = chosenId ?? job.signRequest?.contactId;
 
   return {
     sheet: {
@@ -43,7 +50,7 @@ export function useSheet({ job, entries }: JobDetail): SheetState {
     isLabourEdited: draft.labourMinutes !== null,
     contacts,
     signer:
-      contacts.find((contact) => contact.id === draft.contactId) ??
+      contacts.find((contact) => contact.id === signerId) ??
       contacts[0] ??
       null,
     saveDraft: (values) =>

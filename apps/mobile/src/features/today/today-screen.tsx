@@ -24,6 +24,7 @@ import { useCalendar } from '@/features/session/clock';
 import { useRefresh } from '@/features/session/use-refresh';
 import { SyncBadge } from '@/features/sync-status/sync-badge';
 
+import { DeclinedJobs } from './declined-jobs';
 import { JobRow } from './job-row';
 import { NextJobCard } from './next-job-card';
 import { useAgenda } from './use-agenda';
@@ -74,6 +75,7 @@ export function TodayScreen(): ReactNode {
                   : 'jobs'
               }
             />
+            <DeclinedJobs jobs={todayJobs} />
             {nextJob && <NextJobCard jobId={nextJob.id} />}
             {missedJobs.length > 0 && (
               <Banner

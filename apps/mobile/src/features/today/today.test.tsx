@@ -1,9 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
+import { logOut, updateJob } from '@/api/generated';
 import { createJob, createVisit } from '@dev/testing/test-firm';
 import {
+  confirmDialog,
   launchApp,
   launchSignedIn,
+  openTab,
   pressButton,
   pressRadio,
 } from '@tests/render-app';
@@ -90,6 +93,45 @@ test('a new assignment appears without a tap', async () => {
   await createJob(visit, { type: 'callout' });
 
   expect(await screen.findByText('Calder House · Call-out')).toBeVisible();
+});
+
+test('a reschedule appears without a tap', async () => {
+  await launchSignedIn(visit.technician);
+  await screen.findByRole('button', { name: 'Start · 3 checks' });
+
+  await updateJob({
+    client: visit.admin.client,
+    path: { id: visit.job.id },
+    body: { scheduledAt: new Date(Date.now() + 2 * DAY_MS).toISOString() },
+  });
+
+  expect(await screen.findByText('No jobs today.')).toBeVisible();
+});
+
+test('a revoked session leads to sign-in without a tap', async () => {
+  await launchSignedIn(visit.technician);
+  await screen.findByRole('button', { name: 'Start · 3 checks' });
+
+  await logOut({ client: visit.technician.client });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('signing out closes the live connection', async () => {
+  const phone = createTestPhone();
+  const createWebSocket = jest.spyOn(phone.services, 'createWebSocket');
+  await launchSignedIn(visit.technician, '/', phone);
+  const closeSocket = jest.spyOn(
+    createWebSocket.mock.results.at(-1).value,
+    'close',
+  );
+
+  await openTab('More');
+  await pressButton('Sign out');
+  await confirmDialog('Sign out');
+
+  // `ws` passes a close code when it is the server that closes the socket.
+  await waitFor(() => expect(closeSocket).toHaveBeenCalledWith());
 });
 
 test("Job detail calls the building's contact", async () => {

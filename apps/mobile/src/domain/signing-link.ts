@@ -1,0 +1,29 @@
+import type { SignRequestResponse } from '@/api/generated';
+
+import { isEditable, type JobSummary, type JobView } from './job-view';
+
+export type LinkStatus = 'sending' | 'sent' | 'failed' | 'expired';
+
+/** A job on the phone has `signRequest`. A row of `GET /jobs` does not. */
+export type JobWithSignRequest = Pick<JobSummary, 'status' | 'sheetId'> &
+  Partial<Pick<JobView, 'signRequest'>>;
+
+/** Returns the mail's state, unless the link has expired. */
+export function getLinkStatus(
+  { state, mailState, expiresAt }: SignRequestResponse,
+  nowMs: number,
+): LinkStatus {
+  // `state` lags the clock until the server's scheduled clean-up is pulled.
+  return state === 'expired' || Date.parse(expiresAt) <= nowMs
+    ? 'expired'
+    : mailState;
+}
+
+/** Returns the declined request that reopened `job`, until a new sheet is submitted. */
+export function findDecline(
+  job: JobWithSignRequest,
+): SignRequestResponse | null {
+  return isEditable(job) && job.signRequest?.state === 'declined'
+    ? job.signRequest
+    : null;
+}

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui';
+import { canSubmit } from '@/domain/checklist';
+import type { JobDetail } from '@/domain/job-detail';
+import { useJobNavigation } from '@/features/jobs/use-job-navigation';
+import { useSession } from '@/features/session/context';
+import { attemptLocalWrite } from '@/features/session/local-write';
+import { AttentionBanner } from '@/features/sync-status/attention-banner';
+import { showSuccessToast } from '@/store/toast';
+import { submitSheet } from '@/sync/sign-off-actions';
+
+import { SendLinkActions } from './send-link-actions';
+import { AddSignerButton } from './signer-section';
+import type { SheetState } from './use-sheet';
+
+interface ReviewFooterProps {
+  detail: JobDetail;
+  state: SheetState;
+}
+
+export function ReviewFooter({
+  detail,
+  state: { sheet, signer },
+}: ReviewFooterProps): ReactNode {
+  const { job, entries, isAssigned } = detail;
+  const { engine } = useSession();
+  const { beginSignOff } = useJobNavigation(detail);
+  const hasLink = job.sheetId !== null && job.signRequest !== null;
+
+  function showJobDetail(): void {
+    if (!isAssigned) return router.dismissTo(`/jobs/${job.id}`);
+    // The visit is over, so Back leads to Today and not to the locked checklist.
+    router.dismissTo('/');
+    router.push(`/jobs/${job.id}`);
+  }
+
+  function submitWithoutLink(): void {
+    if (!attemptLocalWrite(() => submitSheet(engine, sheet))) return;
+    showSuccessToast('Saved. Send the link when you have signal.');
+    router.dismissTo('/');
+  }
+
+  // A pull can change the results while this screen is open.
+  if (!canSubmit(entries))
+    return (
+      <Button
+        label="Finish the checklist"
+        variant="primary"
+        onPress={beginSignOff}
+      />
+    );
+  // The banner says why, if the server has refused the only contact.
+  if (!signer)
+    return (
+      <>
+        <AttentionBanner queueKey={job.id} />
+        <AddSignerButton jobId={job.id} variant="primary" />
+      </>
+    );
+  return (
+    <SendLinkActions
+      job={job}
+      sheet={sheet}
+      recipient={signer}
+      primaryAction={isAssigned ? 'sign' : 'send'}
+      canSignHere={isAssigned}
+      onSent={showJobDetail}
+      onSendLater={isAssigned && !hasLink ? submitWithoutLink : undefined}
+    />
+  );
+}
