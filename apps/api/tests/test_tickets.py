@@ -1,3 +1,4 @@
+from datetime import datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -120,6 +121,17 @@ def test_repeated_reply_changes_nothing(admin_client, technician_client, ticket_
 
 def test_author_can_close_ticket(technician_client, ticket_url):
     assert technician_client.post(f"{ticket_url}/close").json()["status"] == "closed"
+
+
+def test_updated_at_increases_when_clock_moves_back(
+    technician_client, ticket_url, clock
+):
+    created_at = clock.time
+    clock.time -= timedelta(seconds=5)
+
+    response = post_message(technician_client, ticket_url)
+
+    assert datetime.fromisoformat(response.json()["updatedAt"]) > created_at
 
 
 def test_reply_notifies_author_and_admins(

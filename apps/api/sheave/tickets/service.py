@@ -1,3 +1,4 @@
+from datetime import timedelta
 from uuid import UUID
 
 from sqlmodel import col
@@ -10,6 +11,9 @@ from sheave.record_queries import count_records, list_records
 from sheave.tickets.queries import get_readable_ticket
 from sheave.tickets.schemas import TicketCreate, TicketMessageCreate
 from sheave.users.queries import match_active_admins
+
+# The resolution of a JavaScript date.
+MIN_UPDATE_INCREMENT = timedelta(milliseconds=1)
 
 
 async def create_ticket(
@@ -28,8 +32,10 @@ async def create_ticket(
         author_uid=principal.user_id,
         status=TicketStatus.OPEN,
         created_at=context.now,
+        updated_at=context.now,
     )
-    await save_ticket(context, ticket)
+    await context.save(ticket)
+    await notify_readers(context, ticket)
 
 
 async def add_message(
@@ -75,9 +81,14 @@ async def close_ticket(
 
 
 async def save_ticket(context: WriteContext, ticket: SupportTicket) -> None:
-    """Store `ticket` and notify everyone who can read it."""
-    ticket.updated_at = context.now
+    """Store a change to `ticket` and notify everyone who can read it."""
+    # The app picks the newer of two copies by `updated_at`, so it must always increase.
+    ticket.updated_at = max(context.now, ticket.updated_at + MIN_UPDATE_INCREMENT)
     await context.save(ticket)
+    await notify_readers(context, ticket)
+
+
+async def notify_readers(context: WriteContext, ticket: SupportTicket) -> None:
     context.notify_user(ticket.author_uid)
     for admin in await list_records(context, User, match_active_admins()):
         context.notify_user(admin.id)
