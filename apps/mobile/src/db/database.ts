@@ -6,7 +6,7 @@ import migrations from '../../drizzle/migrations';
 
 export type { Database };
 
-/** `work` is jobs, drafts and the outbox. `registry` is every other pulled record. */
+/** `work` is jobs, drafts, tickets and the outbox. `registry` is every other pulled record. */
 export type ChangeTopic = 'work' | 'registry';
 
 export async function migrateDatabase(database: Database): Promise<void> {

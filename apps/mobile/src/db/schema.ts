@@ -16,6 +16,7 @@ import type {
   LiftResponse,
   PlanResponse,
   TemplateResponse,
+  TicketResponse,
   UserResponse,
 } from '@/api/generated';
 import type { Mutation, MutationState } from '@/domain/mutations';
@@ -84,6 +85,15 @@ export const sheetDrafts = sqliteTable('sheet_drafts', {
   technicianNotes: text(),
   labourMinutes: integer(),
   contactId: text(),
+});
+
+/**
+ * The server's copy of each ticket that this phone changed recently. It shows an
+ * acknowledged change while the query cache still holds an older copy.
+ */
+export const tickets = sqliteTable('tickets', {
+  id: text().primaryKey(),
+  data: text({ mode: 'json' }).$type<TicketResponse>().notNull(),
 });
 
 export const outbox = sqliteTable(

@@ -4,6 +4,8 @@ import type {
   Grade,
   JobSubmission,
   PhotoResponse,
+  TicketMessageResponse,
+  TicketSummary,
 } from '@/api/generated';
 
 export interface ItemResult {
@@ -31,7 +33,7 @@ export type Submission = {
 };
 
 /** A change to the job whose id is the outbox row's `queueKey`. */
-export type Mutation =
+export type JobMutation =
   | { type: 'startJob'; startedAt: string }
   | { type: 'saveResult'; result: ItemResult }
   | {
@@ -45,9 +47,35 @@ export type Mutation =
   | { type: 'submitJob'; submission: Submission }
   | { type: 'signJob'; signature: SignatureDetails; filePath: string };
 
+export type TicketDetails = Pick<
+  TicketSummary,
+  | 'subject'
+  | 'body'
+  | 'liftId'
+  | 'liftName'
+  | 'buildingName'
+  | 'authorUid'
+  | 'authorName'
+  | 'createdAt'
+>;
+
+/** A change to the ticket whose id is the outbox row's `queueKey`. */
+export type TicketMutation =
+  | { type: 'createTicket'; ticket: TicketDetails }
+  | {
+      type: 'addScreenshot';
+      fileId: string;
+      filePath: string;
+      byteCount: number;
+    }
+  | { type: 'addReply'; message: TicketMessageResponse };
+
+export type Mutation = JobMutation | TicketMutation;
+
 /**
  * `failed` is an upload that ran out of automatic attempts: it stays on screen.
- * `refused` is a change that the server rejected: it is rolled back on screen.
+ * `refused` is a change that the server rejected: a job's is rolled back on screen, and
+ * a ticket's is marked as not sent.
  */
 export type MutationState = 'pending' | 'failed' | 'refused';
 
@@ -58,4 +86,14 @@ export interface QueuedMutation {
 
 export function isSignOff(mutation: Mutation): boolean {
   return mutation.type === 'submitJob' || mutation.type === 'signJob';
+}
+
+export function isTicketMutation(
+  mutation: Mutation,
+): mutation is TicketMutation {
+  return (
+    mutation.type === 'createTicket' ||
+    mutation.type === 'addScreenshot' ||
+    mutation.type === 'addReply'
+  );
 }

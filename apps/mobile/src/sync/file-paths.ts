@@ -2,7 +2,7 @@ export function getUserDirectory(userId: string): string {
   return `media/${userId}`;
 }
 
-/** Returns the directory of a job's or a ticket's files. */
+/** Returns the directory of a job's files. */
 export function getQueueDirectory(userId: string, queueKey: string): string {
   return `${getUserDirectory(userId)}/${queueKey}`;
 }
@@ -21,4 +21,12 @@ export function getSignaturePath(
   signatureId: string,
 ): string {
   return `${getQueueDirectory(userId, jobId)}/${signatureId}.png`;
+}
+
+export function getScreenshotDirectory(userId: string): string {
+  return `${getUserDirectory(userId)}/screenshots`;
+}
+
+export function getScreenshotPath(userId: string, fileId: string): string {
+  return `${getScreenshotDirectory(userId)}/${fileId}.jpg`;
 }

@@ -6,10 +6,11 @@ import {
   updateOutboxRows,
   type OutboxRow,
 } from '@/db/outbox';
-import { isSignOff } from '@/domain/mutations';
+import { isSignOff, type Mutation } from '@/domain/mutations';
 
+import type { Batch, StoreResponse } from './batch';
 import type { SyncContext } from './context';
-import { sendBatch, type Batch, type StoreResponse } from './requests';
+import { sendBatch } from './requests';
 
 const MAX_RESULTS_PER_REQUEST = 500;
 const MAX_UPLOAD_FAILURES = 5;
@@ -60,9 +61,19 @@ export async function pushBatch(
     storeResponse();
     deleteOutboxRows(database, batch);
   });
+  // A job's files stay for use offline, until the job leaves the phone.
+  const [{ mutation }] = batch;
+  if (mutation.type === 'addScreenshot')
+    context.files.deleteFile(mutation.filePath);
 }
 
-/** Also refuses a queued sign-off, because its sheet shows the refused change. */
+function dependsOn(later: Mutation, earlier: Mutation): boolean {
+  if (earlier.type === 'createTicket') return true;
+  // A sheet shows every earlier change to its job, except a new contact.
+  return isSignOff(later) && earlier.type !== 'addContact';
+}
+
+/** Also refuses the later rows that depend on the refused change. */
 function recordRefusal(
   { database }: SyncContext,
   batch: Batch,
@@ -73,11 +84,10 @@ function recordRefusal(
   // The user removed this photo while its request was under way.
   if (!rows.some((row) => row.id === id)) return;
 
-  const isOnSheet = mutation.type !== 'addContact';
-  const signOffRows = rows.filter(
-    (row) => isOnSheet && row.id > id && isSignOff(row.mutation),
+  const dependentRows = rows.filter(
+    (row) => row.id > id && dependsOn(row.mutation, mutation),
   );
-  updateOutboxRows(database, [...batch, ...signOffRows], {
+  updateOutboxRows(database, [...batch, ...dependentRows], {
     state: 'refused',
     refusal: error.body,
   });

@@ -1,137 +1,16 @@
-// The request that sends each kind of mutation, and what its response stores.
-import { eq } from 'drizzle-orm';
+import { isTicketMutation } from '@/domain/mutations';
 
-import * as api from '@/api/generated';
-import { serializeMultipart } from '@/api/multipart';
-import type { Database } from '@/db/database';
-import { updateStoredJob } from '@/db/jobs';
-import type { OutboxRow } from '@/db/outbox';
-import { replaceRecords } from '@/db/records';
-import { contacts } from '@/db/schema';
-import { deleteSheetDraft } from '@/db/sheet-drafts';
-
+import type { Batch, StoreResponse } from './batch';
 import type { SyncContext } from './context';
+import { sendJobBatch } from './job-requests';
+import { sendTicketMutation } from './ticket-requests';
 
-/** The rows of one request: consecutive results, or a single row of another type. */
-export type Batch = [OutboxRow, ...OutboxRow[]];
-
-/** Stores a response. It runs in the transaction that deletes the batch's rows. */
-export type StoreResponse = () => void;
-
-export async function sendBatch(
+export function sendBatch(
   context: SyncContext,
   batch: Batch,
 ): Promise<StoreResponse> {
-  const { database, client, transferClient, files } = context;
-  const [{ mutation, queueKey: jobId }] = batch;
-  const uploadOptions = {
-    client: transferClient,
-    bodySerializer: serializeMultipart,
-  };
-
-  function storeInJob(
-    getChanges: (job: api.JobResponse) => Partial<api.JobResponse>,
-  ): StoreResponse {
-    return () =>
-      updateStoredJob(database, jobId, (job) => ({
-        ...job,
-        ...getChanges(job),
-      }));
-  }
-
-  switch (mutation.type) {
-    case 'startJob': {
-      const body = { startedAt: mutation.startedAt };
-      const job = await api.startJob({ client, path: { id: jobId }, body });
-      return storeInJob(() => job);
-    }
-    case 'saveResult': {
-      const body = {
-        results: batch.flatMap((row) =>
-          row.mutation.type === 'saveResult' ? row.mutation.result : [],
-        ),
-      };
-      const { results } = await api.saveResults({
-        client,
-        path: { jobId },
-        body,
-      });
-      const itemIds = new Set(results.map((result) => result.itemId));
-      return storeInJob((job) => ({
-        results: [
-          ...job.results.filter((result) => !itemIds.has(result.itemId)),
-          ...results,
-        ],
-      }));
-    }
-    case 'addPhoto': {
-      const { id, itemId, takenAt } = mutation.photo;
-      const body = {
-        id,
-        jobId,
-        itemId,
-        takenAt,
-        image: files.getFileBlob(mutation.filePath),
-      };
-      const photo = await api.uploadPhoto({ ...uploadOptions, body });
-      return storeInJob((job) => ({
-        photos: [...excludeRecord(job.photos, id), photo],
-      }));
-    }
-    case 'deletePhoto': {
-      const { id } = await api.deletePhoto({
-        client,
-        path: { id: mutation.photoId },
-      });
-      return storeInJob((job) => ({ photos: excludeRecord(job.photos, id) }));
-    }
-    case 'addContact': {
-      const contact = await api.createContact({
-        client,
-        body: mutation.contact,
-      });
-      return () => replaceRecords(database, contacts, [contact]);
-    }
-    case 'submitJob': {
-      const job = await api.submitJob({
-        client,
-        path: { id: jobId },
-        body: mutation.submission,
-      });
-      return () => {
-        updateStoredJob(database, jobId, () => job);
-        deleteSheetDraft(database, jobId);
-      };
-    }
-    case 'signJob': {
-      const { contactId } = mutation.signature;
-      const body = {
-        ...mutation.signature,
-        jobId,
-        // A contact that the server refused must not cost the signature.
-        contactId: isStoredContact(database, contactId) ? contactId : null,
-        image: files.getFileBlob(mutation.filePath),
-      };
-      const signature = await api.uploadSignature({ ...uploadOptions, body });
-      return storeInJob(() => ({
-        status: 'signed',
-        signedAt: signature.signedAt,
-        signature,
-      }));
-    }
-  }
-}
-
-function excludeRecord<Item extends { id: string }>(
-  records: Item[],
-  id: string,
-): Item[] {
-  return records.filter((record) => record.id !== id);
-}
-
-function isStoredContact(database: Database, contactId: string): boolean {
-  return (
-    database.select().from(contacts).where(eq(contacts.id, contactId)).all()
-      .length > 0
-  );
+  const [{ queueKey, mutation }] = batch;
+  return isTicketMutation(mutation)
+    ? sendTicketMutation(context, queueKey, mutation)
+    : sendJobBatch(context, batch, mutation);
 }

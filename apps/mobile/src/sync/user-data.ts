@@ -11,6 +11,7 @@ import { hasSheetDrafts } from '@/db/sheet-drafts';
 import type { AppServices } from '@/services/types';
 
 import { getUserDirectory } from './file-paths';
+import { purgeScreenshotFiles } from './screenshot-files';
 import { SyncEngine } from './sync-engine';
 
 interface UserDataOptions {
@@ -62,6 +63,7 @@ export async function openUserData(
     }),
     onChange,
   });
+  purgeScreenshotFiles(engine.context);
 
   return {
     engine,

@@ -10,7 +10,11 @@ import { requestConfirmation } from '@/store/dialog';
 import { discardRows, retryQueue } from '@/sync/outbox-actions';
 import { space } from '@/theme';
 
-import { describeFailure, describeRows } from './mutation-labels';
+import {
+  describeDiscard,
+  describeFailure,
+  describeRows,
+} from './mutation-labels';
 import type { OutboxGroup } from './repository';
 
 export function AttentionEntry({
@@ -24,7 +28,7 @@ export function AttentionEntry({
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Discard ${describeRows(rows)}?`,
-      message: `This work on ${subject} exists only on this phone, and will be lost for good. A job sheet that shows it must be signed again.`,
+      message: describeDiscard(mutation, subject),
       confirmLabel: 'Discard',
       isDestructive: true,
     });

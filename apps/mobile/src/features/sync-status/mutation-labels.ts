@@ -1,12 +1,12 @@
 import type { IconName } from '@/components/ui';
 import type { OutboxRow } from '@/db/outbox';
 import { groupBy } from '@/domain/collections';
-import type { Mutation } from '@/domain/mutations';
+import { isTicketMutation, type Mutation } from '@/domain/mutations';
 import { formatCount } from '@/domain/text';
 
 export const MUTATION_LABELS: Record<
   Mutation['type'],
-  { noun: string; icon: IconName }
+  { noun: string; pluralNoun?: string; icon: IconName }
 > = {
   startJob: { noun: 'job start', icon: 'play' },
   saveResult: { noun: 'check', icon: 'list' },
@@ -15,14 +15,18 @@ export const MUTATION_LABELS: Record<
   addContact: { noun: 'contact', icon: 'person' },
   submitJob: { noun: 'job sheet', icon: 'document-text' },
   signJob: { noun: 'signature', icon: 'pencil' },
+  createTicket: { noun: 'support ticket', icon: 'chatbubbles' },
+  addScreenshot: { noun: 'screenshot', icon: 'images' },
+  addReply: { noun: 'reply', pluralNoun: 'replies', icon: 'chatbubble' },
 };
 
 /** Returns "9 checks, 2 photos". */
 export function describeRows(rows: OutboxRow[]): string {
   return [...groupBy(rows, (row) => row.mutation.type)]
-    .map(([type, rowsOfType]) =>
-      formatCount(rowsOfType.length, MUTATION_LABELS[type].noun),
-    )
+    .map(([type, rowsOfType]) => {
+      const { noun, pluralNoun } = MUTATION_LABELS[type];
+      return formatCount(rowsOfType.length, noun, pluralNoun);
+    })
     .join(', ');
 }
 
@@ -32,4 +36,11 @@ export function describeFailure({ refusal, mutation }: OutboxRow): string {
     refusal?.message ??
     `A ${MUTATION_LABELS[mutation.type].noun} failed to upload.`
   );
+}
+
+/** Says what is lost by discarding `mutation`, a change to the record named `subject`. */
+export function describeDiscard(mutation: Mutation, subject: string): string {
+  return isTicketMutation(mutation)
+    ? `What you added to "${subject}" has not been sent, and will be lost for good.`
+    : `This work on ${subject} exists only on this phone, and will be lost for good. A job sheet that shows it must be signed again.`;
 }

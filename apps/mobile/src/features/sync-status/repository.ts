@@ -1,13 +1,16 @@
 import type { Database } from '@/db/database';
 import { findLocalJob } from '@/db/jobs';
 import { listOutboxRows, type OutboxRow } from '@/db/outbox';
+import { readLocalTicket } from '@/db/tickets';
 import { groupBy } from '@/domain/collections';
+import { isTicketMutation } from '@/domain/mutations';
 import { joinDetails } from '@/domain/text';
+import { buildTicketView } from '@/domain/ticket-view';
 
 /** Outbox rows of one key that the screen shows as one entry. */
 export interface OutboxGroup {
   rows: [OutboxRow, ...OutboxRow[]];
-  /** Names the job that the rows belong to. */
+  /** Names the job or the ticket that the rows belong to. */
   subject: string;
 }
 
@@ -33,7 +36,14 @@ function getGroupKey({
   }
 }
 
-function getSubject(database: Database, { queueKey }: OutboxRow): string {
+function getSubject(
+  database: Database,
+  { queueKey, mutation }: OutboxRow,
+): string {
+  if (isTicketMutation(mutation)) {
+    const ticket = buildTicketView(readLocalTicket(database, queueKey));
+    return ticket?.subject ?? 'Support ticket';
+  }
   const job = findLocalJob(database, queueKey)?.job;
   return joinDetails(job?.liftName, job?.buildingName);
 }
