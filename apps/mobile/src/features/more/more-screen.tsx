@@ -63,6 +63,12 @@ export function MoreScreen(): ReactNode {
         <Section title="Work">
           <RowGroup>
             <Row
+              leading={<IconTile name="chatbubbles" />}
+              title="Support tickets"
+              subtitle="Ask the office, or report a problem"
+              onPress={() => router.navigate('/tickets')}
+            />
+            <Row
               leading={<IconTile name={sync.icon} colorRole={sync.colorRole} />}
               title="Sync status"
               subtitle={sync.label}
