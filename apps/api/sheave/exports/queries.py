@@ -2,8 +2,8 @@ from collections.abc import Mapping
 from typing import Any
 
 import sqlalchemy as sa
-from sqlalchemy.orm import Mapped, aliased
-from sqlmodel import col, select
+from sqlalchemy.orm import Mapped
+from sqlmodel import col
 
 from sheave.exports.schemas import JobExportQuery
 from sheave.exports.streaming import ExportQuery
@@ -40,16 +40,28 @@ def translate_enum(
     return sa.case(*((column == member, label) for member, label in labels.items()))
 
 
-def build_lift_export(context: FirmContext) -> ExportQuery:
-    contact = aliased(ManagerContact)
-    main_contact_id = (
-        select(contact.id)
-        .where(contact.building_id == Lift.building_id, match_unarchived(contact))
-        .order_by(col(contact.last_signed_at).desc().nulls_last(), col(contact.name))
+def select_contact_value(column: Mapped[Any]) -> sa.ScalarSelect[Any]:
+    """Select `column` of the building's contact who signed last.
+
+    As a join condition, this subquery can be run for every pair of lift and contact.
+    """
+    return (
+        sa.select(column)
+        .where(
+            col(ManagerContact.building_id) == Building.id,
+            match_unarchived(ManagerContact),
+        )
+        .order_by(
+            col(ManagerContact.last_signed_at).desc().nulls_last(),
+            col(ManagerContact.name),
+            col(ManagerContact.id),
+        )
         .limit(1)
-        .correlate(Lift)
         .scalar_subquery()
     )
+
+
+def build_lift_export(context: FirmContext) -> ExportQuery:
     columns: dict[ImportField, sa.SQLColumnExpression[Any]] = {
         ImportField.LIFT_NAME: col(Lift.name),
         ImportField.BUILDING_NAME: col(Building.name),
@@ -61,14 +73,13 @@ def build_lift_export(context: FirmContext) -> ExportQuery:
         ImportField.LAST_INSPECTION: col(Lift.last_inspection_at),
         ImportField.NEXT_DUE: col(Lift.next_due_at),
         ImportField.CERTIFICATE_EXPIRY: col(Lift.certificate_expires_at),
-        ImportField.CONTACT_NAME: col(ManagerContact.name),
-        ImportField.CONTACT_EMAIL: col(ManagerContact.email),
-        ImportField.CONTACT_PHONE: col(ManagerContact.phone),
+        ImportField.CONTACT_NAME: select_contact_value(col(ManagerContact.name)),
+        ImportField.CONTACT_EMAIL: select_contact_value(col(ManagerContact.email)),
+        ImportField.CONTACT_PHONE: select_contact_value(col(ManagerContact.phone)),
     }
     statement = (
         sa.select(*(columns[field].label(header) for field, header in HEADERS.items()))
         .join_from(Lift, Building, col(Building.id) == Lift.building_id)
-        .outerjoin(ManagerContact, col(ManagerContact.id) == main_contact_id)
         .where(context.match_firm(Building), match_unarchived(Lift))
     )
     return ExportQuery(
