@@ -1,7 +1,6 @@
 """Turns a table into typed rows. Nothing here reads the database."""
 
 from dataclasses import dataclass
-from functools import cache
 from typing import Any
 
 from sheave.lift_imports import dates
@@ -72,8 +71,6 @@ class TableParser:
         self._dates = {text: dates.parse_date_candidates(text) for text in date_texts}
         self._inferred_date_order = dates.infer_date_order(self._dates.values())
         self._date_order = options.date_order or self._inferred_date_order
-        # Most values repeat, and validating an e-mail address is slow.
-        self._validate_cell = cache(validate_cell)
 
     def parse_table(self) -> ParsedFile:
         ambiguous_date = (
@@ -145,7 +142,7 @@ class TableParser:
         if field in DATE_FIELDS:
             return dates.select_date(self._dates[text], self._date_order)
         if field != ImportField.LIFT_TYPE:
-            return self._validate_cell(field, text)
+            return validate_cell(field, text)
         if lift_type := self._lift_types.get(text.casefold()):
             return lift_type.mapping
         raise CellError(f"A file can have at most {MAX_LIFT_TYPES} different types.")
