@@ -1,11 +1,14 @@
 """Reads and writes the registry in batches, so that other requests run in between."""
 
 import asyncio
+import logging
 
 import sqlalchemy as sa
+from sqlalchemy.exc import DBAPIError
 from sqlmodel import col
 
 from sheave.batching import split_into_batches
+from sheave.database import Database
 from sheave.firm_context import FirmContext, WriteContext
 from sheave.lift_imports.records import (
     BUILDING_ATTRIBUTES,
@@ -18,6 +21,8 @@ from sheave.lift_imports.records import (
 )
 from sheave.models import ArchivableRecord, Building, Lift, ManagerContact
 from sheave.record_queries import match_unarchived
+
+logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 500
 COLUMN_NAMES: dict[type[ArchivableRecord], list[str]] = {
@@ -36,7 +41,9 @@ async def load_registry(context: FirmContext) -> Registry:
     return Registry(
         buildings=buildings,
         lifts=[lift for lift in lifts if lift["building_id"] in building_ids],
-        contacts=contacts,
+        contacts=[
+            contact for contact in contacts if contact["building_id"] in building_ids
+        ],
     )
 
 
@@ -91,3 +98,15 @@ async def save_records(
 
     if changes.inserts or changes.updates:
         context.notify_all_users()
+
+
+async def update_planner_statistics(database: Database) -> None:
+    """Until autovacuum does this, joins are planned as if the firm were still empty."""
+    try:
+        async with database.begin_transaction() as session:
+            connection = await session.connection()
+            for model in COLUMN_NAMES:
+                await connection.exec_driver_sql(f"ANALYZE {model.__tablename__}")
+    except DBAPIError:
+        # The import is committed, so its request must still succeed.
+        logger.warning("ANALYZE failed after an import", exc_info=True)

@@ -6,7 +6,11 @@ from sheave.errors import ContentTooLargeError, InvalidInputError
 from sheave.firm_context import FirmContext, begin_write
 from sheave.lift_imports.limits import MAX_FILE_BYTES
 from sheave.lift_imports.parsing import ParsedFile, parse_file
-from sheave.lift_imports.persistence import load_registry, save_changes
+from sheave.lift_imports.persistence import (
+    load_registry,
+    save_changes,
+    update_planner_statistics,
+)
 from sheave.lift_imports.reconciliation import reconcile_file
 from sheave.lift_imports.records import RegistryChanges
 from sheave.lift_imports.responses import build_preview, build_summary
@@ -20,6 +24,7 @@ from sheave.limits import MEGABYTE
 from sheave.pluralization import format_count
 from sheave.services import Services
 
+MIN_LIFTS_TO_ANALYZE = 1000
 QUESTION_MESSAGES = {
     ImportQuestion.COLUMNS: "Choose the columns for Lift, Building, Address and Type.",
     ImportQuestion.LIFT_TYPES: "Match each of the file’s lift types, or skip its rows.",
@@ -59,6 +64,8 @@ async def import_lifts(
                 {"problemCount": summary.problem_count},
             )
         await save_changes(context, changes)
+    if summary.lifts.new_count >= MIN_LIFTS_TO_ANALYZE:
+        await update_planner_statistics(services.database)
     return summary
 
 

@@ -1,4 +1,5 @@
 import pytest
+import sqlalchemy as sa
 
 from sheave.errors import ServiceUnavailableError
 from sheave.lift_imports import persistence
@@ -261,3 +262,13 @@ def test_failed_write_rolls_back_import(factory, admin_client, monkeypatch):
     response = post_import(admin_client, build_csv(CONTACT_CELLS))
 
     assert (response.status_code, factory.list_records(Building)) == (503, [])
+
+
+def test_large_import_updates_planner_statistics(factory, admin_client):
+    async def get_estimated_lift_count(context):
+        statement = sa.text("SELECT reltuples FROM pg_class WHERE relname = 'lift'")
+        return await context.session.scalar(statement)
+
+    import_file(admin_client, build_csv(*({"Lift": index} for index in range(1000))))
+
+    assert factory.run_write(get_estimated_lift_count) == 1000
