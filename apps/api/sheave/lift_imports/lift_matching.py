@@ -16,6 +16,9 @@ from sheave.lift_imports.records import (
 from sheave.lift_imports.schemas import ImportField
 from sheave.lift_imports.tables import normalize_key
 
+# Bounds the work per row if thousands of lifts share a building and a name.
+MAX_COMPARED_CANDIDATES = 50
+
 NameKey = tuple[str, ...]
 
 
@@ -32,6 +35,10 @@ def get_row_name_key(row: ParsedRow) -> NameKey:
 
 def get_registration_key(row: ParsedRow) -> str:
     return normalize_key(row.values.get(ImportField.REGISTRATION_NUMBER, ""))
+
+
+def count_filled_values(lift: Record) -> int:
+    return sum(map(bool, lift.values()))
 
 
 class LiftMatcher:
@@ -52,7 +59,8 @@ class LiftMatcher:
             if get_registration_key(row)
         }
         file_registration_keys = {get_registration_key(row) for row in rows} - {""}
-        for lift in lifts:
+        # Empty cells match any value, so a row must try the emptiest lift first.
+        for lift in sorted(lifts, key=count_filled_values):
             registration_key = normalize_key(lift["registration_number"])
             if registration_key in file_registration_keys:
                 self._unmatched_lifts[registration_key].append(lift)
@@ -71,7 +79,7 @@ class LiftMatcher:
         candidates = self._unmatched_lifts[
             registration_key if is_registered else name_key
         ]
-        for index, lift in enumerate(candidates):
+        for index, lift in enumerate(candidates[:MAX_COMPARED_CANDIDATES]):
             if self._is_unchanged(lift, row):
                 return candidates.pop(index)
 

@@ -1,7 +1,6 @@
 """Compares parsed rows with the registry, for both the preview and the import."""
 
 from collections import defaultdict
-from uuid import UUID
 
 from sheave.lift_imports.columns import REQUIRED_FIELDS
 from sheave.lift_imports.lift_matching import LiftMatcher
@@ -21,8 +20,7 @@ from sheave.lift_imports.records import (
 from sheave.lift_imports.schemas import ImportField
 from sheave.lift_imports.vocabulary import HEADERS
 
-# A building's id and an e-mail address.
-ContactKey = tuple[UUID, str]
+ContactKey = tuple[str, ...]
 
 
 def reconcile_file(
@@ -34,10 +32,10 @@ def reconcile_file(
     problem_row_numbers = {problem.row_number for problem in problems}
     for row in file.rows:
         try:
-            building_id = reconciler.reconcile_lift(row)
+            building = reconciler.reconcile_lift(row)
             # A parsed row can have a problem only in its contact.
             if row.number not in problem_row_numbers:
-                reconciler.reconcile_contact(row, building_id)
+                reconciler.reconcile_contact(row, building)
         except RowError as error:
             problems.append(Problem(row.number, error.field, str(error)))
     return reconciler.changes, sorted(problems, key=lambda problem: problem.row_number)
@@ -49,6 +47,10 @@ def require_values(row: ParsedRow, *fields: ImportField) -> None:
             raise RowError(
                 field, f"{HEADERS[field]} is required, and this cell is empty."
             )
+
+
+def get_contact_key(building: Record, contact: Record) -> ContactKey:
+    return *get_building_key(building), contact["email"]
 
 
 def merge_contact_values(earlier_values: Record, values: Record) -> None:
@@ -73,25 +75,26 @@ class RowReconciler:
         }
         self._contacts = defaultdict[ContactKey, list[Record]](list)
         for contact in registry.contacts:
-            self._contacts[contact["building_id"], contact["email"]].append(contact)
+            building = self._buildings_by_id[contact["building_id"]]
+            self._contacts[get_contact_key(building, contact)].append(contact)
         self._file_contacts = defaultdict[ContactKey, Record](dict)
         self._lift_matcher = LiftMatcher(registry.lifts, self._buildings_by_id, rows)
 
-    def reconcile_lift(self, row: ParsedRow) -> UUID:
-        """Record the row's lift and building, and return the building's id."""
+    def reconcile_lift(self, row: ParsedRow) -> Record:
+        """Record the row's lift and building, and return the building."""
         lift = self._lift_matcher.match_lift(row)
         if lift is None:
             require_values(row, *REQUIRED_FIELDS)
-        building_id: UUID = self._reconcile_building(row, lift)["id"]
+        building = self._reconcile_building(row, lift)
         values = extract_record(row.values, LIFT_ATTRIBUTES)
-        values["building_id"] = building_id
+        values["building_id"] = building["id"]
         if lift is None:
             self.changes.lifts.insert_record(values)
         else:
             self.changes.lifts.update_record(lift, values)
-        return building_id
+        return building
 
-    def reconcile_contact(self, row: ParsedRow, building_id: UUID) -> None:
+    def reconcile_contact(self, row: ParsedRow, building: Record) -> None:
         values = extract_record(row.values, CONTACT_ATTRIBUTES)
         if not values:
             return
@@ -99,7 +102,7 @@ class RowReconciler:
             raise RowError(
                 ImportField.CONTACT_EMAIL, "A contact needs an e-mail address."
             )
-        key = (building_id, values["email"])
+        key = get_contact_key(building, values)
         file_values = self._file_contacts[key]
         merge_contact_values(file_values, values)
         if candidates := self._contacts[key]:
@@ -109,7 +112,7 @@ class RowReconciler:
             )
             self.changes.contacts.update_record(closest_contact, file_values)
         else:
-            defaults = {"building_id": building_id, "name": values["email"]}
+            defaults = {"building_id": building["id"], "name": values["email"]}
             candidates.append(self.changes.contacts.insert_record(defaults | values))
 
     def _reconcile_building(self, row: ParsedRow, lift: Record | None) -> Record:
