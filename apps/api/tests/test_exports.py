@@ -1,11 +1,12 @@
 from datetime import UTC, date, datetime
+from uuid import uuid4
 
 import pytest
 from hypothesis import given, strategies
 
 from sheave.exports import streaming
 from sheave.lift_imports.escaping import escape_text, unescape_text
-from sheave.models import LiftType, Role
+from sheave.models import Defect, LiftType, Role, Severity
 from tests.support.import_steps import (
     get_counts,
     get_export,
@@ -13,7 +14,26 @@ from tests.support.import_steps import (
     list_export_rows,
 )
 
-EXPORT_NAMES = ["lifts", "jobs"]
+EXPORT_NAMES = ["lifts", "jobs", "defects"]
+FOUND_AT = datetime(2026, 7, 1, 9, tzinfo=UTC)
+
+
+def create_defect(factory, **values):
+    job = factory.create_job()
+    return factory.create_record(
+        Defect,
+        lift_id=job.lift_id,
+        item_id=uuid4(),
+        item_text="Brake holds",
+        severity=Severity.REPAIR_SOON,
+        note="Lining is worn",
+        photo_ids=[],
+        first_job_id=job.id,
+        first_found_at=FOUND_AT,
+        last_job_id=job.id,
+        last_found_at=FOUND_AT,
+        **values,
+    )
 
 
 @pytest.mark.parametrize("name", EXPORT_NAMES)
@@ -30,9 +50,9 @@ def test_technician_cannot_export(technician_client, name):
     assert technician_client.get(f"/exports/{name}").status_code == 403
 
 
-@pytest.mark.parametrize("name", ["lifts", "jobs"])
+@pytest.mark.parametrize("name", EXPORT_NAMES)
 def test_export_omits_other_firms(admin_client, other_firm_factory, name):
-    other_firm_factory.create_job()
+    create_defect(other_firm_factory)
 
     assert list_export_rows(admin_client, name) == []
 
@@ -142,3 +162,50 @@ def test_reversed_date_range_is_refused(admin_client):
     params = {"dateFrom": "2027-02-03", "dateTo": "2027-02-02"}
 
     assert admin_client.get("/exports/jobs", params=params).status_code == 422
+
+
+def test_defect_export_describes_finding_and_resolution(factory, admin_client):
+    create_defect(
+        factory,
+        resolved_at=datetime(2026, 12, 1, 14, tzinfo=UTC),
+        resolved_by_uid=admin_client.user.id,
+        resolved_job_id=factory.create_job().id,
+        resolution_note="Relined",
+    )
+
+    assert list_export_rows(admin_client, "defects") == [
+        {
+            "Lift": "Passenger Lift 2",
+            "Registration number": "",
+            "Building": "Calder House",
+            "Address": "14 Canal Street, Leeds",
+            "Check": "Brake holds",
+            "Severity": "Repair soon",
+            "Status": "Resolved",
+            "Note": "Lining is worn",
+            "Times found": "1",
+            "First found": "2026-07-01 10:00",
+            "First found on job": "1002",
+            "Last found": "2026-07-01 10:00",
+            "Resolved": "2026-12-01 14:00",
+            "Resolved by": "Ruth Adeyemi",
+            "Resolved on job": "1001",
+            "Resolution note": "Relined",
+        }
+    ]
+
+
+def test_defect_export_omits_retracted_defect(factory, admin_client, clock):
+    create_defect(factory, archived_at=clock.time)
+
+    assert list_export_rows(admin_client, "defects") == []
+
+
+def test_defects_found_together_continue_across_batches(
+    factory, admin_client, monkeypatch
+):
+    monkeypatch.setattr(streaming, "BATCH_SIZE", 2)
+    for _ in range(3):
+        create_defect(factory)
+
+    assert len(list_export_rows(admin_client, "defects")) == 3

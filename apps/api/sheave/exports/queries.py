@@ -1,4 +1,5 @@
 from collections.abc import Mapping
+from enum import StrEnum
 from typing import Any
 
 import sqlalchemy as sa
@@ -14,24 +15,27 @@ from sheave.lift_imports.schemas import ImportField
 from sheave.lift_imports.vocabulary import HEADERS
 from sheave.models import (
     Building,
+    Defect,
     Job,
     JobStatus,
     Lift,
     ManagerContact,
+    Severity,
     Signature,
     User,
 )
 from sheave.record_queries import match_unarchived
 
-JOB_STATUS_LABELS = {
-    status: status.replace("_", " ").capitalize() for status in JobStatus
-}
 LIFT_COLUMNS: list[sa.Label[str]] = [
     col(Lift.name).label("Lift"),
     col(Lift.registration_number).label("Registration number"),
     col(Building.name).label("Building"),
     col(Building.address_text).label("Address"),
 ]
+
+
+def derive_labels(enum_class: type[StrEnum]) -> dict[StrEnum, str]:
+    return {member: member.replace("_", " ").capitalize() for member in enum_class}
 
 
 def translate_enum(
@@ -90,11 +94,12 @@ def build_lift_export(context: FirmContext) -> ExportQuery:
 
 
 def build_job_export(context: FirmContext, query: JobExportQuery) -> ExportQuery:
+    status = translate_enum(col(Job.status), derive_labels(JobStatus))
     statement = (
         sa.select(
             col(Job.job_number).label("Job number"),
             translate_enum(col(Job.type), JOB_TYPE_LABELS).label("Type"),
-            translate_enum(col(Job.status), JOB_STATUS_LABELS).label("Status"),
+            status.label("Status"),
             *LIFT_COLUMNS,
             col(User.display_name).label("Technician"),
             col(Job.scheduled_at).label("Scheduled"),
@@ -117,3 +122,36 @@ def build_job_export(context: FirmContext, query: JobExportQuery) -> ExportQuery
         )
     )
     return ExportQuery("jobs", statement, [col(Job.job_number)])
+
+
+def select_job_number(job_id: Mapped[Any]) -> sa.ScalarSelect[int]:
+    return sa.select(col(Job.job_number)).where(col(Job.id) == job_id).scalar_subquery()
+
+
+def build_defect_export(context: FirmContext) -> ExportQuery:
+    severity = translate_enum(col(Defect.severity), derive_labels(Severity))
+    is_open = col(Defect.resolved_at).is_(None)
+    statement = (
+        sa.select(
+            *LIFT_COLUMNS,
+            col(Defect.item_text).label("Check"),
+            severity.label("Severity"),
+            sa.case((is_open, "Open"), else_="Resolved").label("Status"),
+            col(Defect.note).label("Note"),
+            col(Defect.finding_count).label("Times found"),
+            col(Defect.first_found_at).label("First found"),
+            select_job_number(col(Defect.first_job_id)).label("First found on job"),
+            col(Defect.last_found_at).label("Last found"),
+            col(Defect.resolved_at).label("Resolved"),
+            col(User.display_name).label("Resolved by"),
+            select_job_number(col(Defect.resolved_job_id)).label("Resolved on job"),
+            col(Defect.resolution_note).label("Resolution note"),
+        )
+        .join_from(Defect, Lift, col(Lift.id) == Defect.lift_id)
+        .join(Building, col(Building.id) == Lift.building_id)
+        .outerjoin(User, col(User.id) == Defect.resolved_by_uid)
+        .where(context.match_firm(Defect), match_unarchived(Defect))
+    )
+    return ExportQuery(
+        "defects", statement, [col(Defect.first_found_at), col(Defect.id)]
+    )

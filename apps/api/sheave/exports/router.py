@@ -24,3 +24,9 @@ async def export_jobs(
 ) -> Response:
     export = queries.build_job_export(context, query)
     return create_export_response(services.database, context, export)
+
+
+@admin_router.get("/exports/defects", response_model=CsvExport)
+async def export_defects(services: ServicesDep, context: ReadContextDep) -> Response:
+    export = queries.build_defect_export(context)
+    return create_export_response(services.database, context, export)
