@@ -132,6 +132,19 @@ class WriteContext(FirmContext):
 
 
 @asynccontextmanager
+async def begin_read(services: Services, firm_id: UUID) -> AsyncIterator[FirmContext]:
+    """Scope reads to a firm where there is no signed-in user."""
+    async with services.database.open_read_session() as session:
+        firm = await session.get_one(Firm, firm_id)
+        yield FirmContext(
+            session=session,
+            firm_id=firm.id,
+            time_zone=ZoneInfo(firm.time_zone),
+            now=services.clock.get_time(),
+        )
+
+
+@asynccontextmanager
 async def begin_write(services: Services, firm_id: UUID) -> AsyncIterator[WriteContext]:
     """Lock the firm, commit on exit, then publish the change.
 

@@ -3,6 +3,8 @@ from datetime import timedelta
 
 import pytest
 
+from sheave.models import SignRequest
+from sheave.signing.page_router import get_pending_sign_request
 from tests.support.images import create_blank_png
 from tests.support.responses import get_error
 from tests.support.signing_steps import create_signing_path, post_approval, post_decline
@@ -142,6 +144,19 @@ def test_only_one_concurrent_answer_is_accepted(client, signing_path):
 
     status_codes = sorted(future.result().status_code for future in futures)
     assert status_codes == [200, 410, 410, 410]
+
+
+@pytest.mark.parametrize("post_answer", [post_approval, post_decline])
+def test_answer_that_loses_race_for_lock_gets_used_link_page(
+    client, factory, signing_path, monkeypatch, post_answer
+):
+    [stale_request] = factory.list_records(SignRequest)
+    post_decline(client, signing_path)
+    monkeypatch.setitem(
+        client.app.dependency_overrides, get_pending_sign_request, lambda: stale_request
+    )
+
+    assert "This link has already been used" in post_answer(client, signing_path).text
 
 
 @pytest.mark.parametrize("post_answer", [post_approval, post_decline])

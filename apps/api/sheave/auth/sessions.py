@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from typing import Protocol, TypeVar
 from uuid import UUID
 
 import jwt
@@ -21,7 +22,7 @@ PRINCIPAL_QUERY = (
         col(User.id),
         col(User.firm_id),
         col(User.role),
-        col(User.active),
+        col(User.active).label("is_user_active"),
         col(Firm.time_zone),
         col(UserSession.expires_at),
     )
@@ -54,6 +55,26 @@ class AccountDeactivatedError(ForbiddenError):
         )
 
 
+class SessionValidity(Protocol):
+    @property
+    def is_user_active(self) -> bool: ...
+
+    @property
+    def expires_at(self) -> datetime: ...
+
+
+SessionT = TypeVar("SessionT", bound=SessionValidity)
+
+
+def require_valid_session(state: SessionT | None, now: datetime) -> SessionT:
+    """Return `state`, which is None for a revoked session, or raise 401 or 403."""
+    if state is not None and not state.is_user_active:
+        raise AccountDeactivatedError
+    if state is None or state.expires_at <= now:
+        raise SessionExpiredError
+    return state
+
+
 def create_session_token(
     session: AsyncSession, secret: SecretStr, *, user_id: UUID, now: datetime
 ) -> str:
@@ -80,12 +101,7 @@ async def authenticate_token(
     async with services.database.open_read_session() as session:
         connection = await session.connection()
         result = await connection.execute(PRINCIPAL_QUERY, {"session_id": session_id})
-    row = result.first()
-
-    if row is not None and not row.active:
-        raise AccountDeactivatedError
-    if row is None or row.expires_at <= services.clock.get_time():
-        raise SessionExpiredError
+    row = require_valid_session(result.first(), services.clock.get_time())
     return Principal(
         session_id=session_id,
         user_id=row.id,

@@ -4,7 +4,7 @@ from contextlib import suppress
 from typing import NoReturn
 
 from sheave.adapters.event_bus import ChangeEvent
-from sheave.auth.sessions import AccountDeactivatedError, Principal, SessionExpiredError
+from sheave.auth.sessions import Principal, require_valid_session
 from sheave.live_updates.session_loader import SessionLoader, SessionState
 from sheave.services import Services
 
@@ -47,11 +47,7 @@ class Subscription:
 
     async def _get_valid_session(self) -> SessionState:
         state = await self._session_loader.load_session(self._principal.session_id)
-        if state is not None and not state.is_user_active:
-            raise AccountDeactivatedError
-        if state is None or state.expires_at <= self._services.clock.get_time():
-            raise SessionExpiredError
-        return state
+        return require_valid_session(state, self._services.clock.get_time())
 
     async def _wait_for_change_or_expiry(self, state: SessionState) -> None:
         remaining_time = state.expires_at - self._services.clock.get_time()

@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from sheave.errors import NotFoundError
+from sheave.firm_context import begin_read
 from sheave.job_sheets.content import get_sheet_content
 from sheave.job_sheets.view import SheetView
 from sheave.models import Photo, SignRequest
 from sheave.services import Services
-from sheave.signing.links import begin_read
 
 
 async def get_linked_sheet(services: Services, sign_request: SignRequest) -> SheetView:

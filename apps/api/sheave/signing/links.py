@@ -1,11 +1,8 @@
 """Signing links: their tokens, and whether one may still be used."""
 
 from base64 import urlsafe_b64encode
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from pydantic import SecretStr
 from sqlmodel import select
@@ -17,7 +14,7 @@ from sheave.auth.links import (
     build_public_url,
     hash_link_token,
 )
-from sheave.firm_context import FirmContext
+from sheave.firm_context import FirmContext, begin_read
 from sheave.models import Firm, Job, SignRequest, SignRequestState
 from sheave.services import Services
 from sheave.settings import Settings
@@ -82,16 +79,3 @@ async def get_signing_link(context: FirmContext, sign_request_id: UUID) -> Signi
         # The stored state lags the clock until the scheduled clean-up runs.
         is_expired=sign_request.expires_at <= context.now,
     )
-
-
-@asynccontextmanager
-async def begin_read(services: Services, firm_id: UUID) -> AsyncIterator[FirmContext]:
-    """Scope reads to a firm where there is no signed-in user."""
-    async with services.database.open_read_session() as session:
-        firm = await session.get_one(Firm, firm_id)
-        yield FirmContext(
-            session=session,
-            firm_id=firm.id,
-            time_zone=ZoneInfo(firm.time_zone),
-            now=services.clock.get_time(),
-        )

@@ -1,6 +1,6 @@
 """Background tasks that mail the building's contact."""
 
-from sheave.firm_context import begin_write
+from sheave.firm_context import begin_read, begin_write
 from sheave.job_sheets.content import get_sheet_content
 from sheave.job_sheets.images import load_sheet_images
 from sheave.job_sheets.view import SheetView
@@ -10,7 +10,7 @@ from sheave.models import Job, ManagerContact, Signature, SignRequest
 from sheave.services import Services
 from sheave.settings import Settings
 from sheave.signing.linked_sheets import get_linked_sheet
-from sheave.signing.links import begin_read, build_signing_url
+from sheave.signing.links import build_signing_url
 
 
 async def send_signing_link(

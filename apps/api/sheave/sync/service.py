@@ -10,6 +10,7 @@ from sheave.checklists.queries import select_template_versions
 from sheave.checklists.schemas import TemplateResponse
 from sheave.firm_context import FirmContext
 from sheave.firms.schemas import FirmResponse
+from sheave.job_conditions import UNCLOSED_STATUSES
 from sheave.jobs.child_records import attach_child_records
 from sheave.jobs.queries import select_job_summaries
 from sheave.jobs.schemas import JobResponse, JobSummary
@@ -20,7 +21,6 @@ from sheave.models import (
     Building,
     Firm,
     Job,
-    JobStatus,
     JobUnassignment,
     Lift,
     MaintenancePlan,
@@ -34,8 +34,6 @@ from sheave.sync.cursor import SNAPSHOT_VERSION, format_cursor, parse_cursor
 from sheave.sync.schemas import RemovedIds, SyncResponse
 
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
-
-UNCLOSED_STATUSES = [status for status in JobStatus if status != JobStatus.CLOSED]
 
 
 async def pull_changes(
