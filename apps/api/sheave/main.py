@@ -22,7 +22,7 @@ async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
         resources.push_async_callback(services.database.engine.dispose)
         await resources.enter_async_context(services.event_bus.connect())
         if app.state.is_scheduler_enabled:
-            resources.enter_context(run_scheduler(services))
+            resources.enter_context(run_scheduler(app.state.settings, services))
         yield
 
 

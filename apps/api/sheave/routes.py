@@ -6,6 +6,7 @@ from sheave.admin_dashboard import router as admin_dashboard
 from sheave.auth import router as auth
 from sheave.buildings import router as buildings
 from sheave.checklists import router as checklists
+from sheave.defects import router as defects
 from sheave.dependencies import get_principal, require_admin
 from sheave.exports import router as exports
 from sheave.firms import router as firms
@@ -40,6 +41,7 @@ USER_ROUTERS = [
     auth.router,
     buildings.router,
     checklists.router,
+    defects.router,
     firms.router,
     jobs.router,
     lifts.router,
@@ -56,6 +58,7 @@ ADMIN_ROUTERS = [
     admin_dashboard.admin_router,
     buildings.admin_router,
     checklists.admin_router,
+    defects.admin_router,
     exports.admin_router,
     firms.admin_router,
     invitations.admin_router,

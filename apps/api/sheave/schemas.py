@@ -77,6 +77,11 @@ ShortText = Annotated[
     StorableText,
 ]
 Note = Annotated[str, StringConstraints(max_length=MAX_NOTE_LENGTH), StorableText]
+RequiredNote = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NOTE_LENGTH),
+    StorableText,
+]
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
 CalendarDate = Annotated[date, AfterValidator(validate_year)]
 Timestamp = Annotated[

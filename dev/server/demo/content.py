@@ -2,7 +2,7 @@
 
 from typing import NamedTuple
 
-from sheave.models import LiftType, Role
+from sheave.models import LiftType, Role, Severity
 
 PASSWORD = "sheave-demo"
 INVITATION_CODE = "DEM02027"
@@ -144,10 +144,40 @@ LIFT_TYPES = {
     "Goods": LiftType.GOODS,
 }
 
-# Notes for failed items, keyed by the item's text in the starter templates.
-DEFECT_NOTES = {
-    "Landing doors close by themselves": "Top floor closer spring is weak.",
-    "Emergency light works": "Battery lasts under a minute.",
-    "Pit is dry and clean": "About 10 mm of water in the pit.",
-    "Buttons and displays work": "Door-open button sticks.",
+
+class Fault(NamedTuple):
+    # The item's text in the starter templates.
+    item_text: str
+    note: str
+    severity: Severity = Severity.REPAIR_SOON
+
+
+DOOR_FAULT = Fault(
+    "Landing doors close by themselves", "Top floor closer spring is weak."
+)
+LIGHT_FAULT = Fault("Emergency light works", "Battery lasts under a minute.")
+PIT_FAULT = Fault(
+    "Pit is dry and clean", "About 10 mm of water in the pit.", Severity.MONITOR
+)
+BUTTON_FAULT = Fault("Buttons and displays work", "Door-open button sticks.")
+BRAKE_FAULT = Fault(
+    "Brake holds and releases cleanly",
+    "Linings are worn through and the car creeps under load.",
+    Severity.UNSAFE,
+)
+MINOR_FAULTS = [DOOR_FAULT, LIGHT_FAULT, PIT_FAULT, BUTTON_FAULT]
+
+# The faults that are still open, and how many of the lift's last visits found them.
+OPEN_FAULTS = {
+    "Calder House/Passenger Lift 2": (DOOR_FAULT, 1),
+    "Ashgrove Clinic/Bed Lift A": (BUTTON_FAULT, 1),
+    "Corn Mill Apartments/East Core Lift": (PIT_FAULT, 3),
+    "Kirkgate Arcade/Car Park Lift": (PIT_FAULT, 1),
+    "Wellington Exchange/Passenger Lift 1": (LIGHT_FAULT, 2),
+}
+
+# Days from today. Every other certificate has more than two months left.
+CERTIFICATE_EXPIRY_OFFSETS = {
+    "Kirkgate Arcade/Goods Lift": -6,
+    "Holbeck Library/Passenger Lift 1": 19,
 }

@@ -5,7 +5,7 @@ from datetime import UTC, datetime, time, timedelta
 from random import Random
 from uuid import UUID
 
-from dev.server.demo.content import DEFECT_NOTES
+from dev.server.demo import content
 from dev.server.demo.visits import DemoMedia, DemoVisit
 from sheave.firm_context import WriteContext
 from sheave.jobs.creation import JobInsert, insert_job
@@ -52,8 +52,9 @@ class DemoScheduler:
             due_visits["Calder House/Passenger Lift 2"],
             started_at=self.context.now - timedelta(minutes=38),
         )
-        await current_visit.grade_items("Emergency light works", item_count=15)
+        await current_visit.grade_items(content.LIGHT_FAULT, item_count=15)
         await self.create_unplanned_jobs()
+        await self.create_outage()
 
         suspended_lift = self.lifts[SUSPENDED_LIFT_KEY].lift
         suspended_lift.suspended_at = self.context.now - timedelta(days=4)
@@ -99,12 +100,35 @@ class DemoScheduler:
                 lift_key, technician, JobType.ROUTINE, scheduled_at, plan=plan
             )
             if day_offset != due_offset:
-                has_defect = self.random.random() < 0.12
-                await visit.complete_visit(
-                    self.random.choice(list(DEFECT_NOTES)) if has_defect else None
-                )
+                visits_ago = (due_offset - day_offset) // interval_days
+                await visit.complete_visit(self.select_fault(lift_key, visits_ago))
                 await visit.close_job()
         return visit
+
+    def select_fault(self, lift_key: str, visits_ago: int) -> content.Fault | None:
+        """`visits_ago` is 1 for the last visit, whose fault no later visit fixes."""
+        open_fault, finding_count = content.OPEN_FAULTS.get(lift_key, (None, 1))
+        if visits_ago <= finding_count:
+            return open_fault
+        has_fault = self.random.random() < 0.12
+        return self.random.choice(content.MINOR_FAULTS) if has_fault else None
+
+    async def create_outage(self) -> None:
+        lift_key = "Belgrave Court/Passenger Lift 3"
+        inspection = await self.create_visit(
+            lift_key,
+            self.technicians[1],
+            JobType.INSPECTION,
+            self.get_timestamp(-1, time(17)),
+            "Residents report that the car stops below floor level.",
+        )
+        await inspection.grade_items(content.BRAKE_FAULT)
+        await inspection.submit_sheet(
+            "Isolated and locked off. Notices are on every landing.",
+            left_in_service=False,
+        )
+        await inspection.sign_sheet()
+        await inspection.close_job()
 
     async def create_unplanned_jobs(self) -> None:
         tom, ewa, callum = self.technicians
@@ -156,12 +180,15 @@ class DemoScheduler:
         instructions: str = "",
         plan: MaintenancePlan | None = None,
     ) -> DemoVisit:
+        template_name = (
+            "Traction or MRL routine visit"
+            if job_type == JobType.INSPECTION
+            else "Repair or call-out"
+        )
         request = JobInsert(
             plan_id=plan.id if plan else None,
             lift_id=self.lifts[lift_key].lift.id,
-            template_id=plan.template_id
-            if plan
-            else self.template_ids["Repair or call-out"],
+            template_id=plan.template_id if plan else self.template_ids[template_name],
             type=job_type,
             assignee_uid=technician.id,
             scheduled_at=scheduled_at,

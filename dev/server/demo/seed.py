@@ -76,6 +76,7 @@ async def seed_demo_data(services: Services, secret: SecretStr) -> None:
             contact, site_lifts = await create_site(context, site)
             for lift in site_lifts:
                 lifts[f"{site.name}/{lift.name}"] = DemoLift(lift, contact, technician)
+        await add_certificates(context, lifts)
         templates = await context.session.exec(context.select_records(TemplateVersion))
         template_ids = {template.name: template.template_id for template in templates}
         await DemoScheduler(
@@ -86,6 +87,18 @@ async def seed_demo_data(services: Services, secret: SecretStr) -> None:
     foreign_firm, _ = await create_firm(services, secret, FOREIGN_FIRM)
     async with begin_write(services, foreign_firm.id) as context:
         await create_site(context, FOREIGN_SITE)
+
+
+async def add_certificates(context: WriteContext, lifts: dict[str, DemoLift]) -> None:
+    random = Random(2)
+    for index, (lift_key, demo_lift) in enumerate(lifts.items()):
+        day_offset = content.CERTIFICATE_EXPIRY_OFFSETS.get(
+            lift_key, random.randint(65, 180)
+        )
+        lift = demo_lift.lift
+        lift.registration_number = f"WY-{20400 + index * 37}"
+        lift.certificate_expires_at = context.today + timedelta(days=day_offset)
+        await context.save(lift)
 
 
 async def create_invitation(context: WriteContext, secret: SecretStr) -> None:

@@ -4,10 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import uuid4
 
-from dev.server.demo.content import DEFECT_NOTES
+from dev.server.demo.content import Fault
 from sheave.auth.sessions import Principal
 from sheave.checklists.queries import get_job_template
 from sheave.firm_context import WriteContext
+from sheave.job_sheets.outcome import list_earlier_defects
 from sheave.job_sheets.schemas import JobSubmission
 from sheave.job_sheets.service import submit_job
 from sheave.jobs.schemas import JobStart
@@ -60,7 +61,7 @@ class DemoVisit:
         return build_principal(self.context, self.technician)
 
     async def grade_items(
-        self, failed_item_text: str | None = None, item_count: int | None = None
+        self, fault: Fault | None = None, item_count: int | None = None
     ) -> None:
         """Start the job and grade its first `item_count` items, or all of them."""
         await start_job(
@@ -77,9 +78,10 @@ class DemoVisit:
                 item_id=item.item_id, grade=Grade.PASS, updated_at=graded_at
             )
             updates.append(update)
-            if item.text == failed_item_text:
+            if fault and item.text == fault.item_text:
                 update.grade = Grade.FAIL
-                update.note = DEFECT_NOTES[item.text]
+                update.severity = fault.severity
+                update.note = fault.note
                 photo = Photo(
                     firm_id=self.context.firm_id,
                     job_id=self.job.id,
@@ -94,11 +96,20 @@ class DemoVisit:
                 await self.context.save(photo)
         await save_results(self.context, self.principal, self.job.id, updates)
 
-    async def submit_sheet(self) -> None:
+    async def submit_sheet(
+        self,
+        technician_notes: str = "Cleaned the sills and topped up the oilers.",
+        left_in_service: bool = True,
+    ) -> None:
+        """Submit the sheet, fixing each open defect whose item has not failed again."""
+        defects = await list_earlier_defects(self.context, self.job)
         submission = JobSubmission(
             submitted_at=self.started_at + VISIT_DURATION,
             labour_minutes=VISIT_DURATION // timedelta(minutes=1),
-            technician_notes="Cleaned the sills and topped up the oilers.",
+            technician_notes=technician_notes,
+            displayed_defects=defects,
+            fixed_defect_ids=[defect.id for defect in defects],
+            left_in_service=left_in_service,
         )
         await submit_job(self.context, self.principal, self.job.id, submission)
 
@@ -115,8 +126,8 @@ class DemoVisit:
         )
         await sign_job(self.context, self.job, signature)
 
-    async def complete_visit(self, failed_item_text: str | None = None) -> None:
-        await self.grade_items(failed_item_text)
+    async def complete_visit(self, fault: Fault | None = None) -> None:
+        await self.grade_items(fault)
         await self.submit_sheet()
         await self.sign_sheet()
 

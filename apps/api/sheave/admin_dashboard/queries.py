@@ -1,15 +1,22 @@
+from typing import Any
+
 import sqlalchemy as sa
+from sqlalchemy.orm import Mapped
 from sqlmodel import col, func
 
 from sheave.admin_dashboard.schemas import (
     AttentionMetrics,
+    CertificateMetric,
     ComplianceCounts,
     DashboardResponse,
     JobMetric,
     RecordCounts,
+    SafetyMetric,
+    SafetyMetrics,
     TicketMetric,
 )
-from sheave.firm_context import FirmContext
+from sheave.defects.queries import match_open_defects
+from sheave.firm_context import FirmContext, SchemaT
 from sheave.job_conditions import match_unclosed_jobs
 from sheave.jobs.attention import (
     ATTENTION_TIMESTAMPS,
@@ -17,13 +24,16 @@ from sheave.jobs.attention import (
     match_attention_reason,
 )
 from sheave.lifts.compliance import ComplianceStatus, build_compliance_expression
+from sheave.lifts.flags import LiftFlag, match_lift_flag
 from sheave.models import (
     Building,
     ChecklistTemplate,
+    Defect,
     Invitation,
     Job,
     Lift,
     MaintenancePlan,
+    Severity,
     SupportTicket,
     TicketStatus,
     User,
@@ -38,6 +48,7 @@ async def get_dashboard(context: FirmContext) -> DashboardResponse:
     }
     return DashboardResponse(
         compliance=await get_compliance_counts(context),
+        safety=await get_safety_metrics(context),
         attention=AttentionMetrics(
             **job_metrics, open_tickets=await get_ticket_metric(context)
         ),
@@ -58,11 +69,60 @@ async def get_compliance_counts(context: FirmContext) -> ComplianceCounts:
     return counts
 
 
+def select_metric(time_column: Mapped[Any]) -> sa.Select[Any]:
+    return sa.select(
+        func.count().label("count"), func.min(time_column).label("earliest_at")
+    )
+
+
+async def get_safety_metrics(context: FirmContext) -> SafetyMetrics:
+    expiry_date = col(Lift.certificate_expires_at)
+    return SafetyMetrics(
+        out_of_service=await get_lift_metric(
+            context, SafetyMetric, LiftFlag.OUT_OF_SERVICE, col(Lift.out_of_service_at)
+        ),
+        unsafe_defects=await get_unsafe_defect_metric(context),
+        certificate_expired=await get_lift_metric(
+            context, CertificateMetric, LiftFlag.CERTIFICATE_EXPIRED, expiry_date
+        ),
+        certificate_expiring=await get_lift_metric(
+            context, CertificateMetric, LiftFlag.CERTIFICATE_EXPIRING, expiry_date
+        ),
+    )
+
+
+async def get_lift_metric(
+    context: FirmContext,
+    schema: type[SchemaT],
+    flag: LiftFlag,
+    time_column: Mapped[Any],
+) -> SchemaT:
+    statement = select_metric(time_column).where(
+        context.match_firm(Lift),
+        match_unarchived(Lift),
+        match_lift_flag(flag, context.today),
+    )
+    [metric] = await context.fetch_all(schema, statement)
+    return metric
+
+
+async def get_unsafe_defect_metric(context: FirmContext) -> SafetyMetric:
+    statement = (
+        select_metric(col(Defect.first_found_at))
+        .join_from(Defect, Lift)
+        .where(
+            context.match_firm(Defect),
+            match_open_defects(),
+            match_unarchived(Lift),
+            col(Defect.severity) == Severity.UNSAFE,
+        )
+    )
+    [metric] = await context.fetch_all(SafetyMetric, statement)
+    return metric
+
+
 async def get_job_metric(context: FirmContext, reason: AttentionReason) -> JobMetric:
-    statement = sa.select(
-        func.count().label("count"),
-        func.min(ATTENTION_TIMESTAMPS[reason]).label("earliest_at"),
-    ).where(
+    statement = select_metric(ATTENTION_TIMESTAMPS[reason]).where(
         context.match_firm(Job),
         match_unarchived(Job),
         match_attention_reason(context, reason),
@@ -90,6 +150,9 @@ async def get_record_counts(context: FirmContext) -> RecordCounts:
         col(Invitation.expires_at) > context.now,
     )
     subqueries = {
+        "open_defects": select_count(
+            context, Defect, match_open_defects(), match_unarchived(Lift)
+        ).join(Lift),
         "unclosed_jobs": select_count(context, Job, match_unclosed_jobs()),
         "lifts": select_count(context, Lift, match_unarchived(Lift)),
         "buildings": select_count(context, Building, match_unarchived(Building)),

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 
 from sheave.schemas import ApiModel
 
@@ -32,7 +32,29 @@ class AttentionMetrics(ApiModel):
     open_tickets: TicketMetric
 
 
+class SafetyMetric(ApiModel):
+    """`earliestAt` is the start of the oldest outage or defect."""
+
+    count: int
+    earliest_at: datetime | None
+
+
+class CertificateMetric(ApiModel):
+    count: int
+    earliest_at: date | None
+
+
+class SafetyMetrics(ApiModel):
+    """`unsafeDefects` counts defects; the rest count a `flag` of `GET /lifts`."""
+
+    out_of_service: SafetyMetric
+    unsafe_defects: SafetyMetric
+    certificate_expired: CertificateMetric
+    certificate_expiring: CertificateMetric
+
+
 class RecordCounts(ApiModel):
+    open_defects: int
     unclosed_jobs: int
     lifts: int
     buildings: int
@@ -44,5 +66,6 @@ class RecordCounts(ApiModel):
 
 class DashboardResponse(ApiModel):
     compliance: ComplianceCounts
+    safety: SafetyMetrics
     attention: AttentionMetrics
     counts: RecordCounts

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
-from typing import Protocol, TypeVar
+from typing import Any, Protocol, TypeVar
 from uuid import UUID
 
 import jwt
@@ -17,7 +17,7 @@ SESSION_LIFETIME = timedelta(days=30)
 JWT_ALGORITHM = "HS256"
 
 # Built once, because every authenticated request runs it.
-PRINCIPAL_QUERY = (
+PRINCIPAL_QUERY: sa.Select[Any] = (
     sa.select(
         col(User.id),
         col(User.firm_id),

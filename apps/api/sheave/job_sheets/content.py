@@ -6,6 +6,7 @@ from uuid import UUID
 from sheave.checklists.queries import get_job_template
 from sheave.checklists.schemas import ChecklistItem
 from sheave.firm_context import FirmContext
+from sheave.job_sheets.outcome import build_sheet_outcome
 from sheave.job_sheets.schemas import JobSheetContent, JobSubmission, SheetItem
 from sheave.jobs.queries import get_job
 from sheave.jobs.schemas import JobResponse
@@ -25,6 +26,7 @@ async def build_sheet_content(
     lift = await context.get_record(Lift, job.lift_id)
     template = await get_job_template(context, job)
     job_response = await get_job(context, job.id)
+    items = build_sheet_items(template.items, job_response)
 
     started_at = job.started_at or context.now
     submitted_at = max(context.cap_device_time(submission.submitted_at), started_at)
@@ -45,6 +47,7 @@ async def build_sheet_content(
         lift_name=lift.name,
         lift_short_code=lift.short_code,
         lift_type=lift.type,
+        registration_number=lift.registration_number,
         manufacturer=lift.manufacturer,
         building_name=job_response.building_name,
         address_text=job_response.address_text,
@@ -54,10 +57,11 @@ async def build_sheet_content(
         submitted_at=submitted_at,
         labour_minutes=labour_minutes,
         technician_notes=technician_notes,
-        items=build_sheet_items(template.items, job_response),
+        items=items,
         general_photo_ids=[
             photo.id for photo in job_response.photos if photo.item_id is None
         ],
+        outcome=await build_sheet_outcome(context, job, items, submission),
     )
 
 
@@ -70,6 +74,7 @@ def build_sheet_items(items: list[ChecklistItem], job: JobResponse) -> list[Shee
             SheetItem(
                 **item.model_dump(),
                 grade=result.grade if result else Grade.UNSET,
+                severity=result.severity if result else None,
                 note=result.note if result else "",
                 photo_ids=result.photo_ids if result else [],
             )

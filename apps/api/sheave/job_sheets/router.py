@@ -1,12 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, BackgroundTasks, Query
 
 from sheave.dependencies import (
     PrincipalDep,
     ReadContextDep,
     ServicesDep,
+    SettingsDep,
     WriteContextDep,
 )
 from sheave.job_sheets import history, printing, service
@@ -14,6 +15,7 @@ from sheave.job_sheets.schemas import HistoryPage, JobSheetDocument, JobSubmissi
 from sheave.jobs.queries import get_job
 from sheave.jobs.schemas import JobResponse
 from sheave.pagination import PageQuery
+from sheave.safety_alerts.delivery import send_due_alerts
 
 router = APIRouter(tags=["job sheets"])
 
@@ -22,10 +24,14 @@ router = APIRouter(tags=["job sheets"])
 async def submit_job(
     id: UUID,
     context: WriteContextDep,
+    settings: SettingsDep,
+    services: ServicesDep,
     principal: PrincipalDep,
+    tasks: BackgroundTasks,
     body: JobSubmission | None = None,
 ) -> JobResponse:
     await service.submit_job(context, principal, id, body or JobSubmission())
+    tasks.add_task(send_due_alerts, settings, services)
     return await get_job(context, id)
 
 

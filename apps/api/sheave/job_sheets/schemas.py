@@ -4,16 +4,16 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from sheave.checklists.schemas import ChecklistItem
-from sheave.limits import MAX_LABOUR_MINUTES, MAX_TEMPLATE_ITEMS
-from sheave.models import Grade, JobType, LiftType
+from sheave.jobs.schemas import SheetDefect, SheetOutcome
+from sheave.limits import MAX_LABOUR_MINUTES, MAX_SHEET_DEFECTS, MAX_TEMPLATE_ITEMS
+from sheave.models import Grade, JobType, LiftType, Severity
 from sheave.pagination import Page
+from sheave.results.schemas import ResultValues
 from sheave.schemas import ApiModel, Note, Timestamp
 
 
-class DisplayedResult(ApiModel):
+class DisplayedResult(ResultValues):
     item_id: UUID
-    grade: Grade
-    note: Note = ""
     photo_ids: list[UUID] = Field(default_factory=list)
 
 
@@ -27,10 +27,31 @@ class JobSubmission(ApiModel):
     results: list[DisplayedResult] | None = Field(
         default=None, max_length=MAX_TEMPLATE_ITEMS
     )
+    fixed_defect_ids: list[UUID] | None = Field(
+        default=None,
+        max_length=MAX_SHEET_DEFECTS,
+        description="Defaults to the fixes of the job's previous sheet.",
+    )
+    displayed_defects: list[SheetDefect] | None = Field(
+        default=None,
+        max_length=MAX_SHEET_DEFECTS,
+        description="The earlier defects that the phone showed, fixed or still open. "
+        "Defaults to the lift's open defects.",
+    )
+    left_in_service: bool | None = Field(
+        default=None,
+        description="Required if an item is unsafe. Defaults to the lift's state.",
+    )
+    was_in_service: bool | None = Field(
+        default=None,
+        description="The lift's state as the phone knew it. If true, the sheet does "
+        "not end an outage that another job reported.",
+    )
 
 
 class SheetItem(ChecklistItem):
     grade: Grade
+    severity: Severity | None = None
     note: str
     photo_ids: list[UUID]
 
@@ -46,6 +67,7 @@ class JobSheetContent(ApiModel):
     lift_name: str
     lift_short_code: str
     lift_type: LiftType
+    registration_number: str = ""
     manufacturer: str
     building_name: str
     address_text: str
@@ -58,6 +80,24 @@ class JobSheetContent(ApiModel):
     items: list[SheetItem]
     # Photos of the job that belong to no checklist item.
     general_photo_ids: list[UUID]
+    # None if the signer was shown no service state.
+    outcome: SheetOutcome | None = None
+
+    @property
+    def is_out_of_service(self) -> bool:
+        return self.outcome is not None and not self.outcome.left_in_service
+
+    @property
+    def fixed_defects(self) -> list[SheetDefect]:
+        return self.outcome.fixed_defects if self.outcome else []
+
+    @property
+    def open_defects(self) -> list[SheetDefect]:
+        return self.outcome.open_defects if self.outcome else []
+
+    @property
+    def unsafe_item_ids(self) -> set[UUID]:
+        return {item.item_id for item in self.items if item.severity == Severity.UNSAFE}
 
 
 class JobSheetDocument(ApiModel):
@@ -70,6 +110,7 @@ class JobSheetDocument(ApiModel):
 class FailedItem(ApiModel):
     item_id: UUID
     text: str
+    severity: Severity | None
     note: str
 
 

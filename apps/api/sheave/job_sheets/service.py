@@ -7,6 +7,7 @@ from sheave.auth.sessions import Principal
 from sheave.errors import ConflictError, InvalidInputError
 from sheave.firm_context import WriteContext
 from sheave.job_sheets.content import build_sheet_content
+from sheave.job_sheets.lift_updates import apply_sheet_to_lift
 from sheave.job_sheets.schemas import DisplayedResult, JobSubmission, SheetItem
 from sheave.job_sheets.submission_rule import SubmissionProblem, find_submission_problem
 from sheave.jobs.access import require_assignee, require_editable, require_in_progress
@@ -54,19 +55,27 @@ async def submit_job(
     if submission.results is not None:
         require_same_results(content.items, submission.results)
     require_complete_items(content.items)
+    if content.unsafe_item_ids and submission.left_in_service is None:
+        raise InvalidInputError(
+            "service_state_required",
+            "A defect is unsafe. Say whether the lift was left in service.",
+        )
 
+    serialized_content = content.model_dump(mode="json")
     sheet = JobSheet(
         id=submission.sheet_id,
         firm_id=context.firm_id,
         job_id=job.id,
         author_uid=principal.user_id,
-        content=content.model_dump(mode="json"),
+        content=serialized_content,
     )
     job.sheet_id = sheet.id
     job.submitted_at = content.submitted_at
     job.labour_minutes = content.labour_minutes
     job.technician_notes = content.technician_notes
+    job.sheet_outcome = serialized_content["outcome"]
     await context.save(sheet)
+    await apply_sheet_to_lift(context, job, sheet, submission)
     await supersede_sign_request(context, job)
     await save_job_work(context, job)
 
@@ -89,18 +98,20 @@ async def unlock_job(context: WriteContext, job: Job) -> None:
     await context.save(job)
 
 
+def get_compared_values(result: SheetItem | DisplayedResult) -> tuple[object, ...]:
+    return result.grade, result.severity, result.note, set(result.photo_ids)
+
+
 def require_same_results(
     items: list[SheetItem], displayed_results: list[DisplayedResult]
 ) -> None:
     displayed_values = {
-        result.item_id: (result.grade, result.note, set(result.photo_ids))
-        for result in displayed_results
+        result.item_id: get_compared_values(result) for result in displayed_results
     }
     changed_item_ids = [
         item.item_id
         for item in items
-        if displayed_values.get(item.item_id)
-        != (item.grade, item.note, set(item.photo_ids))
+        if displayed_values.get(item.item_id) != get_compared_values(item)
     ]
     if changed_item_ids:
         raise JobSheetOutdatedError(changed_item_ids)

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from typing import Literal
 from uuid import UUID
 
 from sheave.job_sheets.schemas import JobSheetContent, SheetItem
-from sheave.models import Grade, JobType, LiftType, Signature, SignatureMethod
+from sheave.models import Grade, JobType, LiftType, Severity, Signature, SignatureMethod
 from sheave.pluralization import format_count
 
 JOB_TYPE_LABELS = {
@@ -20,6 +21,11 @@ LIFT_TYPE_LABELS = {
     LiftType.MRL: "Machine-room-less",
     LiftType.PLATFORM: "Platform",
     LiftType.GOODS: "Goods",
+}
+SEVERITY_LABELS = {
+    Severity.UNSAFE: "Unsafe",
+    Severity.REPAIR_SOON: "Repair soon",
+    Severity.MONITOR: "Monitor",
 }
 SIGNATURE_METHOD_LABELS = {
     SignatureMethod.ON_DEVICE: "Signed on site",
@@ -69,19 +75,56 @@ class SheetView:
         return item_photo_ids + self.content.general_photo_ids
 
     @property
+    def unsafe_defect_count(self) -> int:
+        open_severities = [defect.severity for defect in self.content.open_defects]
+        return len(self.content.unsafe_item_ids) + open_severities.count(
+            Severity.UNSAFE
+        )
+
+    @property
     def outcome_title(self) -> str:
+        if self.content.outcome is None:
+            return self.found_defects_label
+        if self.content.is_out_of_service:
+            return "The lift is out of service"
+        if self.unsafe_defect_count:
+            unsafe_defects = format_count(self.unsafe_defect_count, "unsafe defect")
+            return f"The lift is in service with {unsafe_defects}"
+        return "The lift is in service"
+
+    @property
+    def outcome_tone(self) -> Literal["success", "warning", "danger"]:
+        if self.content.outcome is None:
+            return "warning" if self.failed_items else "success"
+        if self.content.is_out_of_service:
+            return "danger"
+        return "warning" if self.unsafe_defect_count else "success"
+
+    @property
+    def found_defects_label(self) -> str:
         if not self.failed_items:
             return "No defects found"
         return f"{format_count(len(self.failed_items), 'defect')} found"
 
     @property
     def outcome_summary(self) -> str:
-        parts = [f"{format_count(len(self.filter_items(Grade.PASS)), 'check')} passed"]
-        if self.failed_items:
-            parts.append(f"{len(self.failed_items)} failed")
+        checks = [f"{format_count(len(self.filter_items(Grade.PASS)), 'check')} passed"]
         if not_applicable_items := self.filter_items(Grade.NOT_APPLICABLE):
-            parts.append(f"{len(not_applicable_items)} not applicable")
-        return ", ".join(parts) + "."
+            checks.append(f"{len(not_applicable_items)} not applicable")
+        defect_counts = {
+            "found": len(self.failed_items),
+            "fixed": len(self.content.fixed_defects),
+            "still open": len(self.content.open_defects),
+        }
+        defects: list[str] = []
+        for state, count in defect_counts.items():
+            if count:
+                quantity = count if defects else format_count(count, "defect")
+                defects.append(f"{quantity} {state}")
+        return " ".join(f"{', '.join(parts)}." for parts in (checks, defects) if parts)
+
+    def get_severity_label(self, severity: Severity) -> str:
+        return SEVERITY_LABELS[severity]
 
     def filter_items(self, grade: Grade) -> list[SheetItem]:
         return [item for item in self.content.items if item.grade == grade]

@@ -12,6 +12,7 @@ class JobInsert(JobCreate):
     """A job that the server creates itself."""
 
     plan_id: UUID | None = None
+    defect_id: UUID | None = None
     # A computed date may be later than the last year that a request can name.
     scheduled_at: datetime | None = None
 

@@ -11,11 +11,12 @@ from sheave.models import (
     JobStatus,
     JobType,
     MailState,
+    Severity,
     SignatureMethod,
     SignRequestState,
 )
 from sheave.pagination import SearchQuery
-from sheave.schemas import ApiModel, CalendarDate, Note, Timestamp
+from sheave.schemas import ApiModel, CalendarDate, Name, Note, Timestamp
 
 
 class JobQuery(SearchQuery):
@@ -47,6 +48,7 @@ class ResultResponse(ApiModel):
     job_id: UUID
     item_id: UUID
     grade: Grade
+    severity: Severity | None
     note: str
     photo_ids: list[UUID]
     updated_at: datetime
@@ -86,6 +88,25 @@ class SignatureResponse(ApiModel):
     signed_at: datetime
 
 
+class SheetDefect(ApiModel):
+    """A defect from an earlier visit, as a job sheet shows it."""
+
+    id: UUID
+    item_id: UUID
+    item_text: Name
+    severity: Severity
+    note: Note
+    first_found_at: Timestamp
+
+
+class SheetOutcome(ApiModel):
+    """The state in which a job sheet leaves its lift."""
+
+    left_in_service: bool
+    fixed_defects: list[SheetDefect]
+    open_defects: list[SheetDefect]
+
+
 class JobSummary(ApiModel):
     """A job with the names that it refers to."""
 
@@ -98,6 +119,7 @@ class JobSummary(ApiModel):
     building_name: str
     address_text: str
     plan_id: UUID | None
+    defect_id: UUID | None
     type: JobType
     status: JobStatus
     assignee_uid: UUID | None
@@ -113,6 +135,8 @@ class JobSummary(ApiModel):
     labour_minutes: int
     technician_notes: str
     sheet_id: UUID | None
+    # Of the latest sheet. It outlives a withdrawal, as the start of the correction.
+    sheet_outcome: SheetOutcome | None
 
 
 class JobListItem(JobSummary):

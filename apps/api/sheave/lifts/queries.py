@@ -7,6 +7,7 @@ from sqlmodel import col
 from sheave.codes import normalize_code
 from sheave.firm_context import FirmContext
 from sheave.lifts.compliance import build_compliance_expression
+from sheave.lifts.flags import match_lift_flag
 from sheave.lifts.schemas import LiftQuery, LiftResponse
 from sheave.models import Building, Lift
 from sheave.pagination import Page, fetch_page
@@ -36,6 +37,8 @@ async def list_lifts(context: FirmContext, query: LiftQuery) -> Page[LiftRespons
     if query.compliance_status is not None:
         compliance_status = build_compliance_expression(context.today)
         statement = statement.where(compliance_status == query.compliance_status.value)
+    if query.flag is not None:
+        statement = statement.where(match_lift_flag(query.flag, context.today))
     return await fetch_page(context, LiftResponse, statement, query)
 
 

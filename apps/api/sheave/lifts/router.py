@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from sheave.dependencies import ReadContextDep, WriteContextDep
-from sheave.lifts import queries, service
+from sheave.dependencies import PrincipalDep, ReadContextDep, WriteContextDep
+from sheave.lifts import queries, service, service_state
 from sheave.lifts.schemas import LiftCreate, LiftQuery, LiftResponse, LiftUpdate
 from sheave.pagination import Page
 from sheave.schemas import DeletionResponse, ShortText
@@ -47,6 +47,14 @@ async def update_lift(
 @admin_router.post("/lifts/{id}/regenerate-code")
 async def regenerate_lift_code(id: UUID, context: WriteContextDep) -> LiftResponse:
     await service.regenerate_code(context, id)
+    return await queries.get_lift(context, id)
+
+
+@admin_router.post("/lifts/{id}/return-to-service")
+async def return_lift_to_service(
+    id: UUID, context: WriteContextDep, principal: PrincipalDep
+) -> LiftResponse:
+    await service_state.return_to_service(context, principal.user_id, id)
     return await queries.get_lift(context, id)
 
 

@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from sheave.lifts.compliance import ComplianceStatus
+from sheave.lifts.flags import LiftFlag
 from sheave.limits import MAX_FLOORS_SERVED
 from sheave.models import LiftType
 from sheave.pagination import SearchQuery
@@ -22,6 +23,7 @@ FloorCount = Annotated[int, Field(ge=1, le=MAX_FLOORS_SERVED)]
 
 class LiftQuery(SearchQuery):
     compliance_status: ComplianceStatus | None = None
+    flag: LiftFlag | None = None
     building_id: UUID | None = None
 
 
@@ -64,6 +66,8 @@ class LiftResponse(ApiModel):
     floors_served: int | None
     compliance_status: ComplianceStatus
     suspended_at: datetime | None
+    out_of_service_at: datetime | None
+    has_unsafe_defect: bool
     last_inspection_at: date | None
     next_due_at: date | None
     certificate_expires_at: date | None

@@ -1,5 +1,6 @@
 import asyncio
 import logging
+from datetime import timedelta
 
 from sheave.mail.composition import Mail, compose_message
 from sheave.models import MailState
@@ -7,6 +8,9 @@ from sheave.services import Services
 from sheave.settings import Settings
 
 logger = logging.getLogger(__name__)
+
+# A send is about a dozen SMTP round trips, each limited by SMTP_TIMEOUT_SECONDS.
+MAX_SEND_DURATION = timedelta(minutes=10)
 
 
 async def send_mail(settings: Settings, services: Services, mail: Mail) -> MailState:

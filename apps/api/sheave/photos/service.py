@@ -14,7 +14,7 @@ from sheave.jobs.service import save_job_work
 from sheave.limits import MAX_PHOTOS_PER_ITEM
 from sheave.media.images import prepare_photo
 from sheave.media.staging import stage_files
-from sheave.models import CancelledUpload, Job, Photo
+from sheave.models import CancelledUpload, DefectFinding, Job, Photo
 from sheave.photos.schemas import PhotoUpload
 from sheave.services import Services
 
@@ -98,7 +98,19 @@ async def get_readable_photo(
     context: FirmContext, principal: Principal, photo_id: UUID
 ) -> Photo:
     photo = await context.get_record(Photo, photo_id)
+    if await is_defect_photo(context, photo):
+        return photo
     await get_readable_job(context, principal, photo.job_id)
     if photo.deleted_at is not None:
         raise NotFoundError(Photo.not_found_message)
     return photo
+
+
+async def is_defect_photo(context: FirmContext, photo: Photo) -> bool:
+    """A finding keeps a removed photo until the corrected sheet is submitted."""
+    findings = await context.session.exec(
+        context.select_records(DefectFinding).where(
+            DefectFinding.job_id == photo.job_id, DefectFinding.item_id == photo.item_id
+        )
+    )
+    return any(str(photo.id) in finding.photo_ids for finding in findings)

@@ -3,24 +3,27 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import UTC
+from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from sheave.safety_alerts.delivery import send_due_alerts
 from sheave.scheduled_tasks.expired_rows import delete_expired_rows
 from sheave.scheduled_tasks.stale_states import (
     expire_sign_requests,
     fail_interrupted_mail,
 )
 from sheave.services import Services
+from sheave.settings import Settings
 
 INTERVAL_SECONDS = 60
 TASKS = (expire_sign_requests, fail_interrupted_mail, delete_expired_rows)
 
 
 @contextmanager
-def run_scheduler(services: Services) -> Iterator[None]:
+def run_scheduler(settings: Settings, services: Services) -> Iterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC)
-    for task in TASKS:
+    for task in (*TASKS, partial(send_due_alerts, settings)):
         scheduler.add_job(
             task,
             "interval",

@@ -1,13 +1,13 @@
 """Updates the states that the passage of time has made wrong."""
 
 import logging
-from datetime import timedelta
 
 import sqlalchemy as sa
 from sqlmodel import col, select
 
 from sheave.errors import ServiceUnavailableError
 from sheave.firm_context import WriteContext, begin_write
+from sheave.mail.delivery import MAX_SEND_DURATION
 from sheave.models import (
     FirmRecord,
     Invitation,
@@ -20,9 +20,6 @@ from sheave.services import Services
 from sheave.transient_errors import INFRASTRUCTURE_ERRORS
 
 logger = logging.getLogger(__name__)
-
-# A send is about a dozen SMTP round trips, each limited by SMTP_TIMEOUT_SECONDS.
-MAX_SEND_DURATION = timedelta(minutes=10)
 
 
 async def expire_sign_requests(services: Services) -> None:

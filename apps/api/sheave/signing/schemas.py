@@ -1,12 +1,10 @@
-from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
-from pydantic import Field, StringConstraints, field_validator
+from pydantic import Field, field_validator
 
 from sheave.jobs.schemas import SignRequestResponse
-from sheave.limits import MAX_NOTE_LENGTH
-from sheave.schemas import ApiModel, Name, StorableText, Timestamp
+from sheave.schemas import ApiModel, Name, RequiredNote, Timestamp
 
 
 class SignatureUpload(ApiModel):
@@ -38,13 +36,7 @@ class LinkApproval(ApiModel):
 
 
 class LinkDecline(ApiModel):
-    reason: Annotated[
-        str,
-        StringConstraints(
-            strip_whitespace=True, min_length=1, max_length=MAX_NOTE_LENGTH
-        ),
-        StorableText,
-    ]
+    reason: RequiredNote
 
     @field_validator("reason", mode="before")
     @classmethod

@@ -131,6 +131,11 @@ th {
   color: #8f5200;
 }
 
+.danger {
+  background: #eddfe2;
+  color: #b3242c;
+}
+
 .button {
   display: inline-block;
   padding: 15px 20px;

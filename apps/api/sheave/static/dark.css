@@ -39,12 +39,15 @@ body {
   color: #63cc5a;
 }
 
-.warning {
+.warning,
+.severity-repair_soon {
   background: #f0a04e29;
   color: #f0a04e;
 }
 
-.grade-fail {
+.danger,
+.grade-fail,
+.severity-unsafe {
   background: #f27c8229;
   color: var(--danger);
 }
@@ -61,8 +64,13 @@ body {
   background: #f0a04e;
 }
 
+.danger .symbol {
+  background: var(--danger);
+}
+
 .button,
-.grade-na {
+.grade-na,
+.severity-monitor {
   background: #2a2a2a;
   color: #f5f7f8;
 }

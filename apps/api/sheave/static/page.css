@@ -87,12 +87,6 @@ summary::after {
   transform: translateY(2px) rotate(225deg);
 }
 
-/* The outcome above says the same, so only screen readers get this heading. */
-.defects-heading {
-  position: absolute;
-  clip-path: inset(50%);
-}
-
 /* One or two photos fit before the description; more wrap below it. */
 .defect {
   display: flex;

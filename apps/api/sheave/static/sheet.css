@@ -30,6 +30,23 @@
   background: #8f5200;
 }
 
+.danger .symbol {
+  background: #b3242c;
+}
+
+h2.defects-heading {
+  margin: 0;
+  padding-top: 14px;
+}
+
+.defect-status {
+  margin-top: 6px;
+}
+
+.defect-status .grade {
+  margin-right: 4px;
+}
+
 .photo {
   max-width: 100%;
   margin: 8px 4px 0 0;
@@ -76,12 +93,19 @@
   color: #2a6b1e;
 }
 
-.grade-fail {
+.grade-fail,
+.severity-unsafe {
   background: #f7e9ea;
   color: #b3242c;
 }
 
-.grade-na {
+.severity-repair_soon {
+  background: #f4eee6;
+  color: #8f5200;
+}
+
+.grade-na,
+.severity-monitor {
   background: #eaeaee;
   color: #50505a;
 }

@@ -4,6 +4,7 @@ from uuid import UUID
 from sheave.auth.schemas import UserResponse
 from sheave.buildings.schemas import BuildingResponse, ContactResponse
 from sheave.checklists.schemas import TemplateResponse
+from sheave.defects.schemas import DefectResponse
 from sheave.firms.schemas import FirmResponse
 from sheave.jobs.schemas import JobResponse
 from sheave.lifts.schemas import LiftResponse
@@ -17,6 +18,7 @@ class RemovedIds(ApiModel):
     lifts: list[UUID]
     plans: list[UUID]
     jobs: list[UUID]
+    defects: list[UUID]
 
 
 class SyncResponse(ApiModel):
@@ -32,4 +34,5 @@ class SyncResponse(ApiModel):
     plans: list[PlanResponse]
     templates: list[TemplateResponse]
     jobs: list[JobResponse]
+    defects: list[DefectResponse]
     removed: RemovedIds

@@ -31,6 +31,7 @@ from sheave.models import (
 from sheave.plans.schemas import PlanResponse
 from sheave.schemas import ApiModel
 from sheave.sync.cursor import SNAPSHOT_VERSION, format_cursor, parse_cursor
+from sheave.sync.defects import list_changed_defects, list_removed_defect_ids
 from sheave.sync.schemas import RemovedIds, SyncResponse
 
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
@@ -54,13 +55,17 @@ async def pull_changes(
         plans=[],
         templates=[],
         jobs=[],
-        removed=RemovedIds(buildings=[], contacts=[], lifts=[], plans=[], jobs=[]),
+        defects=[],
+        removed=RemovedIds(
+            buildings=[], contacts=[], lifts=[], plans=[], jobs=[], defects=[]
+        ),
     )
     if version == firm.sync_version:
         return response
 
     # Children are read before parents, so every reference in the response resolves.
     response.jobs = await list_changed_jobs(context, user_id, version)
+    response.defects = await list_changed_defects(context, version)
     response.plans = await list_changed_records(
         context, MaintenancePlan, PlanResponse, version
     )
@@ -86,6 +91,7 @@ async def pull_changes(
             lifts=await list_archived_ids(context, Lift, version),
             plans=await list_archived_ids(context, MaintenancePlan, version),
             jobs=await list_removed_job_ids(context, user_id, version),
+            defects=await list_removed_defect_ids(context, version),
         )
     return response
 

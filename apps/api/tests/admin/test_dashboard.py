@@ -98,6 +98,7 @@ def test_record_counts_cover_only_own_firm(
     other_firm_factory.create_plan()
 
     assert get_dashboard(admin_client)["counts"] == {
+        "openDefects": 0,
         "unclosedJobs": 1,
         "lifts": 1,
         "buildings": 1,

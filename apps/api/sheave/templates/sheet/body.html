@@ -12,28 +12,22 @@
 <h1><bdi>{{ content.lift_name }}</bdi>, <bdi>{{ content.building_name }}</bdi></h1>
 <p class="secondary">{{ sheet.job_type_label }} by <bdi>{{ content.technician_name }}</bdi> · {{ content.labour_minutes | format_duration }}</p>
 
-<table class="outcome {{ 'warning' if sheet.failed_items else 'success' }}" role="presentation">
-  <tr>
-    <td class="outcome-icon" aria-hidden="true"><div class="symbol">{{ "!" if sheet.failed_items else "✓" }}</div></td>
-    <td class="outcome-text">
-      <p class="row-title">{{ sheet.outcome_title }}</p>
-      <p class="caption">{{ sheet.outcome_summary }}</p>
-    </td>
-  </tr>
-</table>
+{{ parts.render_outcome() }}
 
 {% if not is_interactive %}
 <div class="card">{{ parts.render_visit_details() }}</div>
 {% endif %}
 
 {% if sheet.failed_items %}
-<h2 class="defects-heading">Defects</h2>
 <div class="card">
+  <h2 class="label defects-heading">Found on this visit</h2>
   {% for item in sheet.failed_items %}
   {{ parts.render_defect(item) }}
   {% endfor %}
 </div>
 {% endif %}
+{{ parts.render_earlier_defects("Fixed on this visit", content.fixed_defects, is_fixed=true) }}
+{{ parts.render_earlier_defects("Still open", content.open_defects) }}
 
 {% if content.technician_notes | trim or content.general_photo_ids %}
 <div class="card">

@@ -21,15 +21,61 @@
 {% endif %}
 {% endmacro %}
 
-{% macro render_defect(item) %}
+{% macro render_outcome() %}
+<table class="outcome {{ sheet.outcome_tone }}" role="presentation">
+  <tr>
+    <td class="outcome-icon" aria-hidden="true"><div class="symbol">{{ "✓" if sheet.outcome_tone == "success" else "!" }}</div></td>
+    <td class="outcome-text">
+      <p class="row-title">{{ sheet.outcome_title }}</p>
+      <p class="caption">{{ sheet.outcome_summary }}</p>
+    </td>
+  </tr>
+</table>
+{% endmacro %}
+
+{% macro render_severity(severity) %}
+<span class="grade severity-{{ severity }}">{{ sheet.get_severity_label(severity) }}</span>
+{% endmacro %}
+
+{% macro render_failure(item) %}
 {% set note = item.note | trim %}
+<p class="row-title multiline" dir="auto">{{ note or item.text }}</p>
+<p class="caption">Failed: {{ item.text if note else "see the photo" }}</p>
+{% if item.severity %}
+<p class="caption defect-status">{{ render_severity(item.severity) }}</p>
+{% endif %}
+{% endmacro %}
+
+{% macro render_defect(item) %}
 <div class="row defect">
-  <div class="defect-description">
-    <p class="row-title multiline" dir="auto">{{ note or item.text }}</p>
-    <p class="caption">Failed: {{ item.text if note else "see the photo" }}</p>
-  </div>
+  <div class="defect-description">{{ render_failure(item) }}</div>
   {{ render_photos(item.photo_ids, item.text) }}
 </div>
+{% endmacro %}
+
+{% macro render_earlier_defects(title, defects, is_fixed=false) %}
+{% if defects %}
+<div class="card">
+  <h2 class="label defects-heading">{{ title }}</h2>
+  {% for defect in defects %}
+  {% set note = defect.note | trim %}
+  <div class="row">
+    <p class="row-title multiline" dir="auto">{{ note or "Failed: " ~ defect.item_text }}</p>
+    {% if note %}
+    <p class="caption">Failed: {{ defect.item_text }}</p>
+    {% endif %}
+    <p class="caption defect-status">
+      {% if is_fixed %}
+      <span class="grade grade-pass">Fixed</span>
+      {% else %}
+      {{ render_severity(defect.severity) }}
+      {% endif %}
+      Found on {{ defect.first_found_at | format_date(sheet.content.time_zone) }}
+    </p>
+  </div>
+  {% endfor %}
+</div>
+{% endif %}
 {% endmacro %}
 
 {% macro render_checks() %}
@@ -70,9 +116,10 @@
   ("Checklist", content.template_name),
   ("Started", content.started_at | format_date_time(content.time_zone)),
   ("Finished", content.submitted_at | format_date_time(content.time_zone)),
+  ("Registration number", content.registration_number),
 ] %}
 <table class="visit-details" role="presentation">
-  {% for row in details | batch(2) %}
+  {% for row in details | selectattr(1) | batch(2) %}
   <tr>
     {% for label, value in row %}
     <td><p class="label">{{ label }}</p><p><bdi>{{ value }}</bdi></p></td>
