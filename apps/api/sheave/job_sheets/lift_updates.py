@@ -42,10 +42,8 @@ async def apply_sheet_to_lift(
         await record_service_answer(context, lift, answer)
 
     is_new_outage = lift.out_of_service_at is not None and not is_outage_known
-    is_newly_unsafe = lift.has_unsafe_defect and bool(
-        content.unsafe_item_ids - known_unsafe_ids
-    )
-    if is_new_outage or is_newly_unsafe:
+    unsafe_ids = content.unsafe_item_ids & await list_unsafe_item_ids(context, lift.id)
+    if is_new_outage or unsafe_ids - known_unsafe_ids:
         await enqueue_alerts(context, sheet.id)
 
 

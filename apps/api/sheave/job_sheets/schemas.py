@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from pydantic import Field
 
 from sheave.checklists.schemas import ChecklistItem
+from sheave.defects.severity import get_severity_rank
 from sheave.jobs.schemas import SheetDefect, SheetOutcome
 from sheave.limits import MAX_LABOUR_MINUTES, MAX_SHEET_DEFECTS, MAX_TEMPLATE_ITEMS
 from sheave.models import Grade, JobType, LiftType, Severity
@@ -93,7 +94,9 @@ class JobSheetContent(ApiModel):
 
     @property
     def open_defects(self) -> list[SheetDefect]:
-        return self.outcome.open_defects if self.outcome else []
+        """The defects that are still open, the most severe first."""
+        defects = self.outcome.open_defects if self.outcome else []
+        return sorted(defects, key=lambda defect: -get_severity_rank(defect.severity))
 
     @property
     def unsafe_item_ids(self) -> set[UUID]:

@@ -24,6 +24,14 @@ h2 {
   font-size: 16px;
 }
 
+h2.defects-heading {
+  color: inherit;
+  font-size: 16px;
+  font-weight: 700;
+  letter-spacing: 0;
+  text-transform: none;
+}
+
 h2,
 thead {
   break-after: avoid;
