@@ -57,13 +57,24 @@ async function captureSending(
   await driver.getText('E-mail failed').waitFor();
   await driver.captureScreen('job-mail-failed');
 
-  await setContactEmail(visit, CONTACT_EMAIL);
   await driver.tapButton('Resend');
   await driver.captureScreen('resend-dialog');
+  await setContactEmail(visit, CONTACT_EMAIL);
   await driver.confirmDialog('Send');
   await driver.getText('E-mail sent').waitFor();
-  await driver.scrollDown(220);
+  await driver.scrollDown(180);
   await driver.captureScreen('job-link-sent');
+  await driver.tapButton('Edit sheet');
+  await driver.captureScreen('edit-dialog');
+  await driver.confirmDialog('Cancel');
+  await driver.tapButton('Sign here');
+  await driver.captureScreen('signature');
+  await driver.tapButton('Someone else signs');
+  await driver.captureScreen('review-locked');
+  await driver.goBack();
+  await driver.goBack();
+  await driver.captureScreen('today-awaiting');
+  await driver.tapButton(/Passenger Lift 2/);
 }
 
 async function captureDecline(driver: ScreenDriver): Promise<void> {

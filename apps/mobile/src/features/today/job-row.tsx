@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Badge, Row, Text } from '@/components/ui';
+import { Badge, BadgeRow, Row, Text } from '@/components/ui';
 import { getJobTimestamp } from '@/domain/agenda';
 import { formatTime, formatTimeOrDate } from '@/domain/dates';
-import type { JobSummary } from '@/domain/job-view';
+import { isAwaitingSignOff, type JobSummary } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { getJobAppearance } from '@/features/jobs/job-status';
@@ -25,6 +25,9 @@ export function JobRow({ job, isGroupedByDay }: JobRowProps): ReactNode {
     (isGroupedByDay
       ? formatTime(timestamp, calendar.timeZone)
       : formatTimeOrDate(timestamp, calendar));
+  const badge = <Badge {...getJobAppearance(job)} />;
+  // The sign-off labels are too long to share a line with the title.
+  const isBadgeBelow = isAwaitingSignOff(job);
   return (
     <Row
       leading={
@@ -41,9 +44,11 @@ export function JobRow({ job, isGroupedByDay }: JobRowProps): ReactNode {
       }
       title={job.liftName}
       subtitle={joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type])}
-      trailing={<Badge {...getJobAppearance(job)} />}
+      trailing={isBadgeBelow ? null : badge}
       onPress={() => router.navigate(`/jobs/${job.id}`)}
-    />
+    >
+      {isBadgeBelow && <BadgeRow>{badge}</BadgeRow>}
+    </Row>
   );
 }
 
