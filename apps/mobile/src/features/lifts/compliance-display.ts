@@ -7,7 +7,8 @@ import {
   getLocalDate,
   type FirmCalendar,
 } from '@/domain/dates';
-import { formatCount } from '@/domain/text';
+import { LIFT_TYPE_LABELS } from '@/domain/labels';
+import { formatCount, joinDetails } from '@/domain/text';
 
 export const COMPLIANCE_APPEARANCES: Record<
   ComplianceStatus,
@@ -38,4 +39,15 @@ export function describeDueDate(
   return dayCount === 0
     ? 'Due today'
     : `Due in ${formatCount(dayCount, 'day')}`;
+}
+
+/** Returns "Traction · Due in 3 days". */
+export function describeLift(
+  lift: LiftResponse,
+  calendar: FirmCalendar,
+): string {
+  return joinDetails(
+    LIFT_TYPE_LABELS[lift.type],
+    describeDueDate(lift, calendar),
+  );
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { PagedList } from '@/components/list/paged-list';
-import { MissingRecordScreen } from '@/components/query-content';
 import {
   Figure,
   FigureRow,
@@ -13,31 +12,46 @@ import {
   TitleBlock,
 } from '@/components/ui';
 import { formatCode } from '@/domain/codes';
+import { formatDate } from '@/domain/dates';
 import { LIFT_TYPE_LABELS } from '@/domain/labels';
 import { formatCount } from '@/domain/text';
+import { LiftHeaderActions } from '@/features/lift-admin/lift-header-actions';
+import { ManageLiftSection } from '@/features/lift-admin/manage-lift-section';
+import { useCalendar } from '@/features/session/clock';
+import { useIsAdmin } from '@/features/session/context';
 
 import { AssignedJobsSection } from './assigned-jobs-section';
 import { ComplianceBanner } from './compliance-banner';
 import { HistoryRow } from './history-row';
+import { MissingLiftScreen } from './missing-lift-screen';
 import { PlansSection } from './plans-section';
 import { useLiftDetail, useLiftHistory } from './queries';
+
+function CertificateFigure({ expiryDate }: { expiryDate: string }): ReactNode {
+  const isExpired = expiryDate < useCalendar().today;
+  return (
+    <Figure
+      label={isExpired ? 'Certificate expired' : 'Certificate expires'}
+      value={formatDate(expiryDate)}
+      color={isExpired ? 'danger' : 'text'}
+    />
+  );
+}
 
 export function LiftDetailScreen({ liftId }: { liftId: string }): ReactNode {
   const detail = useLiftDetail(liftId);
   const history = useLiftHistory(liftId);
-  if (!detail)
-    return (
-      <MissingRecordScreen
-        title="Lift"
-        message="Lift not in your firm's registry."
-      />
-    );
+  const isAdmin = useIsAdmin();
+  if (!detail) return <MissingLiftScreen />;
   const { lift, building, plans } = detail;
   const visitCount = history.data?.pages[0]?.totalCount;
 
   return (
     <Screen>
-      <Header title="Lift" />
+      <Header
+        title="Lift"
+        action={isAdmin ? <LiftHeaderActions liftId={lift.id} /> : undefined}
+      />
       <PagedList
         header={
           <>
@@ -55,9 +69,16 @@ export function LiftDetailScreen({ liftId }: { liftId: string }): ReactNode {
               <Figure label="Type" value={LIFT_TYPE_LABELS[lift.type]} />
               <Figure label="Manufacturer" value={lift.manufacturer || '–'} />
               <Figure label="Floors" value={lift.floorsServed ?? '–'} />
+              {lift.registrationNumber ? (
+                <Figure label="Registration" value={lift.registrationNumber} />
+              ) : null}
+              {lift.certificateExpiresAt ? (
+                <CertificateFigure expiryDate={lift.certificateExpiresAt} />
+              ) : null}
             </FigureRow>
             <AssignedJobsSection liftId={lift.id} />
             <PlansSection liftId={lift.id} plans={plans} />
+            {isAdmin && <ManageLiftSection lift={lift} />}
             <Section
               title="History"
               detail={visitCount ? formatCount(visitCount, 'visit') : undefined}

@@ -4,21 +4,16 @@ import type { ReactNode } from 'react';
 import type { LiftResponse } from '@/api/generated';
 import { Badge, Row } from '@/components/ui';
 import { getComplianceStatus } from '@/domain/compliance';
-import { LIFT_TYPE_LABELS } from '@/domain/labels';
-import { joinDetails } from '@/domain/text';
 import { useCalendar } from '@/features/session/clock';
 
-import { COMPLIANCE_APPEARANCES, describeDueDate } from './compliance-display';
+import { COMPLIANCE_APPEARANCES, describeLift } from './compliance-display';
 
 export function LiftRow({ lift }: { lift: LiftResponse }): ReactNode {
   const calendar = useCalendar();
   return (
     <Row
       title={lift.name}
-      subtitle={joinDetails(
-        LIFT_TYPE_LABELS[lift.type],
-        describeDueDate(lift, calendar),
-      )}
+      subtitle={describeLift(lift, calendar)}
       trailing={
         <Badge
           {...COMPLIANCE_APPEARANCES[getComplianceStatus(lift, calendar.today)]}

@@ -9,11 +9,14 @@ import {
 
 export interface RegistryBuilding {
   building: BuildingResponse;
+  searchText: string;
   lifts: { lift: LiftResponse; searchText: string }[];
 }
 
 /** Sorts "Lift 2" before "Lift 10". Hermes's Intl.Collator is too slow for thousands of names. */
-function sortByName<Item extends { name: string }>(items: Item[]): Item[] {
+export function sortByName<Item extends { name: string }>(
+  items: Item[],
+): Item[] {
   return items
     .map((item) => ({
       item,
@@ -37,6 +40,7 @@ export function buildRegistry(
   const liftsByBuildingId = groupBy(lifts, (lift) => lift.buildingId);
   return sortByName(buildings).map((building) => ({
     building,
+    searchText: normalizeSearchText(`${building.name} ${building.addressText}`),
     lifts: sortByName(liftsByBuildingId.get(building.id) ?? []).map((lift) => ({
       lift,
       searchText: normalizeSearchText(

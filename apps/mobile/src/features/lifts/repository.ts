@@ -6,6 +6,7 @@ import type {
   PlanResponse,
 } from '@/api/generated';
 import type { Database } from '@/db/database';
+import type { RecordData, RecordTable } from '@/db/records';
 import { buildings, lifts, plans } from '@/db/schema';
 
 import { buildRegistry, type RegistryBuilding } from './registry';
@@ -14,6 +15,19 @@ export interface LiftDetail {
   lift: LiftResponse;
   building: BuildingResponse | null;
   plans: PlanResponse[];
+}
+
+export function findRecord<Table extends RecordTable>(
+  database: Database,
+  table: Table,
+  id: string,
+): RecordData<Table> | null {
+  const [row] = database
+    .select({ data: table.data })
+    .from(table as RecordTable)
+    .where(eq(table.id, id))
+    .all();
+  return row?.data ?? null;
 }
 
 export function readRegistry(database: Database): RegistryBuilding[] {
@@ -32,25 +46,16 @@ export function findLiftDetail(
   database: Database,
   liftId: string,
 ): LiftDetail | null {
-  const [lift] = database
-    .select()
-    .from(lifts)
-    .where(eq(lifts.id, liftId))
-    .all();
+  const lift = findRecord(database, lifts, liftId);
   if (!lift) return null;
-  const [building] = database
-    .select()
-    .from(buildings)
-    .where(eq(buildings.id, lift.data.buildingId))
-    .all();
   const planRows = database
     .select()
     .from(plans)
     .where(eq(plans.liftId, liftId))
     .all();
   return {
-    lift: lift.data,
-    building: building?.data ?? null,
+    lift,
+    building: findRecord(database, buildings, lift.buildingId),
     plans: planRows
       .map((row) => row.data)
       .sort((left, right) => left.intervalDays - right.intervalDays),

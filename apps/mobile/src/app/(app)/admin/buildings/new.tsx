@@ -1,0 +1,1 @@
+export { NewBuildingScreen as default } from '@/features/buildings/building-form-screens';

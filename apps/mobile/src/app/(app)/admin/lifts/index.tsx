@@ -1,0 +1,1 @@
+export { LiftAdminScreen as default } from '@/features/lift-admin/lift-admin-screen';

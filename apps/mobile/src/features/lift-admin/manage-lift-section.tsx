@@ -1,0 +1,84 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { LiftResponse } from '@/api/generated';
+import {
+  Button,
+  ButtonRow,
+  IconTile,
+  navigateBack,
+  Row,
+  RowGroup,
+  Section,
+} from '@/components/ui';
+import { requestConfirmation } from '@/store/dialog';
+
+import { useDeleteLift, useSetSuspended } from './queries';
+
+export function ManageLiftSection({ lift }: { lift: LiftResponse }): ReactNode {
+  const suspension = useSetSuspended(lift.id);
+  const deletion = useDeleteLift(lift);
+
+  async function confirmSuspension(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Suspend ${lift.name}?`,
+      message:
+        'It shows as suspended, never as due or overdue, until you resume it. Its jobs and plans stay as they are.',
+      confirmLabel: 'Suspend',
+    });
+    if (isConfirmed) suspension.mutate(true);
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete ${lift.name}?`,
+      message:
+        'It leaves the registry with its maintenance plans, and its label stops working. Signed job sheets are kept.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed) deletion.mutate(undefined, { onSuccess: navigateBack });
+  }
+
+  return (
+    <Section title="Manage">
+      <RowGroup>
+        <Row
+          leading={<IconTile name="qr-code" />}
+          title="QR label"
+          subtitle="Print, share or regenerate"
+          onPress={() => router.navigate(`/admin/lifts/${lift.id}/label`)}
+        />
+        <Row
+          leading={<IconTile name="business" />}
+          title="Building and contacts"
+          onPress={() => router.navigate(`/admin/buildings/${lift.buildingId}`)}
+        />
+      </RowGroup>
+      <ButtonRow>
+        {lift.suspendedAt ? (
+          <Button
+            label="Resume lift"
+            icon="play"
+            isBusy={suspension.isPending}
+            onPress={() => suspension.mutate(false)}
+          />
+        ) : (
+          <Button
+            label="Suspend lift"
+            icon="ban"
+            isBusy={suspension.isPending}
+            onPress={confirmSuspension}
+          />
+        )}
+        <Button
+          label="Delete lift"
+          icon="trash"
+          variant="destructive"
+          isBusy={deletion.isPending}
+          onPress={confirmDeletion}
+        />
+      </ButtonRow>
+    </Section>
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  createLift,
+  deleteLift,
+  regenerateLiftCode,
+  updateLift,
+  type LiftResponse,
+} from '@/api/generated';
+import { lifts } from '@/db/schema';
+import {
+  useCreateRecord,
+  useDeleteRecord,
+  useSaveRecord,
+  useUpdateRecord,
+} from '@/features/lifts/record-mutations';
+import type { ServerMutation } from '@/features/session/use-server-mutation';
+
+import type { LiftValues } from './lift-schema';
+
+export type LiftMutation = ServerMutation<LiftResponse, LiftValues>;
+
+export function useCreateLift(id: string): LiftMutation {
+  return useCreateRecord({
+    table: lifts,
+    id,
+    sendCreation: (client, values: LiftValues) =>
+      createLift({ client, body: { id, ...values } }),
+    sendUpdate: updateLift,
+  });
+}
+
+export function useUpdateLift(lift: LiftResponse): LiftMutation {
+  return useUpdateRecord({
+    table: lifts,
+    record: lift,
+    sendUpdate: updateLift,
+  });
+}
+
+export function useSetSuspended(
+  id: string,
+): ServerMutation<LiftResponse, boolean> {
+  return useSaveRecord({
+    table: lifts,
+    id,
+    send: (client, suspended: boolean) =>
+      updateLift({ client, path: { id }, body: { suspended } }),
+    getSuccessMessage: ({ name, suspendedAt }) =>
+      `${name} ${suspendedAt ? 'suspended' : 'resumed'}`,
+    shouldToastError: true,
+  });
+}
+
+export function useRegenerateCode(id: string): ServerMutation<LiftResponse> {
+  return useSaveRecord({
+    table: lifts,
+    id,
+    send: (client) => regenerateLiftCode({ client, path: { id } }),
+    getSuccessMessage: () => 'New code ready. Print the label again.',
+    shouldToastError: true,
+  });
+}
+
+export function useDeleteLift(lift: LiftResponse): ServerMutation<void> {
+  return useDeleteRecord({
+    table: lifts,
+    record: lift,
+    sendDeletion: deleteLift,
+  });
+}

@@ -1,0 +1,29 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { Button, EmptyState } from '@/components/ui';
+import { useIsAdmin } from '@/features/session/context';
+
+export function NoLiftsState(): ReactNode {
+  const isAdmin = useIsAdmin();
+  return (
+    <EmptyState
+      icon="business"
+      title="No lifts registered yet."
+      message={
+        isAdmin
+          ? 'Add your first lift, then print its label.'
+          : 'Lifts appear here when an administrator adds them.'
+      }
+    >
+      {isAdmin && (
+        <Button
+          label="Add a lift"
+          icon="add"
+          variant="primary"
+          onPress={() => router.navigate('/admin/lifts/new')}
+        />
+      )}
+    </EmptyState>
+  );
+}
