@@ -10,6 +10,7 @@ test.each([
     'MAX_LABOUR_MINUTES',
     schemas.JobSubmission.properties.labourMinutes.anyOf[0].maximum,
   ],
+  ['MAX_TEMPLATE_ITEMS', schemas.TemplateCreate.properties.items.maxItems],
   ['MIN_PASSWORD_LENGTH', schemas.SignUpRequest.properties.password.minLength],
   ['MAX_PASSWORD_LENGTH', schemas.SignUpRequest.properties.password.maxLength],
 ])("%s equals the server's limit", (name, serverLimit) => {

@@ -2,6 +2,7 @@
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 4000;
 export const MAX_LABOUR_MINUTES = 60_000;
+export const MAX_TEMPLATE_ITEMS = 500;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 128;
 
