@@ -9,6 +9,12 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.tapButton('Sign in');
   await driver.captureScreen('sign-in-offline');
   await driver.setOffline(false);
+  await driver.tapButton('Forgot password?');
+  await driver.captureScreen('forgot-password');
+  await driver.tapButton('Send reset link');
+  await driver.getHeading('Check your e-mail').waitFor();
+  await driver.captureScreen('reset-link-sent');
+  await driver.tapButton('Back to sign-in');
   await driver.tapButton('I have an invite code');
   await driver.fillField('Invite code', 'AAAA-AAAA');
   await driver.fillField('Choose a password', 'correct horse battery');
@@ -25,4 +31,12 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.captureScreen('profile');
   await driver.goBack();
   await driver.captureScreen('discard-prompt');
+  await driver.confirmDialog('Keep editing');
+  await driver.tapButton('Change password');
+  await driver.fillField('Current password', 'incorrect');
+  await driver.fillField('New password', 'another long password');
+  await driver.fillField('Repeat the password', 'another long password');
+  await driver.tapButton('Save password');
+  await driver.getText('Your current password is not right.').waitFor();
+  await driver.captureScreen('change-password');
 }

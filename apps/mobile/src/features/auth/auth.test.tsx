@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { logOut, updateUser } from '@/api/generated';
+import { logIn, logOut, updateUser } from '@/api/generated';
 import {
   createFirm,
   createTechnician,
@@ -161,5 +161,74 @@ describe('after a sign-out with queued work', () => {
     await findSyncBadge('Synced');
 
     expect((await fetchJob(visit)).status).toBe('in_progress');
+  });
+});
+
+test('"Forgot password?" starts with the address typed on Sign-in', async () => {
+  await launchApp();
+  await fillField('E-mail', 'tom+lifts@example.com');
+
+  await pressButton('Forgot password?');
+
+  expect(await screen.findByLabelText('Your e-mail')).toHaveDisplayValue(
+    'tom+lifts@example.com',
+  );
+});
+
+test('a reset request does not reveal that an address is unknown', async () => {
+  await launchApp();
+  await pressButton('Forgot password?');
+  await fillField('Your e-mail', 'unknown@example.com');
+
+  await pressButton('Send reset link');
+
+  expect(
+    await screen.findByText(/If unknown@example.com has an account/),
+  ).toBeVisible();
+});
+
+describe('changing the password', () => {
+  const NEW_PASSWORD = 'correct horse battery';
+  let admin;
+
+  beforeEach(async () => {
+    ({ admin } = await createFirm(API_URL));
+    await launchSignedIn(admin, '/profile');
+    await pressButton('Change password');
+  });
+
+  async function submitPasswords(currentPassword, confirmation) {
+    await fillField('Current password', currentPassword);
+    await fillField('New password', NEW_PASSWORD);
+    await fillField('Repeat the password', confirmation);
+    await pressButton('Save password');
+  }
+
+  test('the new password signs in', async () => {
+    await submitPasswords(TEST_PASSWORD, NEW_PASSWORD);
+    await screen.findByText('Password changed');
+
+    const { user } = await logIn({
+      client: admin.client,
+      body: { email: admin.user.email, password: NEW_PASSWORD },
+    });
+
+    expect(user.uid).toBe(admin.user.uid);
+  });
+
+  test('a wrong current password is refused', async () => {
+    await submitPasswords('incorrect', NEW_PASSWORD);
+
+    expect(
+      await screen.findByText('Your current password is not right.'),
+    ).toBeVisible();
+  });
+
+  test('a confirmation that differs is refused', async () => {
+    await submitPasswords(TEST_PASSWORD, 'correct horse');
+
+    expect(
+      await screen.findByText('The two passwords are not the same.'),
+    ).toBeVisible();
   });
 });

@@ -33,7 +33,7 @@ export function SignInScreen(): ReactNode {
   const authState = useAuthState();
   const notice = authState.status === 'signed_out' ? authState.notice : null;
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: notice?.email ?? '', password: '' },
   });
@@ -84,6 +84,16 @@ export function SignInScreen(): ReactNode {
             variant="primary"
             isBusy={signIn.isPending}
             onPress={submitForm}
+          />
+          <Button
+            label="Forgot password?"
+            variant="plain"
+            onPress={() =>
+              router.navigate({
+                pathname: '/forgot-password',
+                params: { email: getValues('email') },
+              })
+            }
           />
         </View>
         <Button

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -53,6 +54,11 @@ export function ProfileScreen(): ReactNode {
             leading={<IconTile name="briefcase" />}
             title={firm.name}
             subtitle={ROLE_LABELS[user.role]}
+          />
+          <Row
+            leading={<IconTile name="key" />}
+            title="Change password"
+            onPress={() => router.navigate('/change-password')}
           />
         </RowGroup>
       </Section>
