@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import type { JobListItem } from '@/api/generated';
 import { Badge, ChoiceRow, Row, Text } from '@/components/ui';
 import { formatTime } from '@/domain/dates';
-import { isAwaitingSignOff, isUnstarted } from '@/domain/job-view';
+import { isUnstarted } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { getJobAppearance } from '@/features/jobs/job-status';
 import { useCalendar } from '@/features/session/clock';
 
-import { describeSigningLink, formatAssignee } from './job-text';
+import { formatAssignee } from './job-text';
 
 interface AdminJobRowProps {
   job: JobListItem;
@@ -38,7 +38,6 @@ export function AdminJobRow({
             job.scheduledAt &&
             formatTime(job.scheduledAt, timeZone),
           formatAssignee(job),
-          isAwaitingSignOff(job) && describeSigningLink(job),
         )}
       </Text>
     ),

@@ -72,7 +72,7 @@ export function BulkChangeFields({
 function ReassignmentBanner({ jobs }: { jobs: JobSummary[] }): ReactNode {
   if (jobs.length === 0) return null;
   const warning =
-    'The work may be done on a phone with no signal. It stays on that phone until you assign the job back.';
+    'The work may already be done on a phone with no signal. It stays on that phone until you assign the job back.';
   return (
     <Banner
       icon="warning"

@@ -33,13 +33,3 @@ export function getDeletionWarning(job: JobSummary): string {
   const warning = describeRestoration(job.assigneeName);
   return isAwaitingSignOff(job) ? `${warning} ${SHEET_WARNING}` : warning;
 }
-
-export function describeSigningLink({
-  signRequestState,
-  signRequestMailState,
-}: JobListItem): string {
-  if (signRequestState === 'expired') return 'Link expired';
-  if (signRequestState !== 'pending') return 'Link not sent';
-  if (signRequestMailState === 'failed') return 'E-mail failed';
-  return signRequestMailState === 'sent' ? 'Link sent' : 'Sending link';
-}

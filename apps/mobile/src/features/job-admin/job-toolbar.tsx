@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { zJobStatus } from '@/api/generated/zod.gen';
 import { DateTimeField } from '@/components/form/date-time-field';
 import {
+  Button,
   ChipGroup,
   IconButton,
   SearchField,
@@ -59,10 +60,10 @@ export function JobToolbar({
           />
         </View>
         <IconButton
-          icon={isExpanded ? 'chevron-up' : 'options'}
+          icon={isFiltered ? 'funnel' : 'funnel-outline'}
           label={`${isExpanded ? 'Hide' : 'Show'} filters${isFiltered ? ', in use' : ''}`}
-          color={isFiltered ? 'onPrimary' : 'text'}
-          fill={isFiltered ? 'primary' : 'control'}
+          color={isFiltered ? 'accent' : 'text'}
+          fill="control"
           onPress={() => setIsExpanded(!isExpanded)}
         />
       </View>
@@ -87,11 +88,19 @@ export function JobToolbar({
                   value={filters[name]}
                   initialValue={filters.dateFrom ?? today}
                   onChange={(date) => onFiltersChange({ [name]: date })}
-                  onClear={() => onFiltersChange({ [name]: null })}
                 />
               </View>
             ))}
           </View>
+          {/* A half-width field has no room for a clear button of its own. */}
+          {(filters.dateFrom ?? filters.dateTo) !== null && (
+            <Button
+              label="Clear dates"
+              variant="plain"
+              isCompact
+              onPress={() => onFiltersChange({ dateFrom: null, dateTo: null })}
+            />
+          )}
         </>
       )}
       {hasStatusFilter && (

@@ -28,13 +28,14 @@ export function NewJobScreen({ liftId = '' }: { liftId?: string }): ReactNode {
   });
 
   function saveJob(values: JobValues): void {
-    creation.mutate({
+    const body = {
       id,
       liftId: values.liftId,
       type: values.type,
       templateId: values.templateId,
       ...getEditableFields(values, timeZone),
-    });
+    };
+    creation.mutate({ body, isRetry: creation.isError });
   }
 
   return (

@@ -123,9 +123,22 @@ export function useSelectedTemplate(
   );
 }
 
-export function useCreateJob(): ServerMutation<JobResponse, JobCreate> {
+export function useCreateJob(): ServerMutation<
+  JobResponse,
+  { body: JobCreate; isRetry: boolean }
+> {
   return useServerMutation({
-    send: (client, body) => createJob({ client, body }),
+    send: async (client, { body, isRetry }) => {
+      const job = await createJob({ client, body });
+      if (!isRetry) return job;
+      // If an earlier attempt was stored, the server ignored the edits made since.
+      const { assigneeUid, scheduledAt, instructions } = body;
+      return updateJob({
+        client,
+        path: { id: job.id },
+        body: { assigneeUid, scheduledAt, instructions },
+      });
+    },
     getSuccessMessage: (job) => `Job ${job.jobNumber} created`,
   });
 }

@@ -27,7 +27,9 @@ export function NewPlanScreen({ liftId = '' }: { liftId?: string }): ReactNode {
         startDate: today,
       }}
       request={creation}
-      onSubmit={(values) => creation.mutate({ id, ...values })}
+      onSubmit={(values) =>
+        creation.mutate({ body: { id, ...values }, isRetry: creation.isError })
+      }
     />
   );
 }

@@ -39,9 +39,23 @@ export function usePlan(id: string): QueryState<PlanSummary> {
   return useServerQuery(['plan', id], () => getPlan({ client, path: { id } }));
 }
 
-export function useCreatePlan(): ServerMutation<PlanSummary, PlanCreate> {
+export function useCreatePlan(): ServerMutation<
+  PlanSummary,
+  { body: PlanCreate; isRetry: boolean }
+> {
   return useServerMutation({
-    send: (client, body) => createPlan({ client, body }),
+    send: async (client, { body, isRetry }) => {
+      const plan = await createPlan({ client, body });
+      if (!isRetry) return plan;
+      // If an earlier attempt was stored, the server ignored the edits made since.
+      const { templateId, assigneeUid, jobType, intervalDays, startDate } =
+        body;
+      return updatePlan({
+        client,
+        path: { id: plan.id },
+        body: { templateId, assigneeUid, jobType, intervalDays, startDate },
+      });
+    },
     getSuccessMessage: (plan) =>
       `Plan created. Its first job is on ${formatDate(plan.dueDate)}.`,
   });
