@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+
+import { listPlans, updatePlan, type PlanUpdate } from '@/api/generated';
+import { createVisit, type TestVisit } from '@dev/testing/test-firm';
+import { createPlannedVisit, type PlannedVisit } from '@dev/testing/test-plans';
+import {
+  confirmDialog,
+  fillField,
+  launchSignedIn,
+  pickDateTime,
+  pressButton,
+  pressRadio,
+} from '@tests/render-app';
+import { loseResponse } from '@tests/test-network';
+import { API_URL, type TestPhone } from '@tests/test-phone';
+
+async function fetchPlans({ admin }: TestVisit) {
+  return (await listPlans({ client: admin.client })).items;
+}
+
+describe('a new plan', () => {
+  let visit: TestVisit;
+  let phone: TestPhone;
+
+  beforeEach(async () => {
+    visit = await createVisit(API_URL);
+    phone = await launchSignedIn(visit.admin, `/lifts/${visit.lift.id}`);
+    await pressButton('Add a plan');
+    await pressButton(/^Checklist:/);
+    await pressRadio(/Short visit/);
+  });
+
+  test('schedules its first job on the previewed date', async () => {
+    await pickDateTime(/^Start date:/, '2041-01-31');
+    await screen.findByText('First job on 2 Mar 2041');
+
+    await pressButton('Create plan');
+
+    expect(
+      await screen.findByText('2 Mar 2041 09:00 · No technician'),
+    ).toBeVisible();
+  });
+
+  test.each(['6', '366', '7.5'])(
+    'refuses an interval of %s days',
+    async (intervalText) => {
+      await fillField('Days between visits', intervalText);
+
+      await pressButton('Create plan');
+
+      expect(
+        await screen.findByText('Enter a whole number of days, from 7 to 365.'),
+      ).toBeVisible();
+    },
+  );
+
+  test('is saved once, with its latest input, after a lost response', async () => {
+    phone.network.injectFault('POST /plans', loseResponse);
+    await pressButton('Create plan');
+    await screen.findByText(/Can't reach the server/);
+    await fillField('Days between visits', '60');
+
+    await pressButton('Create plan');
+
+    await screen.findByText(/^Plan created/);
+    expect(await fetchPlans(visit)).toMatchObject([{ intervalDays: 60 }]);
+  });
+});
+
+describe('an existing plan', () => {
+  let visit: PlannedVisit;
+
+  beforeEach(async () => {
+    visit = await createPlannedVisit(await createVisit(API_URL));
+  });
+
+  function patchPlan(body: PlanUpdate) {
+    return updatePlan({
+      client: visit.admin.client,
+      path: { id: visit.plan.id },
+      body,
+    });
+  }
+
+  async function openPlan() {
+    await launchSignedIn(visit.admin, '/admin/plans');
+    await pressButton(/Passenger Lift 2/);
+  }
+
+  test('is left out of a search for another building', async () => {
+    await launchSignedIn(visit.admin, '/admin/plans');
+    await screen.findByText('Passenger Lift 2');
+
+    await fillField('Search lift, building or technician', 'tanner');
+
+    expect(await screen.findByText('No matches')).toBeVisible();
+  });
+
+  test('moves its job to the previewed date when the interval changes', async () => {
+    await openPlan();
+    await pressButton('Edit plan');
+    await fillField('Days between visits', '60');
+    await screen.findByText('Next job moves to 1 Mar 2020');
+
+    await pressButton('Save plan');
+
+    expect(await screen.findByText('1 Mar 2020 09:00')).toBeVisible();
+  });
+
+  test("keeps another admin's change to a field that was not edited", async () => {
+    await openPlan();
+    await pressButton('Edit plan');
+    await pressRadio('Inspection');
+    await patchPlan({ intervalDays: 90 });
+
+    await pressButton('Save plan');
+
+    await screen.findByText('Plan saved');
+    expect(await fetchPlans(visit)).toMatchObject([
+      { jobType: 'inspection', intervalDays: 90 },
+    ]);
+  });
+
+  test('loses its unstarted job when deactivated', async () => {
+    await openPlan();
+
+    await pressButton('Deactivate');
+    await confirmDialog('Deactivate');
+
+    await screen.findByText('Plan deactivated');
+    expect(await fetchPlans(visit)).toMatchObject([
+      { active: false, currentJobId: null },
+    ]);
+  });
+
+  test('gets a job on the previewed date when reactivated', async () => {
+    await patchPlan({ active: false });
+    await openPlan();
+
+    await pressButton('Reactivate');
+    await screen.findByText(/^Next job due on 31 Jan 2020/);
+    await confirmDialog('Reactivate');
+
+    expect(await screen.findByText('31 Jan 2020 09:00')).toBeVisible();
+  });
+
+  test('leaves the list when deleted', async () => {
+    await openPlan();
+
+    await pressButton('Delete plan');
+    await confirmDialog('Delete');
+
+    expect(await screen.findByText('No maintenance plans yet.')).toBeVisible();
+  });
+});
