@@ -1,14 +1,8 @@
 import { listUsers } from '@/api/generated';
-import { createFirm, inviteUser, TEST_PASSWORD } from '@dev/testing/test-firm';
+import { createFirm, inviteUser } from '@dev/testing/test-firm';
 
+import { signUp } from './support/app-steps';
 import { expect, test } from './support/fixtures';
-
-async function signUp(app, code) {
-  await app.tapButton('I have an invite code');
-  await app.fillField('Invite code', code);
-  await app.fillField('Choose a password', TEST_PASSWORD);
-  await app.tapButton('Create account');
-}
 
 test('Acceptance 1: an invitation creates one account with the invited role', async ({
   app,

@@ -28,7 +28,8 @@ test("Acceptance 11: a ticket linked to a lift appears in the inbox, and an admi
   visit,
 }) => {
   await adminApp.signIn(visit.admin.user.email);
-  await adminApp.page.goto('/admin/tickets');
+  await adminApp.openTab('Admin');
+  await adminApp.tapButton('Tickets inbox');
   await expect(adminApp.getText('No tickets to answer.')).toBeVisible();
 
   await app.tapButton('Lift (optional)');

@@ -9,6 +9,7 @@ import {
 } from '@dev/testing/test-firm';
 import { gradeVisit, startVisit } from '@dev/testing/visit-steps';
 
+import { signOnDevice } from './support/app-steps';
 import { expect, test } from './support/fixtures';
 
 async function failFirstItemAndPassOthers(app) {
@@ -30,14 +31,6 @@ async function addCameraAndLibraryPhotos(app) {
     mimeType: 'image/png',
     buffer: createTestPng(),
   });
-}
-
-async function signOnDevice(app) {
-  await app.tapButton('Submit for sign-off');
-  await app.tapButton('Sign here');
-  await app.drawSignature();
-  await app.tapButton('Confirm');
-  await app.getHeading('Job signed').waitFor();
 }
 
 async function getDownloadType({ apiUrl, admin }, path) {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui';
+import { useIsAdmin } from '@/features/session/context';
 import { textStyles, usePalette } from '@/theme';
 
 const TAB_BAR_HEIGHT = 58;
@@ -22,6 +23,7 @@ function getTabOptions(
 
 export function TabsLayout(): ReactNode {
   const palette = usePalette();
+  const isAdmin = useIsAdmin();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
@@ -45,6 +47,12 @@ export function TabsLayout(): ReactNode {
       <Tabs.Screen name="index" options={getTabOptions('Today', 'today')} />
       <Tabs.Screen name="scan" options={getTabOptions('Scan', 'qr-code')} />
       <Tabs.Screen name="lifts" options={getTabOptions('Lifts', 'business')} />
+      <Tabs.Protected guard={isAdmin}>
+        <Tabs.Screen
+          name="admin"
+          options={getTabOptions('Admin', 'briefcase')}
+        />
+      </Tabs.Protected>
       <Tabs.Screen
         name="more"
         options={getTabOptions('More', 'ellipsis-horizontal-circle-sharp')}

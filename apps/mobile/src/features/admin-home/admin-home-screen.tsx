@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { QueryContent } from '@/components/query-content';
+import {
+  Icon,
+  IconTile,
+  Row,
+  Screen,
+  ScrollContent,
+  TabHeader,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { useCalendar } from '@/features/session/clock';
+import { minHeights, radii, space, usePalette } from '@/theme';
+
+import { listAttentionLinks } from './attention-links';
+import { ComplianceSummary } from './compliance-summary';
+import { LinkSection } from './link-section';
+import { listManagementLinks, listSetupLinks } from './management-links';
+import { useDashboard } from './queries';
+
+export function AdminHomeScreen(): ReactNode {
+  const dashboard = useDashboard();
+  const calendar = useCalendar();
+  return (
+    <Screen isTab>
+      <TabHeader title="Admin" action={<NewJobButton />} />
+      <ScrollContent onRefresh={dashboard.refetch}>
+        <QueryContent query={dashboard}>
+          {({ compliance, attention, counts }) => (
+            <>
+              {counts.lifts > 0 && (
+                <ComplianceSummary
+                  counts={compliance}
+                  liftCount={counts.lifts}
+                />
+              )}
+              <LinkSection
+                title="Needs you"
+                links={listAttentionLinks(attention, calendar)}
+                emptyRow={
+                  counts.lifts > 0 && (
+                    <Row
+                      leading={
+                        <IconTile name="checkmark-circle" colorRole="success" />
+                      }
+                      title="Nothing needs you right now"
+                    />
+                  )
+                }
+              />
+              <LinkSection title="Get started" links={listSetupLinks(counts)} />
+            </>
+          )}
+        </QueryContent>
+        <LinkSection
+          title="Manage"
+          links={listManagementLinks(dashboard.data?.counts)}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+function NewJobButton(): ReactNode {
+  const palette = usePalette();
+  return (
+    <Touchable
+      aria-label="New job"
+      onPress={() => router.navigate('/admin/jobs/new')}
+      style={styles.target}
+    >
+      <View style={[styles.pill, { backgroundColor: palette.primary }]}>
+        <Icon name="add" size={18} color="onPrimary" />
+        <Text variant="captionStrong" color="onPrimary">
+          New job
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: minHeights.target, justifyContent: 'center' },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 7,
+    borderRadius: radii.round,
+  },
+});

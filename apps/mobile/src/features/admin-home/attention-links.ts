@@ -1,0 +1,65 @@
+import type { AttentionMetrics } from '@/api/generated';
+import { formatDateTime, type FirmCalendar } from '@/domain/dates';
+import { formatCount } from '@/domain/text';
+
+import type { AdminLink } from './link-section';
+
+/** Returns the rows of "Needs you", most urgent first. */
+export function listAttentionLinks(
+  metrics: AttentionMetrics,
+  calendar: FirmCalendar,
+): AdminLink[] {
+  const { readyToClose, unassigned, missed, awaitingSignOff, openTickets } =
+    metrics;
+
+  function describeTime(
+    label: string,
+    timestamp: string | null,
+  ): string | null {
+    return timestamp && `${label}: ${formatDateTime(timestamp, calendar)}`;
+  }
+
+  const links: (AdminLink & { count: number })[] = [
+    {
+      count: readyToClose.count,
+      title: `${formatCount(readyToClose.count, 'signed job')} to close`,
+      subtitle: describeTime('Oldest signed', readyToClose.earliestAt),
+      icon: 'checkmark-done',
+      colorRole: 'success',
+      href: '/admin/jobs?attention=ready_to_close',
+    },
+    {
+      count: unassigned.count,
+      title: `${formatCount(unassigned.count, 'job')} with no technician`,
+      subtitle: describeTime('First due', unassigned.earliestAt),
+      icon: 'person-add',
+      colorRole: 'warning',
+      href: '/admin/jobs?attention=unassigned',
+    },
+    {
+      count: missed.count,
+      title: formatCount(missed.count, 'missed job'),
+      subtitle: describeTime('Oldest was due', missed.earliestAt),
+      icon: 'alert-circle',
+      colorRole: 'danger',
+      href: '/admin/jobs?attention=missed',
+    },
+    {
+      count: awaitingSignOff.count,
+      title: `${formatCount(awaitingSignOff.count, 'sheet')} awaiting sign-off`,
+      subtitle: describeTime('Oldest submitted', awaitingSignOff.earliestAt),
+      icon: 'hourglass',
+      colorRole: 'warning',
+      href: '/admin/jobs?attention=awaiting_sign_off',
+    },
+    {
+      count: openTickets.count,
+      title: `${formatCount(openTickets.count, 'ticket')} to answer`,
+      subtitle: describeTime('Newest', openTickets.latestAt),
+      icon: 'chatbubbles',
+      colorRole: 'info',
+      href: '/admin/tickets?status=open',
+    },
+  ];
+  return links.filter(({ count }) => count > 0);
+}

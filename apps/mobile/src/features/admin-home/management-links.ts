@@ -1,0 +1,103 @@
+import type { RecordCounts } from '@/api/generated';
+import { formatCount, joinDetails } from '@/domain/text';
+
+import type { AdminLink } from './link-section';
+
+/** Returns the rows of "Manage". They work before `counts` has loaded. */
+export function listManagementLinks(
+  counts: RecordCounts | undefined,
+): AdminLink[] {
+  return [
+    {
+      title: 'Jobs',
+      subtitle: 'Create, assign, reschedule and close',
+      icon: 'clipboard',
+      href: '/admin/jobs',
+    },
+    {
+      title: 'Lifts',
+      subtitle: 'Add, import and print labels',
+      icon: 'swap-vertical',
+      href: '/admin/lifts',
+    },
+    {
+      title: 'Buildings and contacts',
+      subtitle: counts
+        ? formatCount(counts.buildings, 'building')
+        : 'Addresses and access notes',
+      icon: 'business',
+      href: '/admin/buildings',
+    },
+    {
+      title: 'Maintenance plans',
+      subtitle: counts ? `${counts.activePlans} active` : 'Visits that repeat',
+      icon: 'repeat',
+      href: '/admin/plans',
+    },
+    {
+      title: 'Checklist templates',
+      subtitle: counts
+        ? formatCount(counts.templates, 'template')
+        : 'What a visit checks',
+      icon: 'list',
+      href: '/admin/templates',
+    },
+    {
+      title: 'Users and invitations',
+      subtitle: counts
+        ? joinDetails(
+            `${counts.activeUsers} active`,
+            counts.pendingInvitations > 0 &&
+              `${counts.pendingInvitations} invited`,
+          )
+        : 'Who can sign in',
+      icon: 'people',
+      href: '/admin/users',
+    },
+    {
+      title: 'Tickets inbox',
+      subtitle: 'Questions from your team',
+      icon: 'chatbubbles',
+      href: '/admin/tickets',
+    },
+    {
+      title: 'Firm settings',
+      subtitle: 'Name, phone and time zone',
+      icon: 'settings',
+      href: '/admin/firm',
+    },
+  ];
+}
+
+/** Returns the steps that remain before a firm with no work has its first job. */
+export function listSetupLinks(counts: RecordCounts): AdminLink[] {
+  if (counts.unclosedJobs > 0) return [];
+  const links: AdminLink[] = [];
+  if (counts.activeUsers + counts.pendingInvitations === 1) {
+    links.push({
+      title: 'Invite a technician',
+      subtitle: 'They get a code by e-mail',
+      icon: 'person-add',
+      colorRole: 'accent',
+      href: '/admin/invitations/new',
+    });
+  }
+  if (counts.lifts === 0) {
+    links.push({
+      title: 'Add your lifts',
+      subtitle: 'One by one, or from a spreadsheet',
+      icon: 'add',
+      colorRole: 'accent',
+      href: '/admin/lifts',
+    });
+  } else {
+    links.push({
+      title: 'Plan the visits',
+      subtitle: 'A plan schedules each job by itself',
+      icon: 'calendar',
+      colorRole: 'accent',
+      href: '/admin/plans',
+    });
+  }
+  return links;
+}
