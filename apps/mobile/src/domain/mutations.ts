@@ -1,6 +1,7 @@
 // These are stored in the outbox as JSON, so changing a shape needs a migration.
 import type {
   ContactResponse,
+  DisplayedResult,
   Grade,
   JobSubmission,
   PhotoResponse,
@@ -28,9 +29,14 @@ export interface SignatureDetails {
   signedAt: string;
 }
 
-export type Submission = {
-  [Key in keyof JobSubmission]-?: NonNullable<JobSubmission[Key]>;
-};
+/** The fields about defects and service stay optional, since a stored row may lack them. */
+export interface Submission extends JobSubmission {
+  sheetId: string;
+  submittedAt: string;
+  labourMinutes: number;
+  technicianNotes: string;
+  results: DisplayedResult[];
+}
 
 /** A change to the job whose id is the outbox row's `queueKey`. */
 export type JobMutation =
