@@ -16,7 +16,10 @@ async function inviteTechnician(app) {
   await app.tapButton('Send invitation');
   await app.getText('E-mail sent').waitFor();
   await app.goBack();
-  const mail = await waitForMail(app.apiUrl, { to: TECHNICIAN_EMAIL });
+  const mail = await waitForMail(app.apiUrl, {
+    to: TECHNICIAN_EMAIL,
+    subject: 'Northgate Lifts',
+  });
   return mail.text.match(/\b[0-9A-Z]{4}-[0-9A-Z]{4}\b/)[0];
 }
 

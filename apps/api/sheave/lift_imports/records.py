@@ -5,7 +5,7 @@ from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID, uuid4
 
-from sheave.lift_imports.schemas import ImportField, RecordCounts
+from sheave.lift_imports.schemas import ChangeCounts, ImportField
 from sheave.lift_imports.tables import normalize_key
 
 Record = dict[str, Any]
@@ -61,8 +61,8 @@ class RecordChanges:
             if differences:
                 self.updates[record["id"]] = record
 
-    def count_records(self) -> RecordCounts:
-        return RecordCounts(
+    def count_records(self) -> ChangeCounts:
+        return ChangeCounts(
             new_count=len(self.inserts),
             updated_count=len(self.updates),
             unchanged_count=len(self.matched_ids) - len(self.updates),

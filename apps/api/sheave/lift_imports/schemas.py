@@ -109,7 +109,7 @@ class ImportProblem(ApiModel):
     scope: Literal["row", "contact"]
 
 
-class RecordCounts(ApiModel):
+class ChangeCounts(ApiModel):
     new_count: int
     updated_count: int
     unchanged_count: int
@@ -121,9 +121,9 @@ class ImportSummary(ApiModel):
     row_count: int
     skipped_row_count: int
     invalid_row_count: int
-    lifts: RecordCounts
-    buildings: RecordCounts
-    contacts: RecordCounts
+    lifts: ChangeCounts
+    buildings: ChangeCounts
+    contacts: ChangeCounts
     problem_count: int
     problems: list[ImportProblem]
 
