@@ -5,21 +5,16 @@ from uuid import UUID, uuid4
 from fastapi import UploadFile
 from pydantic import Field, StringConstraints
 
-from sheave.limits import MAX_NOTE_LENGTH, MAX_TICKET_SUBJECT_LENGTH
+from sheave.limits import MAX_TICKET_SUBJECT_LENGTH
 from sheave.models import TicketStatus
 from sheave.pagination import SearchQuery
-from sheave.schemas import ApiModel, StorableText
+from sheave.schemas import ApiModel, RequiredNote, StorableText
 
 TicketSubject = Annotated[
     str,
     StringConstraints(
         strip_whitespace=True, min_length=1, max_length=MAX_TICKET_SUBJECT_LENGTH
     ),
-    StorableText,
-]
-TicketText = Annotated[
-    str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NOTE_LENGTH),
     StorableText,
 ]
 
@@ -32,13 +27,13 @@ class TicketQuery(SearchQuery):
 class TicketCreate(ApiModel):
     id: UUID = Field(default_factory=uuid4)
     subject: TicketSubject
-    body: TicketText
+    body: RequiredNote
     lift_id: UUID | None = None
 
 
 class TicketMessageCreate(ApiModel):
     id: UUID = Field(default_factory=uuid4)
-    text: TicketText
+    text: RequiredNote
 
 
 class ScreenshotUpload(ApiModel):
