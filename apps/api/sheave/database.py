@@ -16,6 +16,8 @@ CONNECT_TIMEOUT_SECONDS = 5
 QUERY_TIMEOUT_SECONDS = 30
 # Bounds how long a writer holds a connection while it waits for the firm's row lock.
 LOCK_TIMEOUT = "2s"
+# Releases that lock if its holder freezes, or its host disappears from the network.
+IDLE_TRANSACTION_TIMEOUT = "60s"
 
 
 def reject_closed_connection(connection: AdaptedConnection, *_: object) -> None:
@@ -33,7 +35,10 @@ def create_engine(
         database_url,
         timeout=CONNECT_TIMEOUT_SECONDS,
         command_timeout=query_timeout_seconds,
-        server_settings={"lock_timeout": LOCK_TIMEOUT},
+        server_settings={
+            "lock_timeout": LOCK_TIMEOUT,
+            "idle_in_transaction_session_timeout": IDLE_TRANSACTION_TIMEOUT,
+        },
     )
     engine = create_async_engine(
         "postgresql+asyncpg://",

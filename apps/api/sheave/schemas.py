@@ -61,7 +61,8 @@ def validate_year(value: DateT) -> DateT:
 
 
 def convert_to_utc(value: datetime) -> datetime:
-    return value.astimezone(UTC)
+    # The offset can change the year, and stored values are validated again.
+    return validate_year(value.astimezone(UTC))
 
 
 StorableText = AfterValidator(reject_null_character)

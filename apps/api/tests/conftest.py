@@ -2,18 +2,15 @@ from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
-from fastapi.testclient import TestClient
-from sqlmodel import SQLModel
 
 from dev.server.databases import create_temporary_database
-from sheave.adapters.event_bus import EventBus
 from sheave.adapters.storage import DiskStorage
-from sheave.main import create_app
 from sheave.migration import upgrade_database
 from sheave.models import Role
-from sheave.services import create_services
 from sheave.settings import Settings
 from tests.support import visit_steps
+from tests.support.app_client import run_app
+from tests.support.database_rows import delete_all_rows
 from tests.support.doubles import FakeClock, FakeMailer
 from tests.support.firm_factory import FirmFactory
 from tests.support.server_process import run_server
@@ -40,14 +37,7 @@ def settings(database_url, tmp_path_factory):
 
 @pytest.fixture(scope="session")
 def session_client(settings):
-    services = replace(
-        create_services(settings),
-        clock=FakeClock(),
-        mailer=FakeMailer(),
-        event_bus=EventBus(),
-    )
-    app = create_app(settings, services, is_scheduler_enabled=False)
-    with TestClient(app) as client:
+    with run_app(settings) as client:
         yield client
 
 
@@ -79,12 +69,6 @@ def media_directory(tmp_path):
     return tmp_path / "media"
 
 
-async def delete_all_rows(database):
-    async with database.begin_transaction() as session:
-        for table in reversed(SQLModel.metadata.sorted_tables):
-            await session.exec(table.delete())
-
-
 @pytest.fixture
 def client(session_client, clock, mailer, media_directory):
     """An anonymous client, on an empty database with this test's doubles."""
@@ -92,7 +76,7 @@ def client(session_client, clock, mailer, media_directory):
     state.services = replace(
         state.services, clock=clock, mailer=mailer, storage=DiskStorage(media_directory)
     )
-    session_client.portal.call(delete_all_rows, state.services.database)
+    delete_all_rows(session_client)
     return session_client
 
 

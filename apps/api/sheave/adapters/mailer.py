@@ -1,12 +1,14 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
 from email.message import EmailMessage
 from typing import Protocol
 
 from sheave.settings import Settings
 
 SMTP_TIMEOUT_SECONDS = 30
+MAX_CONCURRENT_SENDS = 8
 
 
 class Mailer(Protocol):
@@ -17,9 +19,11 @@ class Mailer(Protocol):
 class SmtpMailer:
     def __init__(self, settings: Settings) -> None:
         self._settings = settings
+        # In the default executor, a stalled SMTP server would block logins and uploads.
+        self._executor = ThreadPoolExecutor(MAX_CONCURRENT_SENDS, "smtp")
 
     async def send_message(self, message: EmailMessage) -> None:
-        await asyncio.to_thread(self._send_blocking, message)
+        await asyncio.wrap_future(self._executor.submit(self._send_blocking, message))
 
     def _send_blocking(self, message: EmailMessage) -> None:
         settings = self._settings

@@ -45,3 +45,16 @@ def write_durably(path: Path, content: bytes) -> None:
         file.flush()
         # The phone may delete its copy as soon as the upload is acknowledged.
         os.fsync(file.fileno())
+    # A new name survives a power failure only once its directory is synced. The
+    # firm's directory may be new too. Windows cannot open a directory.
+    if os.name == "posix":
+        sync_directory(path.parent)
+        sync_directory(path.parent.parent)
+
+
+def sync_directory(path: Path) -> None:
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

@@ -23,6 +23,11 @@ from sheave.models import Invitation, User
 from sheave.services import Services
 
 
+class InvalidCredentialsError(UnauthorizedError):
+    def __init__(self) -> None:
+        super().__init__("invalid_credentials", "The e-mail or password is not right.")
+
+
 async def sign_up(
     services: Services, secret: SecretStr, request: SignUpRequest, client_address: str
 ) -> SessionResponse:
@@ -108,15 +113,23 @@ async def log_in(
         ).first()
     password_hash = user.password_hash if user else None
     if not await verify_password(request.password, password_hash) or user is None:
-        raise UnauthorizedError(
-            "invalid_credentials", "The e-mail or password is not right."
-        )
+        raise InvalidCredentialsError
     if not user.active:
         raise AccountDeactivatedError
 
     async with services.database.begin_transaction() as session:
         await discount_attempt(session, limits)
+        await require_unchanged_password(session, user)
         token = create_session_token(
             session, secret, user_id=user.id, now=services.clock.get_time()
         )
     return SessionResponse(token=token, user=UserResponse.model_validate(user))
+
+
+async def require_unchanged_password(session: AsyncSession, user: User) -> None:
+    """Lock `user`, so that a concurrent reset refuses or revokes the new session."""
+    statement = (
+        select(User.password_hash).where(User.id == user.id).with_for_update(read=True)
+    )
+    if (await session.exec(statement)).one() != user.password_hash:
+        raise InvalidCredentialsError

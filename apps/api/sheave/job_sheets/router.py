@@ -11,6 +11,7 @@ from sheave.dependencies import (
     WriteContextDep,
 )
 from sheave.job_sheets import history, printing, service
+from sheave.job_sheets.responses import get_submitted_job
 from sheave.job_sheets.schemas import HistoryPage, JobSheetDocument, JobSubmission
 from sheave.jobs.queries import get_job
 from sheave.jobs.schemas import JobResponse
@@ -30,9 +31,10 @@ async def submit_job(
     tasks: BackgroundTasks,
     body: JobSubmission | None = None,
 ) -> JobResponse:
-    await service.submit_job(context, principal, id, body or JobSubmission())
+    submission = body or JobSubmission()
+    await service.submit_job(context, principal, id, submission)
     tasks.add_task(send_due_alerts, settings, services)
-    return await get_job(context, id)
+    return await get_submitted_job(context, principal, id, submission.sheet_id)
 
 
 @router.post("/jobs/{id}/withdraw")

@@ -11,6 +11,7 @@ from sheave.job_sheets.lift_updates import apply_sheet_to_lift
 from sheave.job_sheets.schemas import DisplayedResult, JobSubmission, SheetItem
 from sheave.job_sheets.submission_rule import SubmissionProblem, find_submission_problem
 from sheave.jobs.access import require_assignee, require_editable, require_in_progress
+from sheave.jobs.schemas import ResultResponse
 from sheave.jobs.service import save_job_work
 from sheave.models import Job, JobSheet, SignRequest, SignRequestState
 
@@ -98,7 +99,9 @@ async def unlock_job(context: WriteContext, job: Job) -> None:
     await context.save(job)
 
 
-def get_compared_values(result: SheetItem | DisplayedResult) -> tuple[object, ...]:
+def get_compared_values(
+    result: SheetItem | DisplayedResult | ResultResponse,
+) -> tuple[object, ...]:
     return result.grade, result.severity, result.note, set(result.photo_ids)
 
 

@@ -1,3 +1,4 @@
+import logging
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass, field
@@ -5,6 +6,8 @@ from uuid import UUID, uuid4
 
 from sheave.adapters.storage import MediaStorage
 from sheave.errors import ApiError
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass
@@ -24,7 +27,11 @@ class StagedFiles:
 
     async def discard_files(self) -> None:
         for key in self.keys:
-            await self.storage.delete_file(key)
+            try:
+                await self.storage.delete_file(key)
+            except OSError:
+                # The request's outcome is settled, and a 503 would hide it.
+                logger.exception("unused file with key %s was not deleted", key)
 
 
 @asynccontextmanager

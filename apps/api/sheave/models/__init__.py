@@ -6,7 +6,13 @@ from sheave.models.account import (
     User,
     UserSession,
 )
-from sheave.models.base import ArchivableRecord, FirmRecord, MailState, SyncedRecord
+from sheave.models.base import (
+    ArchivableRecord,
+    FirmRecord,
+    MailState,
+    QueuedMail,
+    SyncedRecord,
+)
 from sheave.models.building import Building, ManagerContact
 from sheave.models.checklist import ChecklistTemplate, TemplateVersion
 from sheave.models.defect import Defect, DefectFinding, DefectResolution
@@ -25,6 +31,7 @@ from sheave.models.sign_off import (
     SafetyAlert,
     Signature,
     SignatureMethod,
+    SignedCopy,
     SignRequest,
     SignRequestState,
 )
@@ -55,6 +62,7 @@ __all__ = [
     "ManagerContact",
     "PasswordReset",
     "Photo",
+    "QueuedMail",
     "RateLimitWindow",
     "Role",
     "SafetyAlert",
@@ -64,6 +72,7 @@ __all__ = [
     "SignRequestState",
     "Signature",
     "SignatureMethod",
+    "SignedCopy",
     "SupportTicket",
     "SyncedRecord",
     "TemplateVersion",

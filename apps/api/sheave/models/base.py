@@ -49,3 +49,10 @@ class ArchivableRecord(SyncedRecord):
     """A row that is archived instead of deleted, so that signed work keeps it."""
 
     archived_at: datetime | None = None
+
+
+class QueuedMail(FirmRecord):
+    """A mail that `mail.outbox` retries. The row is deleted once it is sent."""
+
+    attempt_count: int = 0
+    next_attempt_at: datetime

@@ -6,7 +6,7 @@ import sqlalchemy as sa
 from pydantic import JsonValue
 from sqlmodel import Field
 
-from sheave.models.base import FirmRecord, MailState, create_enum_type
+from sheave.models.base import FirmRecord, MailState, QueuedMail, create_enum_type
 
 
 class SignRequestState(StrEnum):
@@ -66,12 +66,18 @@ class Signature(FirmRecord, table=True):
     signed_at: datetime
 
 
-class SafetyAlert(FirmRecord, table=True):
-    """A mail about a job sheet to one admin. The row is deleted once it is sent."""
+class SafetyAlert(QueuedMail, table=True):
+    """A mail about a job sheet to one admin."""
 
     __tablename__ = "safety_alert"
 
     sheet_id: UUID = Field(foreign_key="job_sheet.id")
     recipient_uid: UUID = Field(foreign_key="user_account.id")
-    attempt_count: int = 0
-    next_attempt_at: datetime
+
+
+class SignedCopy(QueuedMail, table=True):
+    """A mail with the signed job sheet to the signature's contact."""
+
+    __tablename__ = "signed_copy"
+
+    signature_id: UUID = Field(foreign_key="signature.id")

@@ -4,23 +4,16 @@ from sheave.firm_context import begin_read
 from sheave.job_sheets.content import get_sheet_content
 from sheave.job_sheets.view import SheetView
 from sheave.mail.composition import Mail
-from sheave.mail.delivery import send_mail
-from sheave.models import MailState, SafetyAlert, User
-from sheave.safety_alerts import queue
+from sheave.mail.outbox import send_due_mail
+from sheave.models import SafetyAlert, User
 from sheave.services import Services
 from sheave.settings import Settings
+from sheave.users.queries import match_active_admins
 
 
 async def send_due_alerts(settings: Settings, services: Services) -> None:
     """Run after each submission, and periodically for the retries."""
-    # A fixed cutoff ends the loop even if retries fall due while it runs.
-    started_at = services.clock.get_time()
-    while alert := await queue.claim_due_alert(services, started_at):
-        mail = await build_alert_mail(services, alert)
-        if mail and await send_mail(settings, services, mail) == MailState.FAILED:
-            await queue.schedule_retry(services, alert)
-        else:
-            await queue.delete_alert(services, alert)
+    await send_due_mail(settings, services, SafetyAlert, build_alert_mail)
 
 
 async def build_alert_mail(services: Services, alert: SafetyAlert) -> Mail | None:
@@ -28,7 +21,7 @@ async def build_alert_mail(services: Services, alert: SafetyAlert) -> Mail | Non
     async with begin_read(services, alert.firm_id) as context:
         sheet = SheetView(await get_sheet_content(context, alert.sheet_id))
         statement = context.select_records(User).where(
-            col(User.id) == alert.recipient_uid, queue.match_active_admins()
+            col(User.id) == alert.recipient_uid, match_active_admins()
         )
         recipient = (await context.session.exec(statement)).first()
     if recipient is None:

@@ -15,15 +15,18 @@ from sheave.scheduled_tasks.stale_states import (
 )
 from sheave.services import Services
 from sheave.settings import Settings
+from sheave.signing.mails import send_due_signed_copies
 
 INTERVAL_SECONDS = 60
 TASKS = (expire_sign_requests, fail_interrupted_mail, delete_expired_rows)
+MAIL_TASKS = (send_due_alerts, send_due_signed_copies)
 
 
 @contextmanager
 def run_scheduler(settings: Settings, services: Services) -> Iterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC)
-    for task in (*TASKS, partial(send_due_alerts, settings)):
+    mail_tasks = [partial(task, settings) for task in MAIL_TASKS]
+    for task in (*TASKS, *mail_tasks):
         scheduler.add_job(
             task,
             "interval",

@@ -6,7 +6,8 @@ from sheave.job_sheets.images import load_sheet_images
 from sheave.job_sheets.view import SheetView
 from sheave.mail.composition import Mail
 from sheave.mail.delivery import send_mail
-from sheave.models import Job, ManagerContact, Signature, SignRequest
+from sheave.mail.outbox import send_due_mail
+from sheave.models import Job, ManagerContact, Signature, SignedCopy, SignRequest
 from sheave.services import Services
 from sheave.settings import Settings
 from sheave.signing.linked_sheets import get_linked_sheet
@@ -36,22 +37,26 @@ async def send_signing_link(
         await context.save(sign_request, job)
 
 
-async def send_signed_copy(
-    settings: Settings, services: Services, signature: Signature
-) -> None:
-    if signature.contact_id is None:
-        return
-    async with begin_read(services, signature.firm_id) as context:
+async def send_due_signed_copies(settings: Settings, services: Services) -> None:
+    """Run after each signature, and periodically for the retries."""
+    await send_due_mail(settings, services, SignedCopy, build_signed_copy_mail)
+
+
+async def build_signed_copy_mail(services: Services, entry: SignedCopy) -> Mail | None:
+    async with begin_read(services, entry.firm_id) as context:
+        signature = await context.get_record(Signature, entry.signature_id)
+        if signature.contact_id is None:
+            return None
+        # Read for each attempt, so that a retry goes to a corrected address.
         contact = await context.get_record(ManagerContact, signature.contact_id)
         content = await get_sheet_content(context, signature.sheet_id)
         sheet = SheetView(content, signature)
         images = await load_sheet_images(context, services.storage, sheet)
     image_urls = {id: image.get_content_id_url() for id, image in images.items()}
-    mail = Mail(
+    return Mail(
         recipient_email=contact.email,
         subject=f"Signed job sheet {content.job_number}: {sheet.title}",
         template_name="signed_copy",
         variables={"sheet": sheet, "image_urls": image_urls},
         images=list(images.values()),
     )
-    await send_mail(settings, services, mail)

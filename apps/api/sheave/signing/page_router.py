@@ -11,7 +11,7 @@ from sheave.rendering.pages import PAGE_HEADERS, PageRoute, render_page, static_
 from sheave.signing import sign_requests
 from sheave.signing.linked_sheets import get_linked_photo, get_linked_sheet
 from sheave.signing.links import authenticate_signing_token
-from sheave.signing.mails import send_signed_copy
+from sheave.signing.mails import send_due_signed_copies
 from sheave.signing.schemas import LinkApproval, LinkDecline
 
 public_router = APIRouter(route_class=PageRoute, include_in_schema=False)
@@ -77,8 +77,8 @@ async def approve_sign_request(
     services: ServicesDep,
     tasks: BackgroundTasks,
 ) -> RedirectResponse:
-    signature = await sign_requests.approve_sign_request(services, sign_request, body)
-    tasks.add_task(send_signed_copy, settings, services, signature)
+    await sign_requests.approve_sign_request(services, sign_request, body)
+    tasks.add_task(send_due_signed_copies, settings, services)
     return redirect_to_confirmation(token)
 
 

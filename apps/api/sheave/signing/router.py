@@ -16,7 +16,7 @@ from sheave.media.responses import ImageResponse, create_image_response
 from sheave.models import Signature
 from sheave.signing import sign_requests, signatures
 from sheave.signing.links import build_signing_url
-from sheave.signing.mails import send_signed_copy, send_signing_link
+from sheave.signing.mails import send_due_signed_copies, send_signing_link
 from sheave.signing.schemas import IssuedSignRequest, SignatureUpload, SignRequestCreate
 
 router = APIRouter(tags=["signing"])
@@ -30,9 +30,8 @@ async def upload_signature(
     principal: PrincipalDep,
     tasks: BackgroundTasks,
 ) -> SignatureResponse:
-    signature, is_repeat = await signatures.upload_signature(services, principal, body)
-    if not is_repeat:
-        tasks.add_task(send_signed_copy, settings, services, signature)
+    signature = await signatures.upload_signature(services, principal, body)
+    tasks.add_task(send_due_signed_copies, settings, services)
     return SignatureResponse.model_validate(signature)
 
 

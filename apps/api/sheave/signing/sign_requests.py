@@ -5,15 +5,17 @@ from pydantic import SecretStr
 
 from sheave.auth.links import hash_link_token
 from sheave.auth.sessions import Principal
-from sheave.errors import ConflictError, NotFoundError
-from sheave.firm_context import WriteContext, begin_write
+from sheave.errors import ConflictError, InvalidInputError
+from sheave.firm_context import FirmContext, WriteContext, begin_write
 from sheave.job_sheets.service import supersede_sign_request, unlock_job
 from sheave.jobs.access import require_assignee
 from sheave.media.images import prepare_signature
 from sheave.media.staging import stage_files
 from sheave.models import (
     Job,
+    Lift,
     MailState,
+    ManagerContact,
     Signature,
     SignatureMethod,
     SignRequest,
@@ -22,7 +24,7 @@ from sheave.models import (
 from sheave.services import Services
 from sheave.signing.links import derive_signing_token, get_signing_link
 from sheave.signing.schemas import LinkApproval, SignRequestCreate
-from sheave.signing.signatures import get_site_contact, get_submitted_sheet_id, sign_job
+from sheave.signing.signatures import get_submitted_sheet_id, sign_job
 
 SIGNING_LINK_LIFETIME = timedelta(hours=72)
 
@@ -47,8 +49,6 @@ async def create_sign_request(
 
     sheet_id = get_submitted_sheet_id(job, request.sheet_id)
     contact = await get_site_contact(context, job, request.contact_id)
-    if contact.archived_at is not None:
-        raise NotFoundError(contact.not_found_message)
     sign_request = SignRequest(
         id=request.id,
         firm_id=context.firm_id,
@@ -68,9 +68,22 @@ async def create_sign_request(
     return sign_request, False
 
 
+async def get_site_contact(
+    context: FirmContext, job: Job, contact_id: UUID
+) -> ManagerContact:
+    contact = await context.get_unarchived_record(ManagerContact, contact_id)
+    lift = await context.get_record(Lift, job.lift_id)
+    if contact.building_id != lift.building_id:
+        raise InvalidInputError(
+            "contact_not_in_building",
+            f"{contact.name} is not a contact for this building.",
+        )
+    return contact
+
+
 async def approve_sign_request(
     services: Services, sign_request: SignRequest, approval: LinkApproval
-) -> Signature:
+) -> None:
     content = await prepare_signature(await approval.image.read())
     async with stage_files(services.storage, sign_request.firm_id) as staged_files:
         image_key = await staged_files.add_file(content, "png")
@@ -89,7 +102,6 @@ async def approve_sign_request(
                 signed_at=context.now,
             )
             await sign_job(context, job, signature)
-    return signature
 
 
 async def decline_sign_request(

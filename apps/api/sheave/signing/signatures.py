@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from sheave.auth.sessions import Principal
-from sheave.errors import ConflictError, InvalidInputError
-from sheave.firm_context import FirmContext, WriteContext, begin_write
+from sheave.errors import ConflictError
+from sheave.firm_context import WriteContext, begin_write
 from sheave.job_sheets.service import (
     JobNotSubmittedError,
     JobSheetOutdatedError,
@@ -15,10 +15,10 @@ from sheave.media.staging import stage_files
 from sheave.models import (
     Job,
     JobStatus,
-    Lift,
     ManagerContact,
     Signature,
     SignatureMethod,
+    SignedCopy,
 )
 from sheave.services import Services
 from sheave.signing.schemas import SignatureUpload
@@ -26,8 +26,7 @@ from sheave.signing.schemas import SignatureUpload
 
 async def upload_signature(
     services: Services, principal: Principal, upload: SignatureUpload
-) -> tuple[Signature, bool]:
-    """Return the signature, and whether the request is a repeat."""
+) -> Signature:
     content = await prepare_signature(await upload.image.read())
     async with stage_files(services.storage, principal.firm_id) as staged_files:
         image_key = await staged_files.add_file(content, "png")
@@ -35,10 +34,9 @@ async def upload_signature(
             signature = await add_device_signature(
                 context, principal, upload, image_key
             )
-        is_repeat = signature.image_key != image_key
-        if is_repeat:
+        if signature.image_key != image_key:
             await staged_files.discard_files()
-    return signature, is_repeat
+    return signature
 
 
 async def add_device_signature(
@@ -79,25 +77,23 @@ def get_submitted_sheet_id(job: Job, expected_id: UUID | None = None) -> UUID:
 
 
 async def sign_job(context: WriteContext, job: Job, signature: Signature) -> None:
-    if signature.contact_id is not None:
-        contact = await get_site_contact(context, job, signature.contact_id)
-        contact.last_signed_at = signature.signed_at
-        await context.save(contact)
+    # Any contact of the firm is accepted: while the phone was offline, an admin may
+    # have deleted the contact or moved the lift to another building.
+    contact_id = signature.contact_id
+    contact = (
+        await context.get_record(ManagerContact, contact_id) if contact_id else None
+    )
+
     job.status = JobStatus.SIGNED
     job.signed_at = signature.signed_at
     await context.save(signature)
     await save_job_work(context, job)
 
-
-async def get_site_contact(
-    context: FirmContext, job: Job, contact_id: UUID
-) -> ManagerContact:
-    # An archived contact is accepted: the signature may have been taken offline.
-    contact = await context.get_record(ManagerContact, contact_id)
-    lift = await context.get_record(Lift, job.lift_id)
-    if contact.building_id != lift.building_id:
-        raise InvalidInputError(
-            "contact_not_in_building",
-            f"{contact.name} is not a contact for this building.",
+    if contact is not None:
+        contact.last_signed_at = signature.signed_at
+        signed_copy = SignedCopy(
+            firm_id=context.firm_id,
+            signature_id=signature.id,
+            next_attempt_at=context.now,
         )
-    return contact
+        await context.save(contact, signed_copy)

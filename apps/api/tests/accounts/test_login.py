@@ -1,8 +1,10 @@
+import asyncio
 from datetime import timedelta
 
 import jwt
 import pytest
 
+from sheave.auth import service
 from tests.support.firm_factory import PASSWORD
 from tests.support.responses import get_error
 
@@ -111,3 +113,19 @@ def test_update_profile_changes_display_name(technician_client):
     assert (
         technician_client.get("/sync").json()["user"]["displayName"] == "Thomas Okafor"
     )
+
+
+def test_login_fails_when_password_is_reset_during_verification(
+    client, factory, user, monkeypatch
+):
+    async def verify_during_reset(password, password_hash):
+        await asyncio.to_thread(factory.update_record, user, password_hash="new hash")
+        return True
+
+    monkeypatch.setattr(service, "verify_password", verify_during_reset)
+
+    response = client.post(
+        "/auth/login", json={"email": user.email, "password": PASSWORD}
+    )
+
+    assert get_error(response) == (401, "invalid_credentials")

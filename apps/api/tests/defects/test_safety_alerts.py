@@ -6,10 +6,10 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 
+from sheave.mail.outbox import claim_due_entry
 from sheave.main import create_app
-from sheave.models import Role
+from sheave.models import Role, SafetyAlert
 from sheave.safety_alerts.delivery import send_due_alerts
-from sheave.safety_alerts.queue import claim_due_alert
 from sheave.scheduled_tasks import scheduler
 from sheave.services import create_services
 from tests.support.mail import get_html, get_text
@@ -131,7 +131,9 @@ def test_sent_alert_is_not_retried(client, mailer, clock, unsafe_defect):
 
 
 def test_alert_of_stopped_worker_is_retried(client, mailer, clock, unsent_alert):
-    client.portal.call(claim_due_alert, client.app.state.services, clock.time)
+    client.portal.call(
+        claim_due_entry, client.app.state.services, SafetyAlert, clock.time
+    )
     clock.time += timedelta(minutes=10)
 
     run_retries(client)

@@ -109,3 +109,15 @@ def test_s3_timeout_raises_os_error(settings, monkeypatch):
 
         with pytest.raises(OSError, match="Read timeout"):
             asyncio.run(storage.read_file(KEY))
+
+
+def test_disk_write_syncs_file_and_its_directories(media_directory, monkeypatch):
+    synced_inodes = []
+    monkeypatch.setattr(
+        os, "fsync", lambda descriptor: synced_inodes.append(os.stat(descriptor).st_ino)
+    )
+
+    asyncio.run(DiskStorage(media_directory).write_file(KEY, b"photo"))
+
+    paths = [media_directory / KEY, media_directory / "firm", media_directory]
+    assert synced_inodes == [path.stat().st_ino for path in paths]

@@ -1,4 +1,7 @@
+import socket
+from concurrent.futures import wait
 from dataclasses import replace
+from email.message import EmailMessage
 
 import pytest
 from pydantic import SecretStr
@@ -7,7 +10,12 @@ from sheave.adapters.mailer import SmtpMailer
 from tests.support.mail import get_inline_images, get_link_path, get_text
 from tests.support.signing_steps import post_sign_request
 from tests.support.smtp_server import REFUSED_ADDRESS, SMTP_PASSWORD, run_smtp_server
-from tests.support.visit_steps import get_job, post_signature, post_submission
+from tests.support.visit_steps import (
+    get_job,
+    post_photo,
+    post_signature,
+    post_submission,
+)
 
 
 @pytest.fixture
@@ -114,3 +122,37 @@ def test_starttls_rejects_untrusted_certificate(connect_mailer, send_link, caplo
 
     assert send_link() == "failed"
     assert "CERTIFICATE_VERIFY_FAILED" in caplog.text
+
+
+def test_starttls_delivers_with_trusted_certificate(
+    smtp_server, connect_mailer, send_link, monkeypatch
+):
+    monkeypatch.setenv("SSL_CERT_FILE", str(smtp_server.certificate_path))
+    connect_mailer(
+        smtp_security="starttls",
+        smtp_username="sheave",
+        smtp_password=SecretStr(SMTP_PASSWORD),
+    )
+
+    send_link()
+
+    [message] = smtp_server.read_messages()
+    assert message["To"] == "priya.nair@example.com"
+
+
+def test_stalled_smtp_server_does_not_block_uploads(
+    client, settings, technician_client, started_job
+):
+    with socket.create_server(("127.0.0.1", 0)) as stalled_server:
+        _, port = stalled_server.getsockname()
+        mailer = SmtpMailer(settings.model_copy(update={"smtp_port": port}))
+        # More than the 32 threads that asyncio's default executor can have.
+        sends = [
+            client.portal.start_task_soon(mailer.send_message, EmailMessage())
+            for _ in range(40)
+        ]
+
+        post_photo(technician_client, started_job.id).raise_for_status()
+
+        assert not any(send.done() for send in sends)
+    wait(sends)

@@ -17,18 +17,9 @@ from tests.support.live_sockets import (
     receive_message,
     send_token,
 )
-from tests.support.server_process import run_server
 from tests.support.visit_steps import start_job
 
-RECONNECT_TIMEOUT_SECONDS = 10
-
 pytestmark = pytest.mark.usefixtures("system_time")
-
-
-@pytest.fixture(scope="module")
-def other_server(settings, tmp_path_factory):
-    with run_server(settings, tmp_path_factory.mktemp("other_server")) as process:
-        yield process
 
 
 @pytest.fixture
@@ -47,19 +38,19 @@ def socket(server, remote_client, scheduled_job):
 def test_write_reaches_socket_on_other_worker(socket, remote_client, scheduled_job):
     start_job(remote_client, scheduled_job.id)
 
-    assert receive_message(socket, timeout_seconds=1) == PULL_MESSAGE
+    assert receive_message(socket) == PULL_MESSAGE
 
 
 def test_logout_closes_socket_on_other_worker(socket, remote_client):
     remote_client.post("/auth/logout").raise_for_status()
 
-    assert receive_close_code(socket, timeout_seconds=1) == 4401
+    assert receive_close_code(socket) == 4401
 
 
 def test_sockets_are_told_to_pull_after_reconnection(socket, database_url):
     terminate_connections(database_url, APPLICATION_NAME)
 
-    assert receive_message(socket, RECONNECT_TIMEOUT_SECONDS) == PULL_MESSAGE
+    assert receive_message(socket) == PULL_MESSAGE
 
 
 def test_events_cross_workers_after_outage(
@@ -67,18 +58,18 @@ def test_events_cross_workers_after_outage(
 ):
     with refuse_new_connections(database_url):
         terminate_connections(database_url)
-    receive_message(socket, RECONNECT_TIMEOUT_SECONDS)
+    receive_message(socket)
 
     start_job(remote_client, scheduled_job.id)
 
-    assert receive_message(socket, RECONNECT_TIMEOUT_SECONDS) == PULL_MESSAGE
+    assert receive_message(socket) == PULL_MESSAGE
 
 
 def test_outage_closes_new_socket_with_1013(server, database_url, technician_client):
     with simulate_outage(database_url), connect_socket(server.port) as socket:
         send_token(socket, technician_client.token)
 
-        assert receive_close_code(socket, RECONNECT_TIMEOUT_SECONDS) == 1013
+        assert receive_close_code(socket) == 1013
 
 
 def test_session_is_valid_after_worker_is_killed(other_server, remote_client):

@@ -1,8 +1,10 @@
-import asyncpg
 import pytest
 from sqlalchemy import event
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from sheave import database
+from tests.support.database_faults import hold_firm_locks
+from tests.support.polling import wait_until
 from tests.support.responses import get_error
 from tests.support.visit_steps import get_job, put_result
 
@@ -23,10 +25,8 @@ def failing_commit(started_job):
 
 @pytest.fixture
 def held_firm_lock(client, database_url, started_job):
-    connection = client.portal.call(asyncpg.connect, database_url)
-    client.portal.call(connection.execute, "BEGIN; UPDATE firm SET name = name")
-    yield
-    client.portal.call(connection.close)
+    with hold_firm_locks(client, database_url):
+        yield
 
 
 def test_failed_commit_returns_503_and_stores_nothing(
@@ -45,3 +45,18 @@ def test_write_returns_503_after_lock_timeout(
         503,
         "service_unavailable",
     )
+
+
+def test_lock_of_frozen_worker_is_released(
+    client, database_url, technician_client, started_job, monkeypatch
+):
+    monkeypatch.setattr(database, "IDLE_TRANSACTION_TIMEOUT", "100ms")
+    engine = database.create_engine(database_url)
+    connection = client.portal.call(engine.raw_connection)
+    driver_connection = connection.driver_connection
+    connection.detach()
+
+    client.portal.call(driver_connection.execute, "BEGIN; UPDATE firm SET name = name")
+    wait_until(driver_connection.is_closed)
+
+    assert put_result(technician_client, started_job.id).status_code == 200

@@ -192,3 +192,13 @@ def test_withdrawal_refuses_non_assignee(admin_client, submitted_job):
     response = admin_client.post(f"/jobs/{submitted_job.id}/withdraw")
 
     assert get_error(response) == (409, "job_not_assigned")
+
+
+def test_sign_request_rejects_contact_of_other_building(
+    factory, technician_client, submitted_job
+):
+    contact = factory.create_contact(factory.create_building().id)
+
+    response = post_sign_request(technician_client, submitted_job.id, contact.id)
+
+    assert get_error(response) == (422, "contact_not_in_building")

@@ -1,10 +1,20 @@
 import re
+from dataclasses import replace
+from datetime import timedelta
 from functools import partial
 
 import pytest
+from fastapi.testclient import TestClient
 
+from sheave.mail import outbox
+from sheave.main import create_app
+from sheave.scheduled_tasks import scheduler
+from sheave.services import create_services
+from sheave.signing.mails import send_due_signed_copies
 from tests.support.mail import get_html, get_inline_images, get_text
+from tests.support.polling import wait_until
 from tests.support.signing_steps import create_signing_path, post_approval
+from tests.support.storage_faults import fail_storage
 from tests.support.visit_steps import (
     get_job,
     post_photo,
@@ -20,6 +30,24 @@ def sign_on_device(technician_client, graded_job, contact):
     return partial(
         post_signature, technician_client, graded_job.id, contactId=str(contact.id)
     )
+
+
+@pytest.fixture
+def unsent_copy(sign_on_device, mailer):
+    """A copy whose first attempt met an SMTP outage, which has ended."""
+    mailer.error = OSError("connection refused")
+    sign_on_device().raise_for_status()
+    mailer.error = None
+
+
+@pytest.fixture
+def run_retries(client, clock):
+    def advance_clock_and_retry():
+        clock.time += timedelta(hours=1)
+        state = client.app.state
+        client.portal.call(send_due_signed_copies, state.settings, state.services)
+
+    return advance_clock_and_retry
 
 
 def test_device_signature_mails_copy_to_contact(sign_on_device, mailer):
@@ -80,3 +108,62 @@ def test_mail_failure_leaves_job_signed(
     sign_on_device()
 
     assert get_job(technician_client, graded_job.id)["status"] == "signed"
+
+
+def test_copy_is_sent_once_after_smtp_outage(unsent_copy, run_retries, mailer):
+    run_retries()
+    run_retries()
+
+    assert [message["To"] for message in mailer.messages] == ["priya.nair@example.com"]
+
+
+def test_copy_is_sent_after_storage_outage(client, unsent_copy, run_retries, mailer):
+    with fail_storage(client, "read_file"):
+        run_retries()
+
+    run_retries()
+
+    [message] = mailer.messages
+    assert len(get_inline_images(message)) == 2
+
+
+def test_retry_uses_corrected_address(
+    factory, contact, unsent_copy, run_retries, mailer
+):
+    factory.update_record(contact, email="priya@example.com")
+
+    run_retries()
+
+    assert mailer.messages[0]["To"] == "priya@example.com"
+
+
+def test_copy_is_dropped_after_last_attempt(
+    unsent_copy, run_retries, mailer, monkeypatch, caplog
+):
+    monkeypatch.setattr(outbox, "MAX_ATTEMPTS", 2)
+    mailer.error = OSError("no such mailbox")
+    run_retries()
+    mailer.error = None
+
+    run_retries()
+
+    assert mailer.messages == []
+    assert "mail dropped after 2 attempts" in caplog.text
+
+
+def test_restarted_app_sends_copy(
+    client, settings, unsent_copy, mailer, clock, monkeypatch
+):
+    monkeypatch.setattr(scheduler, "INTERVAL_SECONDS", 0.2)
+    clock.time += timedelta(minutes=1)
+    services = replace(
+        create_services(settings),
+        clock=clock,
+        mailer=mailer,
+        storage=client.app.state.services.storage,
+    )
+
+    with TestClient(create_app(settings, services)):
+        wait_until(lambda: mailer.messages)
+
+    assert len(mailer.messages) == 1

@@ -3,6 +3,8 @@
 from contextlib import contextmanager
 from urllib.parse import urlsplit
 
+import asyncpg
+
 from dev.server.databases import build_database_url, execute_statement
 
 MAINTENANCE_URL = build_database_url("postgres")
@@ -38,3 +40,14 @@ def simulate_outage(database_url):
     with refuse_new_connections(database_url):
         terminate_connections(database_url)
         yield
+
+
+@contextmanager
+def hold_firm_locks(client, database_url):
+    """Make every write wait for its firm's row lock."""
+    connection = client.portal.call(asyncpg.connect, database_url)
+    try:
+        client.portal.call(connection.execute, "BEGIN; UPDATE firm SET name = name")
+        yield
+    finally:
+        client.portal.call(connection.close)

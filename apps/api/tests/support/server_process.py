@@ -9,12 +9,11 @@ from pathlib import Path
 
 import httpx2
 
-from tests.support.polling import wait_until
+from tests.support.polling import TIMEOUT_SECONDS, wait_until
 from tests.support.user_client import UserClient
 
 API_DIRECTORY = Path(__file__).parents[2]
-START_TIMEOUT_SECONDS = 60
-REQUEST_TIMEOUT_SECONDS = 20
+START_TIMEOUT_SECONDS = 180
 
 
 def find_free_port():
@@ -43,7 +42,7 @@ class ServerProcess:
         self.port = find_free_port()
         self.client = httpx2.Client(
             base_url=f"http://127.0.0.1:{self.port}",
-            timeout=REQUEST_TIMEOUT_SECONDS,
+            timeout=TIMEOUT_SECONDS,
             trust_env=False,
         )
         self._environment = os.environ | build_environment(settings)

@@ -1,13 +1,18 @@
 // An SMTP server on loopback. It prints its port and writes each message to a directory.
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { argv, stdout } from 'node:process';
 import { SMTPServer } from 'smtp-server';
 
-const [outputDirectory, expectedPassword, refusedAddress] = argv.slice(2);
+const [outputDirectory, expectedPassword, refusedAddress, pemPath] =
+  argv.slice(2);
+
+const pem = await readFile(pemPath);
 
 const server = new SMTPServer({
+  key: pem,
+  cert: pem,
   authOptional: true,
   allowInsecureAuth: true,
   disableReverseLookup: true,

@@ -9,8 +9,8 @@ class UserClient:
         self.user = user
         self.token = token
 
-    def request(self, method, url, **options):
-        headers = {"Authorization": f"Bearer {self.token}"}
+    def request(self, method, url, headers=None, **options):
+        headers = {"Authorization": f"Bearer {self.token}"} | (headers or {})
         return self._client.request(method, url, headers=headers, **options)
 
     get = partialmethod(request, "GET")

@@ -4,15 +4,15 @@ from uuid import UUID
 
 import pytest
 
+from sheave.adapters import postgres_event_bus
 from sheave.adapters.event_bus import ChangeEvent
 from sheave.adapters.postgres_event_bus import PostgresEventBus
 from tests.support.database_faults import refuse_new_connections
-from tests.support.polling import wait_until
+from tests.support.polling import TIMEOUT_SECONDS, wait_until
 
 FIRM_ID = UUID(int=1)
 USER_EVENT = ChangeEvent(firm_id=FIRM_ID, user_ids={UUID(int=2)})
 FIRM_WIDE_EVENT = ChangeEvent(firm_id=FIRM_ID, affects_all_users=True)
-TIMEOUT_SECONDS = 10
 
 
 @pytest.fixture
@@ -90,7 +90,11 @@ def test_events_published_during_outage_are_merged_and_sent_later(
     assert event.user_ids == {UUID(int=2), UUID(int=3)}
 
 
-def test_unsent_event_is_flushed_at_shutdown(portal, sender, received_events):
+def test_unsent_event_is_flushed_at_shutdown(
+    portal, sender, received_events, monkeypatch
+):
+    monkeypatch.setattr(postgres_event_bus, "SHUTDOWN_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
+
     async def publish_and_disconnect():
         async with sender.connect():
             sender.publish_event(USER_EVENT)
