@@ -3,6 +3,7 @@ from uuid import UUID
 from sheave.auth.sessions import Principal
 from sheave.errors import ConflictError
 from sheave.firm_context import WriteContext, begin_write
+from sheave.job_sheets.reinstatement import reinstate_sheet
 from sheave.job_sheets.service import (
     JobNotSubmittedError,
     JobSheetOutdatedError,
@@ -50,6 +51,8 @@ async def add_device_signature(
             raise ConflictError("id_conflict", "Another signature already has this id.")
         return existing_signature
 
+    if job.sheet_id is None and upload.sheet_id is not None:
+        await reinstate_sheet(context, job, upload.sheet_id)
     signature = Signature(
         id=upload.id,
         firm_id=context.firm_id,
