@@ -9,6 +9,9 @@ async def create_contact(
     context: WriteContext, request: ContactCreate
 ) -> ManagerContact:
     if existing_contact := await context.find_record(ManagerContact, request.id):
+        if existing_contact.archived_at is not None:
+            # The phone stores the response, so its next pull must remove it again.
+            await context.save(existing_contact)
         return existing_contact
     # An archived building is accepted: the contact may have been queued offline.
     await context.get_record(Building, request.building_id)

@@ -54,6 +54,9 @@ async def add_photo(context: WriteContext, principal: Principal, photo: Photo) -
             principal.user_id,
         ):
             raise ConflictError("id_conflict", "Another photo already has this id.")
+        if existing_photo.deleted_at is not None:
+            # The phone stores the response, so its next pull must resend the job.
+            await context.save(job)
         return existing_photo
 
     require_assignee(job, principal)
