@@ -17,6 +17,8 @@ import { pushBatch, selectBatch } from './push';
 
 // Lets a burst of taps or keystrokes travel in one request.
 const WRITE_DEBOUNCE_MS = 500;
+// Long, because each attempt can send a whole file over mobile data.
+const FAILED_UPLOAD_RETRY_MS = 5 * 60_000;
 const PULL_BACKOFF_KEY = 'pull';
 
 export interface SyncStatus {
@@ -39,6 +41,8 @@ export class SyncEngine {
   private currentRun: Promise<void> = Promise.resolve();
   private nextRun: Promise<void> | null = null;
   private debounceTimer: ReturnType<typeof setTimeout> | undefined;
+  private uploadRetryTimer: ReturnType<typeof setTimeout> | undefined;
+  private shouldRetryUploads = false;
   private isStopped = false;
 
   constructor(readonly context: SyncContext) {
@@ -89,8 +93,7 @@ export class SyncEngine {
     await this.currentRun;
     if (this.isStopped) return;
     this.backoff.resetAll();
-    requeueOutboxRows(this.context.database, ['failed']);
-    this.publishOutboxChange();
+    this.shouldRetryUploads = true;
     await this.runSync();
   }
 
@@ -99,6 +102,7 @@ export class SyncEngine {
     this.isStopped = true;
     clearTimeout(this.debounceTimer);
     await this.currentRun;
+    clearTimeout(this.uploadRetryTimer);
     this.backoff.resetAll();
   }
 
@@ -106,15 +110,34 @@ export class SyncEngine {
     if (this.isStopped) return;
     this.status.setState({ isSyncing: true });
     try {
+      if (this.shouldRetryUploads) this.requeueFailedUploads();
       for (const queueKey of listPendingQueueKeys(this.context.database)) {
         await this.attemptWithBackoff(queueKey, () => this.pushQueue(queueKey));
       }
       await this.attemptWithBackoff(PULL_BACKOFF_KEY, () => this.pullChanges());
+      this.scheduleUploadRetry();
     } catch (error) {
       // A rejected `currentRun` would end the loop for good.
-      console.warn('reading the outbox failed', error);
+      console.warn('accessing the outbox failed', error);
     }
     this.status.setState({ isSyncing: false });
+  }
+
+  private requeueFailedUploads(): void {
+    requeueOutboxRows(this.context.database, ['failed']);
+    this.shouldRetryUploads = false;
+    clearTimeout(this.uploadRetryTimer);
+    this.uploadRetryTimer = undefined;
+    this.publishOutboxChange();
+  }
+
+  /** An outage of the server ends without a reconnect or a foreground event. */
+  private scheduleUploadRetry(): void {
+    if (countOutboxRows(this.context.database).failed === 0) return;
+    this.uploadRetryTimer ??= setTimeout(
+      () => void this.forceSync(),
+      FAILED_UPLOAD_RETRY_MS,
+    );
   }
 
   private async attemptWithBackoff(
