@@ -1,4 +1,5 @@
 import type { SessionResponse } from '@/api/generated';
+import { listOutboxRows } from '@/db/outbox';
 import { findJobDetail } from '@/features/jobs/repository';
 import { saveResult, startJob } from '@/sync/job-actions';
 import { signSheet } from '@/sync/sign-off-actions';
@@ -78,4 +79,10 @@ export function signCurrentSheet(
 export function getCounts(engine: SyncEngine) {
   const { pendingCount, attentionCount } = engine.status.getState();
   return { pendingCount, attentionCount };
+}
+
+export function listRefusalCodes(engine: SyncEngine) {
+  return listOutboxRows(engine.context.database).flatMap(
+    ({ refusal }) => refusal?.code ?? [],
+  );
 }

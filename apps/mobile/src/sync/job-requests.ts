@@ -1,10 +1,11 @@
 // The request that sends each change to a job, and what its response stores.
 import { eq } from 'drizzle-orm';
 
+import { hasErrorCode } from '@/api/errors';
 import * as api from '@/api/generated';
 import { serializeMultipart } from '@/api/multipart';
 import type { Database } from '@/db/database';
-import { updateStoredJob } from '@/db/jobs';
+import { findLocalJob, updateStoredJob } from '@/db/jobs';
 import { replaceRecords } from '@/db/records';
 import { contacts } from '@/db/schema';
 import { deleteSheetDraft } from '@/db/sheet-drafts';
@@ -15,6 +16,24 @@ import type { SyncContext } from './context';
 
 /** `mutation` is that of the first row of `batch`. */
 export async function sendJobBatch(
+  context: SyncContext,
+  batch: Batch,
+  mutation: JobMutation,
+): Promise<StoreResponse> {
+  try {
+    return await sendRequest(context, batch, mutation);
+  } catch (error) {
+    if (!hasErrorCode(error, 'job_not_started')) throw error;
+  }
+  // Work is queued only after Start, so a restore from backup has lost the start.
+  const { database, client } = context;
+  const [{ queueKey: id }] = batch;
+  const startedAt = findLocalJob(database, id)?.job.startedAt;
+  await api.startJob({ client, path: { id }, body: { startedAt } });
+  return sendRequest(context, batch, mutation);
+}
+
+async function sendRequest(
   context: SyncContext,
   batch: Batch,
   mutation: JobMutation,
