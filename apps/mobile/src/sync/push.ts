@@ -1,5 +1,5 @@
 import { isRefusal, isSessionError, type ApiError } from '@/api/errors';
-import { runTransaction } from '@/db/database';
+import { runTransaction, type Database } from '@/db/database';
 import {
   deleteOutboxRows,
   listOutboxRows,
@@ -73,20 +73,28 @@ function dependsOn(later: Mutation, earlier: Mutation): boolean {
   return isSignOff(later) && earlier.type !== 'addContact';
 }
 
+/** Returns the later rows that must not reach the server without `row`. */
+export function listDependentRows(
+  database: Database,
+  row: OutboxRow,
+): OutboxRow[] {
+  return listOutboxRows(database, row.queueKey).filter(
+    (later) => later.id > row.id && dependsOn(later.mutation, row.mutation),
+  );
+}
+
 /** Also refuses the later rows that depend on the refused change. */
 function recordRefusal(
   { database }: SyncContext,
   batch: Batch,
   error: ApiError,
 ): void {
-  const [{ id, queueKey, mutation }] = batch;
+  const [{ id, queueKey }] = batch;
   const rows = listOutboxRows(database, queueKey);
   // The user removed this photo while its request was under way.
   if (!rows.some((row) => row.id === id)) return;
 
-  const dependentRows = rows.filter(
-    (row) => row.id > id && dependsOn(row.mutation, mutation),
-  );
+  const dependentRows = listDependentRows(database, batch[0]);
   updateOutboxRows(database, [...batch, ...dependentRows], {
     state: 'refused',
     refusal: error.body,
