@@ -30,12 +30,19 @@ export class TestDatabases implements DatabaseService {
 
 export class TestFiles implements FileStorage {
   readonly contents = new Map<string, Buffer>();
+  private isReadOnly = false;
 
-  async moveFile(_sourceUri: string, path: string) {
-    this.contents.set(path, createTestPng());
+  /** Makes every write throw, as on a full disk. */
+  setReadOnly(isReadOnly: boolean) {
+    this.isReadOnly = isReadOnly;
+  }
+
+  moveFile(_sourceUri: string, path: string) {
+    return this.writeBase64File(createTestPng().toString('base64'), path);
   }
 
   async writeBase64File(base64: string, path: string) {
+    if (this.isReadOnly) throw new Error(`no space left to write ${path}`);
     this.contents.set(path, Buffer.from(base64, 'base64'));
   }
 
