@@ -63,17 +63,17 @@ def resolve_schema(schema):
     return DOCUMENT["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
 
 
-def iterate_uuid_locations(schema, location=()):
-    """Yield the keys that lead to each UUID, with 0 as the index into an array."""
+def iterate_locations(schema, format_name, location=()):
+    """Yield the keys that lead to each value of a format, with 0 as an array index."""
     schema = resolve_schema(schema)
-    if schema.get("format") == "uuid":
+    if schema.get("format") == format_name:
         yield location
     for alternative in schema.get("anyOf", []):
-        yield from iterate_uuid_locations(alternative, location)
+        yield from iterate_locations(alternative, format_name, location)
     for name, child in schema.get("properties", {}).items():
-        yield from iterate_uuid_locations(child, (*location, name))
+        yield from iterate_locations(child, format_name, (*location, name))
     if "items" in schema:
-        yield from iterate_uuid_locations(schema["items"], (*location, 0))
+        yield from iterate_locations(schema["items"], format_name, (*location, 0))
 
 
 def parse_operation(method, path, definition):

@@ -10,7 +10,7 @@ from tests.routes.examples import (
     USER_EXAMPLES,
     get_permitted_client,
 )
-from tests.routes.operations import OPERATIONS, iterate_uuid_locations
+from tests.routes.operations import OPERATIONS, iterate_locations
 from tests.routes.placeholders import (
     fill_placeholders,
     find_placeholders,
@@ -80,7 +80,7 @@ def test_every_uuid_field_has_placeholder():
     missing_fields = [
         f"{operation.id}: {format_location(location)}"
         for operation in OPERATIONS
-        for location in iterate_uuid_locations(operation.schema)
+        for location in iterate_locations(operation.schema, "uuid")
         if location not in find_placeholders(EXAMPLES.get(operation.id))
     ]
 

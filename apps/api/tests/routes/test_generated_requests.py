@@ -7,9 +7,13 @@ from hypothesis import HealthCheck, given, seed, settings
 
 from sheave.signing.schemas import LinkApproval, LinkDecline
 from tests.routes.examples import EXAMPLES, get_permitted_client
-from tests.routes.operations import OPERATIONS, Operation
-from tests.routes.placeholders import fill_placeholders
-from tests.routes.strategies import build_request_strategy
+from tests.routes.operations import OPERATIONS, Operation, iterate_locations
+from tests.routes.placeholders import fill_placeholders, format_location, replace_value
+from tests.routes.strategies import (
+    BOUNDARY_DATES,
+    BOUNDARY_TIMESTAMPS,
+    build_request_strategy,
+)
 from tests.support.images import create_signature_png
 
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
@@ -78,3 +82,36 @@ def test_signing_form_never_returns_5xx(
     body = {"signerName": "Priya", "image": create_signature_png(), "reason": "Late"}
 
     check_generated_requests(operation, {"body": body})
+
+
+@pytest.mark.parametrize(
+    ("operation", "location", "values"),
+    [
+        pytest.param(
+            operation,
+            location,
+            values,
+            id=f"{operation.id}-{format_location(location)}",
+        )
+        for operation in OPERATIONS
+        for format_name, values in [
+            ("date", BOUNDARY_DATES),
+            ("date-time", BOUNDARY_TIMESTAMPS),
+        ]
+        for location in iterate_locations(operation.schema, format_name)
+    ],
+)
+def test_boundary_date_is_accepted_or_refused(
+    firm, restore_tables, operation, location, values
+):
+    """A short random search can miss these, so each field gets all of them."""
+    user_client = get_permitted_client(operation, firm)
+    example = {location[0]: {}} | fill_placeholders(EXAMPLES[operation.id], firm)
+    for value in values:
+        restore_tables()
+
+        response = operation.send_request(
+            user_client, replace_value(example, location, value)
+        )
+
+        assert response.status_code in (200, 201, 422), value
