@@ -8,6 +8,7 @@ import {
   templates,
   type buildings,
   type contacts,
+  type defects,
   type jobs,
   type lifts,
   type plans,
@@ -16,6 +17,7 @@ import {
 export type RecordTable =
   | typeof buildings
   | typeof contacts
+  | typeof defects
   | typeof lifts
   | typeof plans
   | typeof jobs;

@@ -10,16 +10,19 @@ import {
 import type {
   BuildingResponse,
   ContactResponse,
+  DefectResponse,
   ErrorResponse,
   FirmResponse,
   JobResponse,
   LiftResponse,
   PlanResponse,
+  SheetDefect,
   TemplateResponse,
   TicketResponse,
   UserResponse,
 } from '@/api/generated';
 import type { Mutation, MutationState } from '@/domain/mutations';
+import type { ServiceAnswer } from '@/domain/sheet-outcome';
 
 // A pulled record is stored whole in `data`. Columns for lookups are generated from it.
 
@@ -62,6 +65,17 @@ export const plans = sqliteTable(
   (table) => [index('plans_lift').on(table.liftId)],
 );
 
+/** The open defects of every lift. */
+export const defects = sqliteTable(
+  'defects',
+  {
+    id: text().primaryKey(),
+    data: text({ mode: 'json' }).$type<DefectResponse>().notNull(),
+    liftId: text().generatedAlwaysAs(sql`data ->> 'liftId'`),
+  },
+  (table) => [index('defects_lift').on(table.liftId)],
+);
+
 export const templates = sqliteTable(
   'templates',
   {
@@ -84,7 +98,21 @@ export const sheetDrafts = sqliteTable('sheet_drafts', {
   jobId: text().primaryKey(),
   technicianNotes: text(),
   labourMinutes: integer(),
+  // Outlives the submission, because the signature or the link comes after it.
   contactId: text(),
+  // Copies instead of ids, since a defect that someone else resolves leaves the pull.
+  fixedDefects: text({ mode: 'json' }).$type<SheetDefect[]>(),
+  serviceAnswer: text({ mode: 'json' }).$type<ServiceAnswer>(),
+});
+
+/**
+ * The sheets submitted on this phone whose effect on the lift no pull has delivered.
+ * A row outlives its outbox row, because the connection can drop before that pull.
+ */
+export const unpulledSheets = sqliteTable('unpulled_sheets', {
+  sheetId: text().primaryKey(),
+  jobId: text().notNull(),
+  wasInService: integer({ mode: 'boolean' }).notNull().default(true),
 });
 
 /**

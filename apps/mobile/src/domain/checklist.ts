@@ -1,11 +1,13 @@
-import type { ChecklistItem, Grade } from '@/api/generated';
+import type { ChecklistItem, Grade, Severity } from '@/api/generated';
 
 import { groupBy } from './collections';
 import type { JobPhoto, JobView } from './job-view';
+import { getSeverity } from './severity';
 
 /** A template item with everything that the technician has recorded for it. */
 export interface ChecklistEntry extends ChecklistItem {
   grade: Grade;
+  severity: Severity | null;
   note: string;
   photos: JobPhoto[];
 }
@@ -28,6 +30,7 @@ export function buildChecklist(
     return {
       ...item,
       grade: result?.grade ?? 'unset',
+      severity: result ? getSeverity(result) : null,
       note: result?.note ?? '',
       photos: photosByItemId.get(item.itemId) ?? [],
     };

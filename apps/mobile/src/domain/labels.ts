@@ -1,4 +1,4 @@
-import type { Grade, JobType, LiftType, Role } from '@/api/generated';
+import type { Grade, JobType, LiftType, Role, Severity } from '@/api/generated';
 
 export const JOB_TYPE_LABELS: Record<JobType, string> = {
   routine: 'Routine',
@@ -20,6 +20,12 @@ export const GRADE_LABELS: Record<Grade, string> = {
   fail: 'Fail',
   na: 'N/A',
   unset: 'Not checked',
+};
+
+export const SEVERITY_LABELS: Record<Severity, string> = {
+  unsafe: 'Unsafe',
+  repair_soon: 'Repair soon',
+  monitor: 'Monitor',
 };
 
 export const ROLE_LABELS: Record<Role, string> = {

@@ -5,6 +5,7 @@ import type {
   Grade,
   JobSubmission,
   PhotoResponse,
+  Severity,
   TicketMessageResponse,
   TicketSummary,
 } from '@/api/generated';
@@ -12,6 +13,8 @@ import type {
 export interface ItemResult {
   itemId: string;
   grade: Grade;
+  /** A stored result may lack it, so read it with `getSeverity`. */
+  severity?: Severity | null;
   note: string;
   updatedAt: string;
 }

@@ -1,7 +1,8 @@
 import type { DisplayedResult } from '@/api/generated';
 
 import type { ChecklistEntry } from './checklist';
-import { GRADE_LABELS } from './labels';
+import { GRADE_LABELS, SEVERITY_LABELS } from './labels';
+import { getSeverity } from './severity';
 import { formatCount, joinDetails } from './text';
 
 export interface SheetChange {
@@ -14,12 +15,14 @@ export interface SheetChange {
 export function getDisplayedResult({
   itemId,
   grade,
+  severity,
   note,
   photos,
 }: ChecklistEntry): DisplayedResult {
   return {
     itemId,
     grade,
+    severity,
     note,
     photoIds: photos.map((photo) => photo.id).sort(),
   };
@@ -27,13 +30,24 @@ export function getDisplayedResult({
 
 function describeResult({
   grade,
+  severity,
   note,
   photoIds = [],
 }: DisplayedResult): string {
   return joinDetails(
     GRADE_LABELS[grade],
+    severity && SEVERITY_LABELS[severity],
     note && `"${note}"`,
     photoIds.length > 0 && formatCount(photoIds.length, 'photo'),
+  );
+}
+
+function isSameResult(left: DisplayedResult, right: DisplayedResult): boolean {
+  return (
+    left.grade === right.grade &&
+    getSeverity(left) === getSeverity(right) &&
+    left.note === right.note &&
+    left.photoIds?.join() === right.photoIds?.join()
   );
 }
 
@@ -48,8 +62,7 @@ export function listSheetChanges(
   return entries.flatMap((entry) => {
     const submitted = submittedByItemId.get(entry.itemId);
     const current = getDisplayedResult(entry);
-    if (!submitted || JSON.stringify(submitted) === JSON.stringify(current))
-      return [];
+    if (!submitted || isSameResult(submitted, current)) return [];
     return {
       itemId: entry.itemId,
       text: entry.text,

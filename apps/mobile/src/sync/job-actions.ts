@@ -2,9 +2,15 @@
 import type { ContactResponse } from '@/api/generated';
 import { findLocalJob } from '@/db/jobs';
 import { deleteOutboxRows, enqueueMutation, listOutboxRows } from '@/db/outbox';
-import { writeSheetDraft, type SheetDraft } from '@/db/sheet-drafts';
+import {
+  readSheetDraft,
+  writeSheetDraft,
+  type SheetDraft,
+} from '@/db/sheet-drafts';
+import { getSheetDefect, type Defect } from '@/domain/defects';
 import { MAX_PHOTO_EDGE_PIXELS } from '@/domain/limits';
 import type { ItemResult, Mutation } from '@/domain/mutations';
+import { getSeverity } from '@/domain/severity';
 
 import { getPhotoPath } from './file-paths';
 import type { SyncEngine } from './sync-engine';
@@ -41,11 +47,16 @@ export function saveResult(
     engine.getTimeMs(),
     previous ? Date.parse(previous.updatedAt) + 1 : 0,
   );
-  const result = {
-    itemId,
+  const values = {
     grade: previous?.grade ?? 'unset',
+    severity: previous?.severity,
     note: previous?.note ?? '',
     ...change,
+  };
+  const result = {
+    itemId,
+    ...values,
+    severity: getSeverity(values),
     updatedAt: new Date(updatedAtMs).toISOString(),
   };
   commitMutation(engine, jobId, { type: 'saveResult', result });
@@ -119,4 +130,21 @@ export function saveSheetDraft(
 ): void {
   writeSheetDraft(engine.context.database, jobId, values);
   engine.context.onChange('work');
+}
+
+/** Changes the draft only. The server learns of a fix when the sheet is submitted. */
+export function setDefectFixed(
+  engine: SyncEngine,
+  jobId: string,
+  defect: Defect,
+  isFixed: boolean,
+): void {
+  const { database } = engine.context;
+  const currentFixes =
+    readSheetDraft(database, jobId).fixedDefects ??
+    findLocalJob(database, jobId)?.job.sheetOutcome?.fixedDefects ??
+    [];
+  const fixedDefects = currentFixes.filter(({ id }) => id !== defect.id);
+  if (isFixed) fixedDefects.push(getSheetDefect(defect));
+  saveSheetDraft(engine, jobId, { fixedDefects });
 }

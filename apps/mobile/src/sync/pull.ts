@@ -15,6 +15,8 @@ import {
   type RecordTable,
 } from '@/db/records';
 import * as schema from '@/db/schema';
+import { deleteUneditedDrafts } from '@/db/sheet-drafts';
+import { deletePulledSheets } from '@/db/unpulled-sheets';
 
 import type { SyncContext } from './context';
 import { getQueueDirectory } from './file-paths';
@@ -25,6 +27,7 @@ const REGISTRY_COLLECTIONS = [
   'buildings',
   'contacts',
   'lifts',
+  'defects',
   'plans',
 ] as const;
 
@@ -56,6 +59,7 @@ export async function pullAndStore(
     onProgress((index + 1) / steps.length);
     await new Promise((resolve) => setTimeout(resolve));
   }
+  if (deletePulledSheets(database) > 0) context.onChange('work');
   // The cursor is stored last, so an interrupted pull is repeated.
   writePullState(database, {
     cursor: response.cursor,
@@ -78,7 +82,9 @@ export function purgeRemovedJobs({
   onChange,
 }: SyncContext): void {
   const jobIds = deleteRemovedJobs(database);
-  if (jobIds.length > 0) onChange('work');
+  if (jobIds.length === 0) return;
+  deleteUneditedDrafts(database, jobIds);
+  onChange('work');
   for (const jobId of jobIds)
     files.deleteDirectory(getQueueDirectory(userId, jobId));
 }

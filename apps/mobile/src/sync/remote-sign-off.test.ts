@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { readSheetDraft } from '@/db/sheet-drafts';
+import { hasSheetDrafts, readSheetDraft } from '@/db/sheet-drafts';
 import { fetchJob } from '@dev/testing/test-firm';
 import {
   createStartedPhone,
@@ -11,7 +11,7 @@ import {
 } from '@tests/test-engine';
 import { loseRequest, loseResponse } from '@tests/test-network';
 
-import { addContact, addPhoto } from './job-actions';
+import { addContact, addPhoto, saveSheetDraft } from './job-actions';
 import {
   fetchSheetDocument,
   sendSigningLink,
@@ -138,4 +138,25 @@ test('the document includes a signature that was still queued', async () => {
   const { html } = await fetchSheetDocument(engine, jobId);
 
   expect(html).toContain('Priya Nair');
+});
+
+describe('when a sheet has arrived and its link is yet to be sent', () => {
+  beforeEach(async () => {
+    saveSheetDraft(engine, jobId, {
+      contactId: visit.contact.id,
+      technicianNotes: 'Oiled the guides.',
+    });
+    submitCurrentSheet();
+    await engine.runSync();
+  });
+
+  test('the chosen contact is kept', () => {
+    expect(readSheetDraft(engine.context.database, jobId).contactId).toBe(
+      visit.contact.id,
+    );
+  });
+
+  test('the draft does not count as unsent work', () => {
+    expect(hasSheetDrafts(engine.context.database)).toBe(false);
+  });
 });

@@ -7,9 +7,12 @@ import {
   type OutboxRowOfType,
 } from '@/db/outbox';
 import { writeSheetDraft } from '@/db/sheet-drafts';
+import { insertUnpulledSheet } from '@/db/unpulled-sheets';
 import type { ChecklistEntry } from '@/domain/checklist';
 import { isSignOff } from '@/domain/mutations';
 import { getDisplayedResult } from '@/domain/sheet-changes';
+import type { DisplayedOutcome } from '@/domain/sheet-outcome';
+import { getOutcomeFields } from '@/domain/submitted-outcome';
 
 import { getSignaturePath } from './file-paths';
 import type { SyncEngine } from './sync-engine';
@@ -22,6 +25,8 @@ export interface DisplayedSheet {
   entries: ChecklistEntry[];
   technicianNotes: string;
   labourMinutes: number;
+  /** Without it, the server lists the open defects and keeps the service state. */
+  outcome?: DisplayedOutcome;
 }
 
 export interface Signer {
@@ -96,9 +101,15 @@ function enqueueSubmission(
     labourMinutes: sheet.labourMinutes,
     technicianNotes: sheet.technicianNotes,
     results: sheet.entries.map(getDisplayedResult),
+    ...(sheet.outcome && getOutcomeFields(sheet.outcome)),
   };
   const { database } = engine.context;
   enqueueMutation(database, sheet.jobId, { type: 'submitJob', submission });
+  insertUnpulledSheet(database, {
+    sheetId,
+    jobId: sheet.jobId,
+    wasInService: sheet.outcome?.wasInService,
+  });
   // If the sheet is refused hours later, its labour must not have kept running.
   writeSheetDraft(database, sheet.jobId, {
     labourMinutes: sheet.labourMinutes,

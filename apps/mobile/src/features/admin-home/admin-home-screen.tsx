@@ -30,7 +30,7 @@ export function AdminHomeScreen(): ReactNode {
       <TabHeader title="Admin" action={<NewJobButton />} />
       <ScrollContent onRefresh={dashboard.refetch}>
         <QueryContent query={dashboard}>
-          {({ compliance, attention, counts }) => (
+          {({ compliance, safety, attention, counts }) => (
             <>
               {counts.lifts > 0 && (
                 <ComplianceSummary
@@ -40,7 +40,7 @@ export function AdminHomeScreen(): ReactNode {
               )}
               <LinkSection
                 title="Needs you"
-                links={listAttentionLinks(attention, calendar)}
+                links={listAttentionLinks(safety, attention, calendar)}
                 emptyRow={
                   counts.lifts > 0 && (
                     <Row

@@ -1,14 +1,21 @@
-import type { AttentionMetrics } from '@/api/generated';
-import { formatDateTime, type FirmCalendar } from '@/domain/dates';
+import type { AttentionMetrics, SafetyMetrics } from '@/api/generated';
+import { formatDate, formatDateTime, type FirmCalendar } from '@/domain/dates';
 import { formatCount } from '@/domain/text';
 
 import type { AdminLink } from './link-section';
 
 /** Returns the rows of "Needs you", most urgent first. */
 export function listAttentionLinks(
+  safety: SafetyMetrics,
   metrics: AttentionMetrics,
   calendar: FirmCalendar,
 ): AdminLink[] {
+  const {
+    outOfService,
+    unsafeDefects,
+    certificateExpired,
+    certificateExpiring,
+  } = safety;
   const { readyToClose, unassigned, missed, awaitingSignOff, openTickets } =
     metrics;
 
@@ -20,6 +27,42 @@ export function listAttentionLinks(
   }
 
   const links: (AdminLink & { count: number })[] = [
+    {
+      count: outOfService.count,
+      title: `${formatCount(outOfService.count, 'lift')} out of service`,
+      subtitle: describeTime('Longest since', outOfService.earliestAt),
+      icon: 'power',
+      colorRole: 'danger',
+      href: '/lifts?filter=out_of_service',
+    },
+    {
+      count: unsafeDefects.count,
+      title: formatCount(unsafeDefects.count, 'unsafe defect'),
+      subtitle: describeTime('Oldest found', unsafeDefects.earliestAt),
+      icon: 'warning',
+      colorRole: 'danger',
+      href: '/admin/defects?severity=unsafe',
+    },
+    {
+      count: certificateExpired.count,
+      title: formatCount(certificateExpired.count, 'expired certificate'),
+      subtitle:
+        certificateExpired.earliestAt &&
+        `Oldest expired: ${formatDate(certificateExpired.earliestAt)}`,
+      icon: 'ribbon',
+      colorRole: 'danger',
+      href: '/lifts?filter=certificate_expired',
+    },
+    {
+      count: certificateExpiring.count,
+      title: `${formatCount(certificateExpiring.count, 'certificate')} expiring soon`,
+      subtitle:
+        certificateExpiring.earliestAt &&
+        `First expires: ${formatDate(certificateExpiring.earliestAt)}`,
+      icon: 'ribbon',
+      colorRole: 'warning',
+      href: '/lifts?filter=certificate_expiring',
+    },
     {
       count: readyToClose.count,
       title: `${formatCount(readyToClose.count, 'signed job')} to close`,

@@ -15,6 +15,12 @@ export function listManagementLinks(
       href: '/admin/jobs',
     },
     {
+      title: 'Defects',
+      subtitle: counts ? `${counts.openDefects} open` : 'Repair or resolve',
+      icon: 'build',
+      href: '/admin/defects',
+    },
+    {
       title: 'Lifts',
       subtitle: 'Add, import and print labels',
       icon: 'swap-vertical',

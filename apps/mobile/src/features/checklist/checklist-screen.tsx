@@ -11,11 +11,13 @@ import {
   Text,
 } from '@/components/ui';
 import { findSubmissionProblem } from '@/domain/checklist';
+import { includesDefect } from '@/domain/defects';
 import { canEditJob, type JobDetail } from '@/domain/job-detail';
 import { isUnstarted } from '@/domain/job-view';
 import { formatCount } from '@/domain/text';
 import { useSession } from '@/features/session/context';
 import { attemptLocalWrite } from '@/features/session/local-write';
+import { useOutcome } from '@/features/sign-off/use-outcome';
 import { SyncBadge } from '@/features/sync-status/sync-badge';
 import { useScreenWakeLock } from '@/hooks/use-screen-wake-lock';
 import { useServices } from '@/services/context';
@@ -25,6 +27,7 @@ import { contentColumn, space } from '@/theme';
 import type { ChecklistCell } from './checklist-cells';
 import { ChecklistSummary } from './checklist-summary';
 import { EditableItemCard } from './editable-item-card';
+import { OtherDefectsSection } from './other-defects-section';
 import { ReadOnlyItemCard } from './read-only-item-card';
 import { SectionToggle } from './section-toggle';
 import { useChecklistList } from './use-checklist-list';
@@ -38,6 +41,7 @@ export function ChecklistScreen({ detail }: { detail: JobDetail }): ReactNode {
     showProblems === 'true',
   );
   const isEditable = canEditJob(detail);
+  const outcome = useOutcome(detail);
   const { listRef, cells, toggleSection, revealEntry } =
     useChecklistList(entries);
   useScreenWakeLock();
@@ -109,12 +113,21 @@ export function ChecklistScreen({ detail }: { detail: JobDetail }): ReactNode {
         />
       );
     }
+    const defect = outcome.earlierDefects.find(
+      ({ itemId }) => itemId === cell.entry.itemId,
+    );
     if (!isEditable)
-      return <ReadOnlyItemCard jobId={job.id} entry={cell.entry} />;
+      return (
+        <ReadOnlyItemCard jobId={job.id} entry={cell.entry} defect={defect} />
+      );
     return (
       <EditableItemCard
         jobId={job.id}
         entry={cell.entry}
+        defect={defect}
+        isDefectFixed={
+          defect !== undefined && includesDefect(outcome.fixedDefects, defect)
+        }
         isNext={cell.entry === nextEntry}
         shouldShowProblem={shouldShowProblems}
       />
@@ -137,6 +150,9 @@ export function ChecklistScreen({ detail }: { detail: JobDetail }): ReactNode {
             {renderCell(cell)}
           </View>
         )}
+        ListFooterComponent={
+          <OtherDefectsSection detail={detail} outcome={outcome} />
+        }
         renderScrollComponent={KeyboardScrollView}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

@@ -9,14 +9,17 @@ import {
   type ChecklistEntry,
   type SubmissionProblem,
 } from '@/domain/checklist';
+import type { Defect } from '@/domain/defects';
+import { SEVERITY_LABELS } from '@/domain/labels';
+import { isMoreSevere } from '@/domain/severity';
+import { FixCheckbox } from '@/features/defects/fix-checkbox';
 import { PhotoStrip } from '@/features/photos/photo-strip';
-import { useSession } from '@/features/session/context';
-import { attemptLocalWrite } from '@/features/session/local-write';
-import { useServices } from '@/services/context';
-import { saveResult, type ResultChange } from '@/sync/job-actions';
 import { space, usePalette } from '@/theme';
 
+import { EarlierFinding } from './earlier-finding';
 import { GradeSelector } from './grade-selector';
+import { SeveritySelector } from './severity-selector';
+import { useItemActions } from './use-item-actions';
 
 const PROBLEM_MESSAGES: Record<SubmissionProblem, string> = {
   grade_missing: 'Choose Pass, Fail or N/A.',
@@ -27,6 +30,9 @@ const PROBLEM_MESSAGES: Record<SubmissionProblem, string> = {
 interface EditableItemCardProps {
   jobId: string;
   entry: ChecklistEntry;
+  /** The defect that another job found on this item. */
+  defect: Defect | undefined;
+  isDefectFixed: boolean;
   /** Outlines the first item that has no grade. */
   isNext: boolean;
   shouldShowProblem: boolean;
@@ -35,22 +41,24 @@ interface EditableItemCardProps {
 export const EditableItemCard = memo(function EditableItemCard({
   jobId,
   entry,
+  defect,
+  isDefectFixed,
   isNext,
   shouldShowProblem,
 }: EditableItemCardProps): ReactNode {
-  const { engine } = useSession();
-  const { playHaptic } = useServices();
   const palette = usePalette();
-  const { itemId, text, grade, note, photos } = entry;
+  const { itemId, text, grade, severity, note, photos } = entry;
+  const { saveChange, saveSelection, saveGrade } = useItemActions({
+    jobId,
+    itemId,
+    defect,
+    isDefectFixed,
+  });
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [itemId]);
   const isEvidenceVisible =
     isExpanded || grade === 'fail' || note !== '' || photos.length > 0;
   const problem = shouldShowProblem ? findSubmissionProblem(entry) : null;
   const restingBorderColor = isNext ? palette.accent : palette.card;
-
-  function saveChange(change: ResultChange): boolean {
-    return attemptLocalWrite(() => saveResult(engine, jobId, itemId, change));
-  }
 
   return (
     <Card
@@ -74,18 +82,32 @@ export const EditableItemCard = memo(function EditableItemCard({
           </View>
         )}
       </View>
+      {defect && <EarlierFinding jobId={jobId} defect={defect} grade={grade} />}
       {problem && (
         <Text role="alert" variant="captionStrong" color="danger">
           {PROBLEM_MESSAGES[problem]}
         </Text>
       )}
-      <GradeSelector
-        itemText={text}
-        value={grade}
-        onChange={(newGrade) =>
-          playHaptic(saveChange({ grade: newGrade }) ? 'selection' : 'error')
-        }
-      />
+      <GradeSelector itemText={text} value={grade} onChange={saveGrade} />
+      {severity && (
+        <SeveritySelector
+          itemText={text}
+          value={severity}
+          onChange={(newSeverity) => saveSelection({ severity: newSeverity })}
+        />
+      )}
+      {severity &&
+        defect &&
+        defect.lastJobId !== jobId &&
+        isMoreSevere(defect.severity, severity) && (
+          <Text
+            variant="caption"
+            color="neutral"
+          >{`The defect stays "${SEVERITY_LABELS[defect.severity]}" until it is fixed.`}</Text>
+        )}
+      {defect && (grade === 'pass' || grade === 'na') && (
+        <FixCheckbox jobId={jobId} defect={defect} isFixed={isDefectFixed} />
+      )}
       {isEvidenceVisible && (
         <>
           <AutosaveField

@@ -2,11 +2,21 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Grade } from '@/api/generated';
-import { Badge, Card, Text, type StatusAppearance } from '@/components/ui';
+import {
+  Badge,
+  BadgeRow,
+  Card,
+  Text,
+  type StatusAppearance,
+} from '@/components/ui';
 import type { ChecklistEntry } from '@/domain/checklist';
+import type { Defect } from '@/domain/defects';
 import { GRADE_LABELS } from '@/domain/labels';
+import { SEVERITY_APPEARANCES } from '@/features/defects/defect-display';
 import { PhotoStrip } from '@/features/photos/photo-strip';
 import { space } from '@/theme';
+
+import { EarlierFinding } from './earlier-finding';
 
 const GRADE_APPEARANCES: Record<Grade, Omit<StatusAppearance, 'label'>> = {
   pass: { icon: 'checkmark-circle', colorRole: 'success' },
@@ -18,9 +28,11 @@ const GRADE_APPEARANCES: Record<Grade, Omit<StatusAppearance, 'label'>> = {
 export function ReadOnlyItemCard({
   jobId,
   entry,
+  defect,
 }: {
   jobId: string;
   entry: ChecklistEntry;
+  defect: Defect | undefined;
 }): ReactNode {
   return (
     <Card style={styles.card}>
@@ -33,6 +45,14 @@ export function ReadOnlyItemCard({
           {...GRADE_APPEARANCES[entry.grade]}
         />
       </View>
+      {defect && (
+        <EarlierFinding jobId={jobId} defect={defect} grade={entry.grade} />
+      )}
+      {entry.severity && (
+        <BadgeRow>
+          <Badge {...SEVERITY_APPEARANCES[entry.severity]} />
+        </BadgeRow>
+      )}
       {entry.note ? <Text color="neutral">{entry.note}</Text> : null}
       <PhotoStrip jobId={jobId} entry={entry} isEditable={false} />
     </Card>

@@ -2,34 +2,43 @@ import type { ReactNode } from 'react';
 
 import { IconTile, Row, RowGroup, Section } from '@/components/ui';
 import type { JobDetail } from '@/domain/job-detail';
+import { SEVERITY_APPEARANCES } from '@/features/defects/defect-display';
+import { StatusLine } from '@/features/defects/defect-row';
 import { PhotoThumbnail } from '@/features/photos/photo-thumbnail';
 
 export function FailedItemsSection({
   detail: { job, entries },
 }: {
-  detail: JobDetail;
+  detail: Pick<JobDetail, 'job' | 'entries'>;
 }): ReactNode {
   const failedEntries = entries.filter((entry) => entry.grade === 'fail');
   if (failedEntries.length === 0) return null;
   return (
-    <Section title="Defects">
+    <Section title="Found on this visit">
       <RowGroup>
-        {failedEntries.map(({ itemId, text, note, photos: [photo] }) => (
-          <Row
-            key={itemId}
-            leading={
-              photo ? (
-                <PhotoThumbnail jobId={job.id} photo={photo} />
-              ) : (
-                <IconTile name="close" colorRole="danger" />
-              )
-            }
-            title={
-              note.trim() || (photo ? 'See the photo' : 'No note or photo yet')
-            }
-            subtitle={`Failed: ${text}`}
-          />
-        ))}
+        {failedEntries.map(
+          ({ itemId, text, severity, note, photos: [photo] }) => (
+            <Row
+              key={itemId}
+              leading={
+                photo ? (
+                  <PhotoThumbnail jobId={job.id} photo={photo} />
+                ) : (
+                  <IconTile name="close" colorRole="danger" />
+                )
+              }
+              title={
+                note.trim() ||
+                (photo ? 'See the photo' : 'No note or photo yet')
+              }
+              subtitle={`Failed: ${text}`}
+            >
+              {severity && (
+                <StatusLine appearance={SEVERITY_APPEARANCES[severity]} />
+              )}
+            </Row>
+          ),
+        )}
       </RowGroup>
     </Section>
   );

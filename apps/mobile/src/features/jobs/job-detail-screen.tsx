@@ -10,16 +10,21 @@ import {
   TitleBlock,
 } from '@/components/ui';
 import { formatSchedule } from '@/domain/dates';
-import type { JobDetail } from '@/domain/job-detail';
+import { canEditJob, type JobDetail } from '@/domain/job-detail';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
+import { EarlierDefectSections } from '@/features/defects/earlier-defect-sections';
+import { RepairDefectSection } from '@/features/defects/repair-defect-section';
 import { AdminJobFooter } from '@/features/job-admin/admin-job-footer';
 import { AssignmentSection } from '@/features/job-admin/assignment-section';
 import { DeleteJobButton } from '@/features/job-admin/delete-job-button';
+import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
+import { useLiftState } from '@/features/lifts/queries';
 import { useCalendar } from '@/features/session/clock';
 import { useIsAdmin } from '@/features/session/context';
 import { useRefresh } from '@/features/session/use-refresh';
 import { SignOffSections } from '@/features/sign-off/sign-off-sections';
+import { useOutcome } from '@/features/sign-off/use-outcome';
 import { AttentionBanner } from '@/features/sync-status/attention-banner';
 import { SyncBadge } from '@/features/sync-status/sync-badge';
 
@@ -35,6 +40,8 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
   const calendar = useCalendar();
   const refreshData = useRefresh();
   const isAdmin = useIsAdmin();
+  const lift = useLiftState(job.liftId)?.lift;
+  const outcome = useOutcome(detail);
 
   function renderFooter(): ReactNode {
     if (isAssigned && !job.signature) return <JobFooter detail={detail} />;
@@ -56,14 +63,28 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
           <BadgeRow>
             <Badge {...getJobAppearance(job)} />
           </BadgeRow>
+          {lift && job.status !== 'closed' && <LiftFlagBadges lift={lift} />}
         </TitleBlock>
         <AttentionBanner queueKey={job.id} />
         <JobFigures detail={detail} />
         {isAdmin && <AssignmentSection detail={detail} />}
+        {job.defectId !== null && (
+          <RepairDefectSection
+            defectId={job.defectId}
+            detail={detail}
+            outcome={outcome}
+          />
+        )}
         <TextSection title="From the office" text={job.instructions} />
         <SignOffSections detail={detail} />
         <ChecklistSection detail={detail} />
         <FailedItemsSection detail={detail} />
+        <EarlierDefectSections
+          job={job}
+          outcome={outcome}
+          canMarkFixed={canEditJob(detail)}
+          excludedDefectId={job.defectId}
+        />
         <TextSection title="Technician's notes" text={job.technicianNotes} />
         <SiteSection job={job} />
         {isAdmin && !job.signature && <DeleteJobButton job={job} />}

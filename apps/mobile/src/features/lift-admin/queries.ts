@@ -2,6 +2,7 @@ import {
   createLift,
   deleteLift,
   regenerateLiftCode,
+  returnLiftToService,
   updateLift,
   type LiftResponse,
 } from '@/api/generated';
@@ -12,6 +13,7 @@ import {
   useSaveRecord,
   useUpdateRecord,
 } from '@/features/lifts/record-mutations';
+import { useSession } from '@/features/session/context';
 import type { ServerMutation } from '@/features/session/use-server-mutation';
 
 import type { LiftValues } from './lift-schema';
@@ -46,6 +48,21 @@ export function useSetSuspended(
       updateLift({ client, path: { id }, body: { suspended } }),
     getSuccessMessage: ({ name, suspendedAt }) =>
       `${name} ${suspendedAt ? 'suspended' : 'resumed'}`,
+    shouldToastError: true,
+  });
+}
+
+export function useReturnToService(id: string): ServerMutation<LiftResponse> {
+  const { engine } = useSession();
+  return useSaveRecord({
+    table: lifts,
+    id,
+    async send(client) {
+      // The sheet that reports the outage may still be in this phone's outbox.
+      await engine.forceSync();
+      return returnLiftToService({ client, path: { id } });
+    },
+    getSuccessMessage: ({ name }) => `${name} is back in service`,
     shouldToastError: true,
   });
 }

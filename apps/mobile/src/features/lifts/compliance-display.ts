@@ -1,4 +1,4 @@
-import type { ComplianceStatus, LiftResponse } from '@/api/generated';
+import type { ComplianceStatus, LiftFlag, LiftResponse } from '@/api/generated';
 import type { StatusAppearance } from '@/components/ui';
 import { getComplianceStatus } from '@/domain/compliance';
 import {
@@ -22,6 +22,29 @@ export const COMPLIANCE_APPEARANCES: Record<
     colorRole: 'success',
   },
   suspended: { label: 'Suspended', icon: 'ban', colorRole: 'neutral' },
+};
+
+export const FLAG_APPEARANCES: Record<LiftFlag, StatusAppearance> = {
+  out_of_service: {
+    label: 'Out of service',
+    icon: 'power',
+    colorRole: 'danger',
+  },
+  unsafe_defect: {
+    label: 'Unsafe defect',
+    icon: 'warning',
+    colorRole: 'danger',
+  },
+  certificate_expired: {
+    label: 'Certificate expired',
+    icon: 'ribbon',
+    colorRole: 'danger',
+  },
+  certificate_expiring: {
+    label: 'Certificate expiring',
+    icon: 'ribbon',
+    colorRole: 'warning',
+  },
 };
 
 /** Returns "6 days late", "Due in 3 days" or "Due 2 Mar". */

@@ -15,6 +15,7 @@ import { formatCode } from '@/domain/codes';
 import { formatDate } from '@/domain/dates';
 import { LIFT_TYPE_LABELS } from '@/domain/labels';
 import { formatCount } from '@/domain/text';
+import { DefectRow } from '@/features/defects/defect-row';
 import { LiftHeaderActions } from '@/features/lift-admin/lift-header-actions';
 import { ManageLiftSection } from '@/features/lift-admin/manage-lift-section';
 import { useCalendar } from '@/features/session/clock';
@@ -23,9 +24,10 @@ import { useIsAdmin } from '@/features/session/context';
 import { AssignedJobsSection } from './assigned-jobs-section';
 import { ComplianceBanner } from './compliance-banner';
 import { HistoryRow } from './history-row';
+import { LiftFlagBanners } from './lift-flag-banners';
 import { MissingLiftScreen } from './missing-lift-screen';
 import { PlansSection } from './plans-section';
-import { useLiftDetail, useLiftHistory } from './queries';
+import { useLiftDetail, useLiftHistory, useLiftState } from './queries';
 
 function CertificateFigure({ expiryDate }: { expiryDate: string }): ReactNode {
   const isExpired = expiryDate < useCalendar().today;
@@ -40,10 +42,12 @@ function CertificateFigure({ expiryDate }: { expiryDate: string }): ReactNode {
 
 export function LiftDetailScreen({ liftId }: { liftId: string }): ReactNode {
   const detail = useLiftDetail(liftId);
+  const state = useLiftState(liftId);
   const history = useLiftHistory(liftId);
   const isAdmin = useIsAdmin();
-  if (!detail) return <MissingLiftScreen />;
-  const { lift, building, plans } = detail;
+  if (!detail || !state) return <MissingLiftScreen />;
+  const { building, plans } = detail;
+  const { lift, openDefects } = state;
   const visitCount = history.data?.pages[0]?.totalCount;
 
   return (
@@ -64,6 +68,7 @@ export function LiftDetailScreen({ liftId }: { liftId: string }): ReactNode {
                   : undefined
               }
             />
+            <LiftFlagBanners lift={lift} />
             <ComplianceBanner lift={lift} />
             <FigureRow>
               <Figure label="Type" value={LIFT_TYPE_LABELS[lift.type]} />
@@ -77,6 +82,15 @@ export function LiftDetailScreen({ liftId }: { liftId: string }): ReactNode {
               ) : null}
             </FigureRow>
             <AssignedJobsSection liftId={lift.id} />
+            {openDefects.length > 0 && (
+              <Section title="Open defects">
+                <RowGroup>
+                  {openDefects.map((defect) => (
+                    <DefectRow key={defect.id} defect={defect} />
+                  ))}
+                </RowGroup>
+              </Section>
+            )}
             <PlansSection liftId={lift.id} plans={plans} />
             {isAdmin && <ManageLiftSection lift={lift} />}
             <Section

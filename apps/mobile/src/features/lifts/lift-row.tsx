@@ -7,6 +7,7 @@ import { getComplianceStatus } from '@/domain/compliance';
 import { useCalendar } from '@/features/session/clock';
 
 import { COMPLIANCE_APPEARANCES, describeLift } from './compliance-display';
+import { LiftFlagBadges } from './lift-flag-badges';
 
 export function LiftRow({ lift }: { lift: LiftResponse }): ReactNode {
   const calendar = useCalendar();
@@ -20,6 +21,8 @@ export function LiftRow({ lift }: { lift: LiftResponse }): ReactNode {
         />
       }
       onPress={() => router.navigate(`/lifts/${lift.id}`)}
-    />
+    >
+      <LiftFlagBadges lift={lift} />
+    </Row>
   );
 }

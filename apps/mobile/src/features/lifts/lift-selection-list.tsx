@@ -6,6 +6,7 @@ import { ChoiceRow } from '@/components/ui';
 import { useCalendar } from '@/features/session/clock';
 
 import { describeLift } from './compliance-display';
+import { LiftFlagBadges } from './lift-flag-badges';
 import { RegistryFilter } from './registry-filter';
 import type { LiftSelection } from './use-lift-selection';
 
@@ -84,7 +85,9 @@ export function LiftSelectionList({
               subtitle={lift && describeLift(lift, calendar)}
               isChecked={selection.areAllSelected(liftIds)}
               onPress={() => selection.toggleLifts(liftIds)}
-            />
+            >
+              {lift && <LiftFlagBadges lift={lift} />}
+            </ChoiceRow>
           )}
         />
       )}

@@ -3,6 +3,11 @@ import { useEffect } from 'react';
 import type { ApiClient } from '@/api/client';
 import { listLiftHistory, type HistoryPage } from '@/api/generated';
 import type { Agenda } from '@/domain/agenda';
+import type { LiftState } from '@/domain/lift-state';
+import {
+  findLiftState,
+  listLocallyChangedLifts,
+} from '@/features/defects/repository';
 import { useSession, useSyncStatus } from '@/features/session/context';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import {
@@ -23,10 +28,16 @@ const PREFETCH_STALE_TIME_MS = 6 * HOUR_MS;
 
 export function useRegistry(): RegistryBuilding[] {
   const { database } = useSession();
+  // A query of its own, so that an outbox change does not reread every lift.
+  const changedLifts = useLocalQuery({
+    key: ['changed-lifts'],
+    topics: ['registry', 'work'],
+    read: () => listLocallyChangedLifts(database),
+  });
   return useLocalQuery({
-    key: ['registry'],
+    key: ['registry', changedLifts],
     topics: ['registry'],
-    read: () => readRegistry(database),
+    read: () => readRegistry(database, changedLifts),
   });
 }
 
@@ -36,6 +47,15 @@ export function useLiftDetail(liftId: string): LiftDetail | null {
     key: ['lift', liftId],
     topics: ['registry'],
     read: () => findLiftDetail(database, liftId),
+  });
+}
+
+export function useLiftState(liftId: string): LiftState | null {
+  const { database } = useSession();
+  return useLocalQuery({
+    key: ['lift-state', liftId],
+    topics: ['registry', 'work'],
+    read: () => findLiftState(database, liftId),
   });
 }
 

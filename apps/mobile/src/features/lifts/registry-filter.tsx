@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import type { LiftResponse } from '@/api/generated';
+import { zLiftFlag } from '@/api/generated/zod.gen';
 import type { ListGroup } from '@/components/list/grouped-list';
 import {
   ChipGroup,
@@ -9,24 +10,29 @@ import {
   Toolbar,
 } from '@/components/ui';
 import { getComplianceStatus } from '@/domain/compliance';
+import { hasLiftFlag } from '@/domain/lift-flags';
 import { useCalendar } from '@/features/session/clock';
 import { useRefresh } from '@/features/session/use-refresh';
 
-import { COMPLIANCE_APPEARANCES } from './compliance-display';
+import { COMPLIANCE_APPEARANCES, FLAG_APPEARANCES } from './compliance-display';
+import { FlagBanner } from './lift-flag-banners';
 import { NoLiftsState } from './no-lifts-state';
 import { searchRegistry, type RegistryBuilding } from './registry';
 
 const FILTER_OPTIONS = [
   { value: 'all', label: 'All' },
-  ...Object.entries(COMPLIANCE_APPEARANCES).map(([value, { label }]) => ({
-    value,
-    label,
-  })),
+  ...Object.entries({ ...COMPLIANCE_APPEARANCES, ...FLAG_APPEARANCES }).map(
+    ([value, { label }]) => ({
+      value,
+      label,
+    }),
+  ),
 ];
 
 /** The props of a `GroupedList` of the matching lifts. */
 interface FilteredListProps {
   groups: ListGroup<LiftResponse>[];
+  header: ReactNode;
   emptyState: ReactNode;
   scrollResetKey: string;
   onRefresh: () => Promise<void>;
@@ -34,13 +40,13 @@ interface FilteredListProps {
 
 interface RegistryFilterProps {
   registry: RegistryBuilding[];
-  /** A compliance status, or `all`. */
+  /** A compliance status, a lift flag, or `all`. */
   filter: string;
   onFilterChange: (filter: string) => void;
   children: (listProps: FilteredListProps) => ReactNode;
 }
 
-/** The search field and the compliance chips, above a list of the lifts that match. */
+/** The search field and the filter chips, above a list of the lifts that match. */
 export function RegistryFilter({
   registry,
   filter,
@@ -51,10 +57,11 @@ export function RegistryFilter({
   const refreshData = useRefresh();
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
-  const groups = searchRegistry(
-    registry,
-    deferredSearch,
-    (lift) => filter === 'all' || getComplianceStatus(lift, today) === filter,
+  const flag = zLiftFlag.safeParse(filter).data;
+  const groups = searchRegistry(registry, deferredSearch, (lift) =>
+    flag
+      ? hasLiftFlag(lift, flag, today)
+      : filter === 'all' || getComplianceStatus(lift, today) === filter,
   );
   const hasLifts = registry.some(({ lifts }) => lifts.length > 0);
 
@@ -67,7 +74,7 @@ export function RegistryFilter({
           onChangeText={setSearch}
         />
         <ChipGroup
-          label="Compliance status"
+          label="Lifts to show"
           options={FILTER_OPTIONS}
           value={filter}
           onChange={onFilterChange}
@@ -75,6 +82,8 @@ export function RegistryFilter({
       </Toolbar>
       {children({
         groups,
+        // A link can select a flag whose chip is scrolled out of view.
+        header: flag && <FlagBanner flag={flag} />,
         emptyState: hasLifts ? <NoMatchesState /> : <NoLiftsState />,
         scrollResetKey: `${filter}:${deferredSearch}`,
         onRefresh: refreshData,

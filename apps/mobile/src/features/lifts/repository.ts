@@ -30,7 +30,11 @@ export function findRecord<Table extends RecordTable>(
   return row?.data ?? null;
 }
 
-export function readRegistry(database: Database): RegistryBuilding[] {
+/** `changedLifts` replace the stored copies. */
+export function readRegistry(
+  database: Database,
+  changedLifts: LiftResponse[] = [],
+): RegistryBuilding[] {
   const buildingRows = database
     .select({ data: buildings.data })
     .from(buildings)
@@ -38,7 +42,9 @@ export function readRegistry(database: Database): RegistryBuilding[] {
   const liftRows = database.select({ data: lifts.data }).from(lifts).all();
   return buildRegistry(
     buildingRows.map((row) => row.data),
-    liftRows.map((row) => row.data),
+    liftRows.map(
+      ({ data }) => changedLifts.find(({ id }) => id === data.id) ?? data,
+    ),
   );
 }
 

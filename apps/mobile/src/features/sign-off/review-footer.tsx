@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui';
+import { Banner, Button } from '@/components/ui';
 import { canSubmit } from '@/domain/checklist';
 import type { JobDetail } from '@/domain/job-detail';
 import { useJobNavigation } from '@/features/jobs/use-job-navigation';
@@ -13,7 +13,7 @@ import { submitSheet } from '@/sync/sign-off-actions';
 
 import { SendLinkActions } from './send-link-actions';
 import { AddSignerButton } from './signer-section';
-import type { SheetState } from './use-sheet';
+import { needsServiceAnswer, type SheetState } from './use-sheet';
 
 interface ReviewFooterProps {
   detail: JobDetail;
@@ -49,6 +49,15 @@ export function ReviewFooter({
         label="Finish the checklist"
         variant="primary"
         onPress={beginSignOff}
+      />
+    );
+  if (needsServiceAnswer(sheet))
+    return (
+      <Banner
+        icon="arrow-up-circle"
+        colorRole="warning"
+        title="In service or out of service?"
+        detail="Answer at the top of the sheet, then sign off."
       />
     );
   // The banner says why, if the server has refused the only contact.

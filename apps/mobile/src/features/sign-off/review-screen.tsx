@@ -17,6 +17,7 @@ import { canEditJob, type JobDetail } from '@/domain/job-detail';
 import { isAwaitingSignOff } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
+import { EarlierDefectSections } from '@/features/defects/earlier-defect-sections';
 import { FailedItemsSection } from '@/features/jobs/failed-items-section';
 import { FailureFigure } from '@/features/jobs/job-figures';
 import { useCalendar } from '@/features/session/clock';
@@ -27,6 +28,7 @@ import { ChangedItemsSection } from './changed-items-section';
 import { DeclineBanner } from './decline-banner';
 import { LabourField } from './labour-field';
 import { ReviewFooter } from './review-footer';
+import { ServiceBanner, ServiceSection } from './service-section';
 import { SignatureSection } from './signature-section';
 import { SignerSection } from './signer-section';
 import { useSheet } from './use-sheet';
@@ -66,7 +68,17 @@ export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
         </FigureRow>
         <DeclineBanner job={job} />
         <ChangedItemsSection detail={detail} />
+        {canEditJob(detail) ? (
+          <ServiceSection state={state} />
+        ) : (
+          <ServiceBanner sheet={sheet} />
+        )}
         <FailedItemsSection detail={detail} />
+        <EarlierDefectSections
+          job={job}
+          outcome={sheet.outcome}
+          canMarkFixed={canEditJob(detail)}
+        />
         {canEditJob(detail) ? (
           <>
             <Section title="Your notes">

@@ -16,11 +16,13 @@ import {
   Text,
   TitleBlock,
 } from '@/components/ui';
-import { canSubmit, countGrades } from '@/domain/checklist';
+import { canSubmit } from '@/domain/checklist';
 import { formatMinutes } from '@/domain/dates';
 import type { JobDetail } from '@/domain/job-detail';
 import type { JobView } from '@/domain/job-view';
-import { formatCount, joinDetails } from '@/domain/text';
+import { joinDetails } from '@/domain/text';
+import { EarlierDefectSections } from '@/features/defects/earlier-defect-sections';
+import { FailedItemsSection } from '@/features/jobs/failed-items-section';
 import { useSession } from '@/features/session/context';
 import { reportWriteFailure } from '@/features/session/local-write';
 import { useDiscardPrompt } from '@/hooks/use-discard-prompt';
@@ -32,10 +34,11 @@ import {
   type Signer,
 } from '@/sync/sign-off-actions';
 
+import { describeResults, getOutcomeAppearance } from './outcome-display';
 import { SignaturePad } from './signature-pad';
 import { SignedScreen } from './signed-screen';
 import { isBlankDrawing, type Stroke } from './strokes';
-import { useSheet } from './use-sheet';
+import { needsServiceAnswer, useSheet } from './use-sheet';
 
 export function SignatureScreen({ detail }: { detail: JobDetail }): ReactNode {
   const { job } = detail;
@@ -55,7 +58,12 @@ export function SignatureScreen({ detail }: { detail: JobDetail }): ReactNode {
   }, [wasSigned, isSigned, job.id]);
 
   if (wasSigned) return isSigned && <SignedScreen job={job} />;
-  if (!signer || job.status !== 'in_progress' || !canSubmit(sheet.entries)) {
+  if (
+    !signer ||
+    job.status !== 'in_progress' ||
+    !canSubmit(sheet.entries) ||
+    needsServiceAnswer(sheet)
+  ) {
     return (
       <MissingRecordScreen
         title="Signature"
@@ -68,7 +76,7 @@ export function SignatureScreen({ detail }: { detail: JobDetail }): ReactNode {
 
 interface SignatureFormProps {
   job: JobView;
-  sheet: DisplayedSheet;
+  sheet: Required<DisplayedSheet>;
   signer: Signer;
 }
 
@@ -79,7 +87,7 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const [hasTriedBlank, setHasTriedBlank] = useState(false);
   const isBlank = isBlankDrawing(strokes);
-  const counts = countGrades(sheet.entries);
+  const { label, icon, colorRole } = getOutcomeAppearance(sheet);
   useScreenWakeLock();
   useDiscardPrompt(!isBlank);
 
@@ -139,17 +147,11 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
         />
         <RowGroup>
           <Row
-            leading={
-              counts.fail > 0 ? (
-                <IconTile name="alert-circle" colorRole="warning" />
-              ) : (
-                <IconTile name="checkmark-circle" colorRole="success" />
-              )
-            }
-            title={job.liftName}
+            leading={<IconTile name={icon} colorRole={colorRole} />}
+            title={label}
             subtitle={joinDetails(
-              `${counts.pass} passed`,
-              formatCount(counts.fail, 'defect'),
+              job.liftName,
+              describeResults(sheet),
               formatMinutes(sheet.labourMinutes),
             )}
             onPress={showReview}
@@ -164,6 +166,13 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
           Your signature confirms that this visit took place and that you have
           seen the job sheet. It does not approve any cost.
         </Text>
+        <FailedItemsSection detail={{ job, entries: sheet.entries }} />
+        <EarlierDefectSections
+          job={job}
+          outcome={sheet.outcome}
+          canMarkFixed={false}
+          canOpen={false}
+        />
         <Button
           label="Someone else signs"
           variant="plain"

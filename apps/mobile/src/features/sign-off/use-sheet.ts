@@ -1,19 +1,18 @@
-import { useState } from 'react';
-
 import type { ContactResponse } from '@/api/generated';
-import { readSheetDraft, type SheetDraft } from '@/db/sheet-drafts';
+import type { SheetDraft } from '@/db/sheet-drafts';
 import type { JobDetail } from '@/domain/job-detail';
 import { getLabourMinutes } from '@/domain/job-view';
 import { useSite } from '@/features/jobs/queries';
 import { useNowMs } from '@/features/session/clock';
 import { useSession } from '@/features/session/context';
 import { attemptLocalWrite } from '@/features/session/local-write';
-import { useLocalQuery } from '@/hooks/use-local-query';
 import { saveSheetDraft } from '@/sync/job-actions';
 import type { DisplayedSheet } from '@/sync/sign-off-actions';
 
+import { useOutcome, useSheetDraft } from './use-outcome';
+
 export interface SheetState {
-  sheet: DisplayedSheet;
+  sheet: Required<DisplayedSheet>;
   isLabourEdited: boolean;
   contacts: ContactResponse[];
   /** The chosen contact, or else the link's recipient, or else the one who signed last. */
@@ -23,21 +22,15 @@ export interface SheetState {
 }
 
 /** Returns the job's sheet: as submitted, or else as drafted on this phone. */
-export function useSheet({ job, entries }: JobDetail): SheetState {
-  const { database, engine } = useSession();
+export function useSheet(detail: JobDetail): SheetState {
+  const { job, entries } = detail;
+  const { engine } = useSession();
   const { contacts } = useSite(job.buildingId);
   const nowMs = useNowMs();
-  const draft = useLocalQuery({
-    key: ['sheet-draft', job.id],
-    topics: ['work'],
-    read: () => readSheetDraft(database, job.id),
-  });
+  const draft = useSheetDraft(job.id);
+  const outcome = useOutcome(detail);
   const edits = job.sheetId ? null : draft;
-  // The draft is deleted when the submission arrives, which must not change the signer.
-  const [chosenId, setChosenId] = useState(draft.contactId);
-  if (draft.contactId && draft.contactId !== chosenId)
-    setChosenId(draft.contactId);
-  const signerId = chosenId ?? job.signRequest?.contactId;
+  const signerId = draft.contactId ?? job.signRequest?.contactId;
 
   return {
     sheet: {
@@ -46,6 +39,7 @@ export function useSheet({ job, entries }: JobDetail): SheetState {
       entries,
       technicianNotes: edits?.technicianNotes ?? job.technicianNotes,
       labourMinutes: edits?.labourMinutes ?? getLabourMinutes(job, nowMs),
+      outcome,
     },
     isLabourEdited: draft.labourMinutes !== null,
     contacts,
@@ -56,4 +50,8 @@ export function useSheet({ job, entries }: JobDetail): SheetState {
     saveDraft: (values) =>
       attemptLocalWrite(() => saveSheetDraft(engine, job.id, values)),
   };
+}
+
+export function needsServiceAnswer(sheet: SheetState['sheet']): boolean {
+  return sheet.sheetId === null && sheet.outcome.leftInService === null;
 }

@@ -17,6 +17,8 @@ import { formatCount, joinDetails } from '@/domain/text';
 import { getJobAppearance } from '@/features/jobs/job-status';
 import { useLocalJobDetail } from '@/features/jobs/queries';
 import { useJobNavigation } from '@/features/jobs/use-job-navigation';
+import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
+import { useLiftState } from '@/features/lifts/queries';
 import { useCalendar } from '@/features/session/clock';
 import { space } from '@/theme';
 
@@ -30,6 +32,8 @@ function NextJobContent({ detail }: { detail: JobDetail }): ReactNode {
   const { job, entries } = detail;
   const calendar = useCalendar();
   const { beginWork } = useJobNavigation(detail);
+  const liftState = useLiftState(job.liftId);
+  const defectCount = liftState?.openDefects.length ?? 0;
   const buttonLabel = job.startedAt
     ? `Continue · ${formatProgress(entries)} checked`
     : `Start · ${formatCount(entries.length, 'check')}`;
@@ -46,8 +50,13 @@ function NextJobContent({ detail }: { detail: JobDetail }): ReactNode {
       </View>
       <TitleBlock
         title={job.liftName}
-        subtitle={joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type])}
+        subtitle={joinDetails(
+          job.buildingName,
+          JOB_TYPE_LABELS[job.type],
+          defectCount > 0 && formatCount(defectCount, 'open defect'),
+        )}
       />
+      {liftState && <LiftFlagBadges lift={liftState.lift} />}
       {job.instructions ? (
         <Text variant="caption" color="neutral" numberOfLines={3}>
           From the office: {job.instructions}

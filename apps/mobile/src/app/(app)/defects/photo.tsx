@@ -1,0 +1,1 @@
+export { DefectPhotoScreen as default } from '@/features/defects/defect-photo-screen';

@@ -1,0 +1,282 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createTemplate, updateLift } from '@/api/generated';
+import { addCalendarDays, getLocalDate } from '@/domain/dates';
+import * as gradeSelectorModule from '@/features/checklist/grade-selector';
+import {
+  DEFECT_NOTE,
+  fetchDefects,
+  fetchLift,
+  reportDefect,
+} from '@dev/testing/defect-steps';
+import {
+  ALARM_ITEM,
+  createJob,
+  createTechnician,
+  createVisit,
+  DOORS_ITEM,
+} from '@dev/testing/test-firm';
+import { gradeVisit, putResult, startVisit } from '@dev/testing/visit-steps';
+import {
+  confirmDialog,
+  fillField,
+  launchApp,
+  launchSignedIn,
+  openTab,
+  pressButton,
+  pressRadio,
+} from '@tests/render-app';
+import { API_URL } from '@tests/test-phone';
+
+const FIX_LABEL = `I fixed this defect: ${ALARM_ITEM}`;
+// Every editable row renders one selector.
+const gradeSelectorSpy = jest.spyOn(gradeSelectorModule, 'GradeSelector');
+
+let visit;
+
+beforeEach(async () => {
+  visit = await createVisit(API_URL);
+});
+
+async function launchOffline(user, path) {
+  const phone = await launchSignedIn(user, path);
+  phone.network.setOnline(false);
+  return phone;
+}
+
+function findCheckedRadio(name) {
+  return screen.findByRole('radio', { name, checked: true });
+}
+
+describe('a checklist whose item has an open defect', () => {
+  let phone, checklistPath;
+
+  beforeEach(async () => {
+    await reportDefect(visit, 'monitor');
+    const job = await createJob(visit);
+    await startVisit({ ...visit, job });
+    checklistPath = `/jobs/${job.id}/checklist`;
+    phone = await launchOffline(visit.technician, checklistPath);
+  });
+
+  test('shows the earlier finding beside the item', async () => {
+    expect(
+      await screen.findByText(/^Also failed on \d+ \w+ · Monitor$/),
+    ).toBeVisible();
+  });
+
+  test.each([
+    [ALARM_ITEM, 'Monitor'],
+    [DOORS_ITEM, 'Repair soon'],
+  ])(
+    'preselects, for a Fail of "%s", the severity %s',
+    async (itemText, expectedSeverity) => {
+      await pressRadio(`Fail: ${itemText}`);
+
+      expect(
+        await findCheckedRadio(`${expectedSeverity}: ${itemText}`),
+      ).toBeVisible();
+    },
+  );
+
+  test.each([
+    ['Fixed', true],
+    ['Still open', false],
+  ])(
+    'keeps the answer "%s" to a Pass across a restart',
+    async (answer, checked) => {
+      await pressRadio(`Pass: ${ALARM_ITEM}`);
+      await confirmDialog(answer);
+      await screen.findByRole('checkbox', { name: FIX_LABEL, checked });
+
+      await launchApp(phone, checklistPath);
+
+      expect(
+        await screen.findByRole('checkbox', { name: FIX_LABEL, checked }),
+      ).toBeVisible();
+    },
+  );
+
+  test('re-renders only the row that is graded', async () => {
+    await screen.findByText(DEFECT_NOTE);
+    gradeSelectorSpy.mockClear();
+
+    await pressRadio(`Fail: ${DOORS_ITEM}`);
+    await findCheckedRadio(`Fail: ${DOORS_ITEM}`);
+
+    const renderedItems = gradeSelectorSpy.mock.calls.map(
+      ([props]) => props.itemText,
+    );
+    expect(new Set(renderedItems)).toEqual(new Set([DOORS_ITEM]));
+  });
+});
+
+test('a defect from another checklist can be marked as fixed', async () => {
+  await reportDefect(visit, 'repair_soon');
+  const template = await createTemplate({
+    client: visit.admin.client,
+    body: { name: 'Test run', items: [{ section: 'Car', text: 'Lift runs' }] },
+  });
+  const job = await createJob(visit, { templateId: template.id });
+  await gradeVisit({ ...visit, job });
+  await launchOffline(visit.technician, `/jobs/${job.id}/checklist`);
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: FIX_LABEL }));
+  await pressButton('Submit for sign-off');
+
+  expect(await screen.findByText('Fixed on this visit')).toBeVisible();
+});
+
+describe('a sheet with an unsafe Fail', () => {
+  let phone;
+
+  beforeEach(async () => {
+    await gradeVisit(visit);
+    await putResult(visit, ALARM_ITEM, {
+      grade: 'fail',
+      severity: 'unsafe',
+      note: DEFECT_NOTE,
+    });
+    phone = await launchOffline(
+      visit.technician,
+      `/jobs/${visit.job.id}/review`,
+    );
+  });
+
+  test('offers no sign-off before the service question is answered', async () => {
+    await screen.findByText('In service or out of service?');
+
+    expect(screen.queryByRole('button', { name: 'Sign here' })).toBeNull();
+  });
+
+  test('cannot be signed through a deep link before that answer', async () => {
+    await launchApp(phone, `/jobs/${visit.job.id}/signature`);
+
+    expect(
+      await screen.findByText('This job sheet is not ready to be signed.'),
+    ).toBeVisible();
+  });
+
+  test.each([
+    ['In service', 'The lift is in service with 1 unsafe defect'],
+    ['Out of service', 'The lift is out of service'],
+  ])('answered "%s" heads the pad with "%s"', async (answer, expectedText) => {
+    await pressRadio(answer);
+    await pressButton('Sign here');
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  test('shows in Lifts and on Lift detail while it is queued', async () => {
+    await pressRadio('Out of service');
+    await pressButton('Finish and send later');
+
+    await openTab('Lifts');
+    await pressRadio('Out of service');
+    await pressButton(/Unsafe defect/);
+
+    expect(await screen.findByText(DEFECT_NOTE)).toBeVisible();
+    expect(screen.getByText(/^Since/)).toBeVisible();
+  });
+});
+
+describe('with an unsafe defect on a lift that is out of service', () => {
+  let defectPath;
+
+  beforeEach(async () => {
+    await reportDefect(visit, 'unsafe', { leftInService: false });
+    const [defect] = await fetchDefects(visit);
+    defectPath = `/defects/${defect.id}`;
+  });
+
+  test('another technician reads the defect offline', async () => {
+    const technician = await createTechnician(visit, 'Ewa Zielińska');
+    await launchOffline(technician, `/lifts/${visit.lift.id}`);
+
+    await pressButton(DEFECT_NOTE);
+
+    expect(
+      await screen.findByRole('heading', { name: DEFECT_NOTE }),
+    ).toBeVisible();
+  });
+
+  test("a technician is not offered an admin's actions", async () => {
+    await launchSignedIn(visit.technician, defectPath);
+    await screen.findByText('Failed today');
+
+    expect(
+      screen.queryByRole('button', { name: /Resolve|repair job/ }),
+    ).toBeNull();
+  });
+
+  test('an admin cannot resolve the defect without a note', async () => {
+    await launchSignedIn(visit.admin, `/admin${defectPath}/resolve`);
+
+    await pressButton('Resolve defect');
+
+    expect(
+      await screen.findByText('Say how the defect was resolved.'),
+    ).toBeVisible();
+  });
+
+  test("an admin's resolution appears in the defect's history", async () => {
+    await launchSignedIn(visit.admin, defectPath);
+
+    await pressButton('Resolve');
+    await fillField('How was it resolved?', 'The maker replaced the bell.');
+    await pressButton('Resolve defect');
+
+    expect(await screen.findByText('Resolved today')).toBeVisible();
+    expect(screen.getByText('The maker replaced the bell.')).toBeVisible();
+  });
+
+  test('an admin returns the lift to service', async () => {
+    await launchSignedIn(visit.admin, `/lifts/${visit.lift.id}`);
+
+    await pressButton('Return to service');
+    await confirmDialog('Return to service');
+    await screen.findByText('Passenger Lift 2 is back in service');
+
+    expect((await fetchLift(visit)).outOfServiceAt).toBeNull();
+  });
+
+  test.each([
+    ['1 lift out of service', 'Passenger Lift 2'],
+    ['1 unsafe defect', DEFECT_NOTE],
+  ])('"%s" on Admin home leads to "%s"', async (rowTitle, expectedText) => {
+    await launchSignedIn(visit.admin, '/admin');
+
+    await pressButton(rowTitle);
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  test('the Defects list filters by severity', async () => {
+    await launchSignedIn(visit.admin, '/admin/defects');
+    await screen.findByText(DEFECT_NOTE);
+
+    await pressRadio('Monitor');
+
+    expect(await screen.findByText('No matches')).toBeVisible();
+  });
+});
+
+test.each([
+  [-1, '1 expired certificate'],
+  [30, '1 certificate expiring soon'],
+])(
+  'a certificate with %i days left is reached through "%s"',
+  async (dayCount, rowTitle) => {
+    const today = getLocalDate(Date.now(), 'Europe/London');
+    await updateLift({
+      client: visit.admin.client,
+      path: { id: visit.lift.id },
+      body: { certificateExpiresAt: addCalendarDays(today, dayCount) },
+    });
+    await launchSignedIn(visit.admin, '/admin');
+
+    await pressButton(rowTitle);
+
+    expect(await screen.findByText('Passenger Lift 2')).toBeVisible();
+  },
+);

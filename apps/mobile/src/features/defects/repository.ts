@@ -1,0 +1,67 @@
+import { eq, sql } from 'drizzle-orm';
+
+import type { LiftResponse } from '@/api/generated';
+import type { Database } from '@/db/database';
+import { defects, jobs, lifts, unpulledSheets } from '@/db/schema';
+import {
+  buildLiftState,
+  type LiftState,
+  type SubmittedSheet,
+} from '@/domain/lift-state';
+import { findJobDetail } from '@/features/jobs/repository';
+import { findRecord } from '@/features/lifts/repository';
+
+const jobLiftId = sql<string>`${jobs.data} ->> 'liftId'`;
+
+/** Returns a lift and its open defects, with this phone's unpulled sheets applied. */
+export function findLiftState(
+  database: Database,
+  liftId: string,
+): LiftState | null {
+  const lift = findRecord(database, lifts, liftId);
+  if (!lift) return null;
+  const defectRows = database
+    .select()
+    .from(defects)
+    .where(eq(defects.liftId, liftId))
+    .all();
+  return buildLiftState(
+    lift,
+    defectRows.map((row) => row.data),
+    listUnpulledSheets(database, liftId),
+  );
+}
+
+/** Returns each lift that has an unpulled sheet, with that sheet applied. */
+export function listLocallyChangedLifts(database: Database): LiftResponse[] {
+  return database
+    .selectDistinct({ liftId: jobLiftId })
+    .from(unpulledSheets)
+    .innerJoin(jobs, eq(jobs.id, unpulledSheets.jobId))
+    .all()
+    .flatMap(({ liftId }) => findLiftState(database, liftId)?.lift ?? []);
+}
+
+function listUnpulledSheets(
+  database: Database,
+  liftId: string,
+): SubmittedSheet[] {
+  const rows = database
+    .select({ sheet: unpulledSheets })
+    .from(unpulledSheets)
+    .innerJoin(jobs, eq(jobs.id, unpulledSheets.jobId))
+    .where(eq(jobLiftId, liftId))
+    .all();
+  return rows.flatMap(({ sheet: { sheetId, jobId, wasInService } }) => {
+    const detail = findJobDetail(database, jobId);
+    // A refused or withdrawn sheet is no longer the job's.
+    if (detail?.job.sheetId !== sheetId || !detail.job.submittedAt) return [];
+    return {
+      jobId,
+      submittedAt: detail.job.submittedAt,
+      entries: detail.entries,
+      outcome: detail.job.sheetOutcome,
+      wasInService,
+    };
+  });
+}
