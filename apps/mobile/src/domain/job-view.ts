@@ -6,6 +6,7 @@ import type {
 
 import { MAX_LABOUR_MINUTES } from './limits';
 import type { ItemResult, PhotoDetails, QueuedMutation } from './mutations';
+import { getSubmittedOutcome } from './submitted-outcome';
 
 /** The fields that a job on the phone shares with a row of `GET /jobs`. */
 export type JobSummary = Omit<
@@ -85,6 +86,7 @@ function applyMutation(
       view.submittedAt = mutation.submission.submittedAt;
       view.labourMinutes = mutation.submission.labourMinutes;
       view.technicianNotes = mutation.submission.technicianNotes;
+      view.sheetOutcome = getSubmittedOutcome(mutation.submission);
       view.signRequest = null;
       break;
     case 'signJob':

@@ -8,7 +8,7 @@ import type { Database } from '@/db/database';
 import { findLocalJob, updateStoredJob } from '@/db/jobs';
 import { replaceRecords } from '@/db/records';
 import { contacts } from '@/db/schema';
-import { deleteSheetDraft } from '@/db/sheet-drafts';
+import { clearSheetEdits } from '@/db/sheet-drafts';
 import type { JobMutation } from '@/domain/mutations';
 
 import type { Batch, StoreResponse } from './batch';
@@ -116,7 +116,7 @@ async function sendRequest(
       });
       return () => {
         updateStoredJob(database, jobId, () => job);
-        deleteSheetDraft(database, jobId);
+        clearSheetEdits(database, jobId);
       };
     }
     case 'signJob': {
