@@ -1,4 +1,4 @@
-import { test as baseTest, type Page } from '@playwright/test';
+import { test as baseTest, type Browser, type Page } from '@playwright/test';
 
 import { startTestServer } from '@dev/server-process';
 import { AppDriver } from '@dev/testing/app-driver';
@@ -12,6 +12,7 @@ interface TestFixtures {
   app: AppDriver;
   /** The app on a second phone, which shares no storage or network state with `app`. */
   secondApp: AppDriver;
+  thirdApp: AppDriver;
   visit: TestVisit;
 }
 
@@ -31,6 +32,16 @@ async function provideApp(
   baseTest.expect(await page.pageErrors()).toEqual([]);
 }
 
+async function provideIsolatedApp(
+  { browser, urls }: WorkerFixtures & { browser: Browser },
+  provide: (app: AppDriver) => Promise<void>,
+): Promise<void> {
+  // A context that a test creates inherits the configuration's `use` options.
+  const context = await browser.newContext({ baseURL: urls.previewUrl });
+  await provideApp(await context.newPage(), urls.apiUrl, provide);
+  await context.close();
+}
+
 export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   urls: [
     // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
@@ -47,10 +58,6 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   baseURL: ({ urls }, provide) => provide(urls.previewUrl),
   visit: async ({ urls }, provide) => provide(await createVisit(urls.apiUrl)),
   app: ({ page, urls }, provide) => provideApp(page, urls.apiUrl, provide),
-  async secondApp({ browser, urls }, provide) {
-    // A context that a test creates inherits the configuration's `use` options.
-    const context = await browser.newContext({ baseURL: urls.previewUrl });
-    await provideApp(await context.newPage(), urls.apiUrl, provide);
-    await context.close();
-  },
+  secondApp: provideIsolatedApp,
+  thirdApp: provideIsolatedApp,
 });

@@ -1,7 +1,10 @@
 import { TECHNICIAN_EMAIL, type ScreenDriver } from '../screen-driver';
 
-async function passRemainingItems({ page }: ScreenDriver): Promise<void> {
+export async function passRemainingItems({
+  page,
+}: ScreenDriver): Promise<void> {
   const nextButton = page.getByRole('button', { name: 'Go to next' });
+  const stillOpenButton = page.getByRole('button', { name: 'Still open' });
   const ungradedItems = page
     .getByRole('radiogroup')
     .filter({ hasNot: page.getByRole('radio', { checked: true }) });
@@ -9,6 +12,7 @@ async function passRemainingItems({ page }: ScreenDriver): Promise<void> {
     if ((await ungradedItems.count()) === 0) await nextButton.click();
     await ungradedItems.first().getByRole('radio').first().click();
     await page.waitForTimeout(100);
+    if (await stillOpenButton.isVisible()) await stillOpenButton.click();
   }
 }
 
