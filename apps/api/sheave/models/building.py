@@ -23,7 +23,10 @@ class Building(ArchivableRecord, table=True):
 
 class ManagerContact(ArchivableRecord, table=True):
     __tablename__ = "manager_contact"
-    __table_args__ = (sa.Index(None, "firm_id", "sync_version"),)
+    __table_args__ = (
+        sa.Index(None, "firm_id", "sync_version"),
+        sa.Index(None, "firm_id", "name", "id"),
+    )
     not_found_message = "This contact no longer exists."
 
     building_id: UUID = Field(foreign_key="building.id", index=True)

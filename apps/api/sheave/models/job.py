@@ -50,7 +50,16 @@ class Job(ArchivableRecord, table=True):
             ["template_version.template_id", "template_version.version"],
         ),
         sa.Index(None, "firm_id", "scheduled_at", "job_number"),
+        sa.Index(
+            "ix_job_unclosed",
+            "firm_id",
+            "scheduled_at",
+            "job_number",
+            postgresql_where=sa.text("status <> 'closed'"),
+        ),
         sa.Index(None, "firm_id", "status", "scheduled_at"),
+        sa.Index(None, "firm_id", "status", "closed_at", "job_number"),
+        sa.Index(None, "plan_id", "closed_at"),
         sa.Index(None, "assignee_uid", "status", "scheduled_at"),
         sa.Index(None, "assignee_uid", "sync_version"),
     )
@@ -58,9 +67,7 @@ class Job(ArchivableRecord, table=True):
 
     job_number: int
     lift_id: UUID = Field(foreign_key="lift.id", index=True)
-    plan_id: UUID | None = Field(
-        default=None, foreign_key="maintenance_plan.id", index=True
-    )
+    plan_id: UUID | None = Field(default=None, foreign_key="maintenance_plan.id")
     type: JobType = Field(sa_type=create_enum_type(JobType))
     status: JobStatus = Field(sa_type=create_enum_type(JobStatus))
     assignee_uid: UUID | None = Field(default=None, foreign_key="user_account.id")

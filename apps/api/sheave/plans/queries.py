@@ -25,6 +25,8 @@ from sheave.text_search import match_words
 
 def select_plans(context: FirmContext) -> sa.Select[Any]:
     is_plan_job = col(Job.plan_id) == MaintenancePlan.id
+    # The test of closed_at is redundant, but lets the index skip the closed jobs.
+    is_current_job = is_plan_job & match_unclosed_jobs() & col(Job.closed_at).is_(None)
     last_closed_at = (
         select(func.max(Job.closed_at)).where(is_plan_job).correlate(MaintenancePlan)
     )
@@ -50,7 +52,7 @@ def select_plans(context: FirmContext) -> sa.Select[Any]:
         )
         .join(TemplateVersion, match_current_version())
         .outerjoin(User, col(User.id) == MaintenancePlan.assignee_uid)
-        .outerjoin(Job, is_plan_job & match_unclosed_jobs())
+        .outerjoin(Job, is_current_job)
         .where(context.match_firm(Building), match_unarchived(MaintenancePlan))
     )
 
