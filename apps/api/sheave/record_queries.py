@@ -1,5 +1,6 @@
 """Firm-scoped queries that several features share."""
 
+from collections.abc import Iterable
 from typing import Any
 from uuid import UUID
 
@@ -39,16 +40,27 @@ async def list_records(
     return list(await context.session.exec(statement))
 
 
+async def find_records(
+    context: FirmContext,
+    model: type[RecordT],
+    record_ids: Iterable[UUID | None],
+    *conditions: sa.ColumnElement[bool],
+) -> dict[UUID, RecordT]:
+    """Load those of `record_ids` that exist and meet `conditions`, in one query."""
+    records = await list_records(
+        context, model, col(model.id).in_(set(record_ids)), *conditions
+    )
+    return {record.id: record for record in records}
+
+
 async def get_unarchived_records(
     context: FirmContext, model: type[ArchivableT], record_ids: set[UUID]
 ) -> dict[UUID, ArchivableT]:
     """Load `record_ids` in one query. Raise 404 if any of them is missing."""
-    records = await list_records(
-        context, model, col(model.id).in_(record_ids), match_unarchived(model)
-    )
+    records = await find_records(context, model, record_ids, match_unarchived(model))
     if len(records) < len(record_ids):
         raise NotFoundError(model.not_found_message)
-    return {record.id: record for record in records}
+    return records
 
 
 async def fetch_one(

@@ -1,9 +1,8 @@
-from collections.abc import Awaitable, Callable
-from uuid import UUID
+from collections.abc import Callable
 
-from sheave.errors import ApiError
+from sheave.errors import ApiError, NotFoundError
 from sheave.firm_context import WriteContext
-from sheave.job_lifecycle.closing import close_job
+from sheave.job_lifecycle.closing import close_signed_jobs, require_signed
 from sheave.job_lifecycle.schemas import (
     BulkAssignment,
     BulkJobResponse,
@@ -11,7 +10,10 @@ from sheave.job_lifecycle.schemas import (
     JobSelection,
     JobUpdate,
 )
-from sheave.job_lifecycle.service import update_job
+from sheave.job_lifecycle.service import update_unsigned_jobs
+from sheave.jobs.access import require_unsigned
+from sheave.models import Job
+from sheave.record_queries import find_records, match_unarchived
 from sheave.schemas import ErrorResponse
 from sheave.users.assignees import require_assignable_user
 
@@ -20,26 +22,33 @@ async def assign_jobs(
     context: WriteContext, request: BulkAssignment
 ) -> BulkJobResponse:
     await require_assignable_user(context, request.assignee_uid)
+    jobs, response = await validate_selection(context, request, require_unsigned)
     update = JobUpdate(assignee_uid=request.assignee_uid)
-    return await apply_to_jobs(
-        request, lambda job_id: update_job(context, job_id, update)
-    )
+    await update_unsigned_jobs(context, jobs, update)
+    return response
 
 
 async def close_jobs(context: WriteContext, request: JobSelection) -> BulkJobResponse:
-    return await apply_to_jobs(request, lambda job_id: close_job(context, job_id))
+    jobs, response = await validate_selection(context, request, require_signed)
+    await close_signed_jobs(context, jobs)
+    return response
 
 
-async def apply_to_jobs(
-    selection: JobSelection, operation: Callable[[UUID], Awaitable[None]]
-) -> BulkJobResponse:
-    """Collect a result per job. `operation` must not write before it refuses."""
+async def validate_selection(
+    context: WriteContext, selection: JobSelection, validate_job: Callable[[Job], None]
+) -> tuple[list[Job], BulkJobResponse]:
+    """Return the jobs that `validate_job` accepts, and a result per selected id."""
+    jobs = await find_records(context, Job, selection.job_ids, match_unarchived(Job))
+    accepted_jobs = {}
     results = []
     for job_id in selection.job_ids:
         result = BulkJobResult(job_id=job_id, error=None)
         try:
-            await operation(job_id)
+            if job_id not in jobs:
+                raise NotFoundError(Job.not_found_message)
+            validate_job(jobs[job_id])
+            accepted_jobs[job_id] = jobs[job_id]
         except ApiError as error:
             result.error = ErrorResponse.model_validate(error)
         results.append(result)
-    return BulkJobResponse(results=results)
+    return list(accepted_jobs.values()), BulkJobResponse(results=results)

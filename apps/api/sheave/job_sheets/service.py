@@ -4,6 +4,7 @@ from pydantic import JsonValue
 from sqlmodel import col
 
 from sheave.auth.sessions import Principal
+from sheave.batching import mark_modified
 from sheave.errors import ConflictError, InvalidInputError
 from sheave.firm_context import WriteContext
 from sheave.job_sheets.content import build_sheet_content
@@ -77,7 +78,7 @@ async def submit_job(
     job.sheet_outcome = serialized_content["outcome"]
     await context.save(sheet)
     await apply_sheet_to_lift(context, job, sheet, submission)
-    await supersede_sign_request(context, job)
+    await supersede_sign_requests(context, job)
     await save_job_work(context, job)
 
 
@@ -89,14 +90,15 @@ async def withdraw_job_sheet(
     require_assignee(job, principal)
     require_in_progress(job)
     if job.sheet_id is not None:
-        await supersede_sign_request(context, job)
-        await unlock_job(context, job)
+        await supersede_sign_requests(context, job)
+        await unlock_jobs(context, job)
 
 
-async def unlock_job(context: WriteContext, job: Job) -> None:
-    job.sheet_id = None
-    job.submitted_at = None
-    await context.save(job)
+async def unlock_jobs(context: WriteContext, *jobs: Job) -> None:
+    for job in jobs:
+        job.sheet_id = None
+        job.submitted_at = None
+    await context.save(*jobs)
 
 
 def get_compared_values(
@@ -139,13 +141,16 @@ def require_complete_items(items: list[SheetItem]) -> None:
         )
 
 
-async def supersede_sign_request(context: WriteContext, job: Job) -> None:
-    """Detach the job's current sign request, and expire its link if it is pending."""
+async def supersede_sign_requests(context: WriteContext, *jobs: Job) -> None:
+    """Detach each job's current sign request, and expire its link if it is pending."""
     statement = context.select_records(SignRequest).where(
-        col(SignRequest.job_id) == job.id, col(SignRequest.is_current)
+        col(SignRequest.job_id).in_([job.id for job in jobs]),
+        col(SignRequest.is_current),
     )
-    for sign_request in (await context.session.exec(statement)).all():
+    sign_requests = (await context.session.exec(statement)).all()
+    for sign_request in sign_requests:
         sign_request.is_current = False
         if sign_request.state == SignRequestState.PENDING:
             sign_request.state = SignRequestState.EXPIRED
-        await context.save(sign_request)
+    mark_modified(sign_requests, "state")
+    await context.save(*sign_requests)

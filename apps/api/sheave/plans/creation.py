@@ -1,5 +1,4 @@
-from sqlalchemy.orm.attributes import flag_modified
-
+from sheave.batching import mark_modified
 from sheave.firm_context import WriteContext
 from sheave.jobs.creation import insert_jobs
 from sheave.models import ChecklistTemplate, Lift, MaintenancePlan
@@ -46,9 +45,7 @@ async def create_plans(
             first_jobs.append(
                 build_plan_job(context, plan, plan.due_date, plan.assignee_uid)
             )
-    for lift in lifts.values():
-        # SQLAlchemy batches only consecutive UPDATEs that set the same columns.
-        flag_modified(lift, "next_due_at")
+    mark_modified(lifts.values(), "next_due_at")
     await context.save(*lifts.values(), *plans)
     await insert_jobs(context, first_jobs)
     return plans

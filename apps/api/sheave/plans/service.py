@@ -6,7 +6,7 @@ from sheave.jobs.creation import get_unstarted_status
 from sheave.models import ChecklistTemplate, MaintenancePlan
 from sheave.plans.due_dates import compute_scheduled_at
 from sheave.plans.queries import find_last_closed_job, find_unclosed_job
-from sheave.plans.scheduling import schedule_plan_job, update_due_dates
+from sheave.plans.scheduling import save_due_dates, schedule_plan_job, set_due_date
 from sheave.plans.schemas import PlanUpdate
 from sheave.users.assignees import require_assignable_user
 
@@ -25,7 +25,8 @@ async def update_plan(context: WriteContext, plan_id: UUID, update: PlanUpdate) 
     has_new_dates = "start_date" in changes or "interval_days" in changes
     last_closed_job = await find_last_closed_job(context, plan.id)
     if has_new_dates or "active" in changes:
-        await update_due_dates(context, plan, last_closed_job)
+        set_due_date(context, plan, last_closed_job)
+        await save_due_dates(context, [plan])
 
     job = await find_unclosed_job(context, plan.id)
     if job is None and plan.active:

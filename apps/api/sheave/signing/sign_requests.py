@@ -7,7 +7,7 @@ from sheave.auth.links import hash_link_token
 from sheave.auth.sessions import Principal
 from sheave.errors import ConflictError, InvalidInputError
 from sheave.firm_context import FirmContext, WriteContext, begin_write
-from sheave.job_sheets.service import supersede_sign_request, unlock_job
+from sheave.job_sheets.service import supersede_sign_requests, unlock_jobs
 from sheave.jobs.access import require_assignee
 from sheave.media.images import prepare_signature
 from sheave.media.staging import stage_files
@@ -63,7 +63,7 @@ async def create_sign_request(
         created_at=context.now,
         expires_at=context.now + SIGNING_LINK_LIFETIME,
     )
-    await supersede_sign_request(context, job)
+    await supersede_sign_requests(context, job)
     await context.save(sign_request, job)
     return sign_request, False
 
@@ -111,7 +111,7 @@ async def decline_sign_request(
         job = await consume_link(
             context, sign_request.id, SignRequestState.DECLINED, reason
         )
-        await unlock_job(context, job)
+        await unlock_jobs(context, job)
 
 
 async def consume_link(

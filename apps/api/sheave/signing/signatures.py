@@ -7,7 +7,7 @@ from sheave.job_sheets.reinstatement import reinstate_sheet
 from sheave.job_sheets.service import (
     JobNotSubmittedError,
     JobSheetOutdatedError,
-    supersede_sign_request,
+    supersede_sign_requests,
 )
 from sheave.jobs.access import require_assignee, require_in_progress
 from sheave.jobs.service import save_job_work
@@ -65,7 +65,7 @@ async def add_device_signature(
         signed_at=context.cap_device_time(upload.signed_at),
     )
     await sign_job(context, job, signature)
-    await supersede_sign_request(context, job)
+    await supersede_sign_requests(context, job)
     return signature
 
 

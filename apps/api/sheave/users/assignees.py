@@ -15,12 +15,3 @@ async def require_assignable_user(context: FirmContext, user_id: UUID | None) ->
             "assignee_deactivated",
             f"{user.display_name} is deactivated. Choose someone else.",
         )
-
-
-async def find_first_active_user_id(
-    context: FirmContext, *user_ids: UUID | None
-) -> UUID | None:
-    for user_id in user_ids:
-        if user_id is not None and (await context.get_record(User, user_id)).active:
-            return user_id
-    return None
