@@ -32,23 +32,31 @@ from sheave.plans.schemas import PlanResponse
 from sheave.schemas import ApiModel
 from sheave.sync.cursor import SNAPSHOT_VERSION, format_cursor, parse_cursor
 from sheave.sync.defects import list_changed_defects, list_removed_defect_ids
+from sheave.sync.latest_version import get_latest_version
 from sheave.sync.schemas import RemovedIds, SyncResponse
 
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
+
+FIRM_AND_USER_QUERY = (
+    select(Firm, User).join(User).where(col(User.id) == sa.bindparam("user_id"))
+)
 
 
 async def pull_changes(
     context: FirmContext, user_id: UUID, cursor: str | None
 ) -> SyncResponse:
     # The counter is read first: a write that commits later is sent again next time.
-    firm = await context.session.get_one(Firm, context.firm_id)
+    result = await context.session.exec(
+        FIRM_AND_USER_QUERY, params={"user_id": user_id}
+    )
+    firm, user = result.one()
     version = parse_cursor(cursor, firm)
     response = SyncResponse(
         cursor=format_cursor(firm),
         server_time=context.now,
         is_snapshot=version == SNAPSHOT_VERSION,
         firm=FirmResponse.model_validate(firm),
-        user=UserResponse.model_validate(await context.get_record(User, user_id)),
+        user=UserResponse.model_validate(user),
         buildings=[],
         contacts=[],
         lifts=[],
@@ -61,6 +69,9 @@ async def pull_changes(
         ),
     )
     if version == firm.sync_version:
+        return response
+    # Most writes change only a colleague's job.
+    if version >= await get_latest_version(context, user_id):
         return response
 
     # Children are read before parents, so every reference in the response resolves.
