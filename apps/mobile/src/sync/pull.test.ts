@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { createLift, deleteJob, deleteLift } from '@/api/generated';
 import { clearPullCursor } from '@/db/pull-state';
+import { listRecordIds } from '@/db/records';
+import { lifts } from '@/db/schema';
 import { findLiftDetail } from '@/features/lifts/repository';
 import { DOORS_ITEM } from '@dev/testing/test-firm';
 import { closeVisit, putResult } from '@dev/testing/visit-steps';
@@ -48,6 +52,31 @@ test('queued work restores a job that an admin deleted', async () => {
 
   expect(readJobDetail(engine, jobId).isAssigned).toBe(true);
 });
+
+test.each([
+  ['valid', {}, 451],
+  ['invalid', { name: null }, 1],
+])(
+  'after a pull of 450 new lifts whose last is %s (%j), the phone has %i',
+  async (_validity, lastLiftChanges, expectedCount) => {
+    const { visit, phone, engine } = await createStartedPhone();
+    const newLifts = Array.from({ length: 450 }, () => ({
+      ...visit.lift,
+      id: randomUUID(),
+    }));
+    Object.assign(newLifts[449], lastLiftChanges);
+    phone.network.injectFault('GET /sync', async (request) => {
+      const response = await fetch(request);
+      return Response.json({ ...(await response.json()), lifts: newLifts });
+    });
+
+    await engine.runSync();
+
+    expect(listRecordIds(engine.context.database, lifts)).toHaveLength(
+      expectedCount,
+    );
+  },
+);
 
 describe('a deleted lift', () => {
   let engine, liftId;

@@ -20,9 +20,10 @@ import { deletePulledSheets } from '@/db/unpulled-sheets';
 
 import type { SyncContext } from './context';
 import { getQueueDirectory } from './file-paths';
+import { listValidationSteps, runSteps, splitIntoSteps } from './pull-steps';
 
-// SQLite calls block the UI thread, so a large pull is stored in steps of this size.
-const RECORDS_PER_STEP = 200;
+// The part of the progress bar that validation fills. Storing fills the rest.
+const VALIDATION_SHARE = 0.25;
 const REGISTRY_COLLECTIONS = [
   'buildings',
   'contacts',
@@ -47,23 +48,28 @@ export async function pullAndStore(
   const response = await pullChanges({
     client: context.client,
     query: { cursor },
+    // The generated validator would check the whole response in one long task.
+    responseValidator: undefined,
   });
-  const clockOffsetMs =
-    Date.parse(response.serverTime) - context.getDeviceTimeMs();
+  // Read before the steps, which pause while the app is in the background.
+  const receivedAtMs = context.getDeviceTimeMs();
+  await runSteps(listValidationSteps(response), (fraction) =>
+    onProgress(fraction * VALIDATION_SHARE),
+  );
 
   // If storing a snapshot is interrupted, the next pull must be a snapshot again.
   if (response.isSnapshot) clearPullCursor(database);
   const steps = listWriteSteps(database, response);
-  for (const [index, step] of steps.entries()) {
-    step.write();
-    onProgress((index + 1) / steps.length);
-    await new Promise((resolve) => setTimeout(resolve));
-  }
+  await runSteps(
+    steps.map((step) => step.write),
+    (fraction) =>
+      onProgress(VALIDATION_SHARE + fraction * (1 - VALIDATION_SHARE)),
+  );
   if (deletePulledSheets(database) > 0) context.onChange('work');
   // The cursor is stored last, so an interrupted pull is repeated.
   writePullState(database, {
     cursor: response.cursor,
-    clockOffsetMs,
+    clockOffsetMs: Date.parse(response.serverTime) - receivedAtMs,
     pulledAt: response.serverTime,
     firm: response.firm,
     user: response.user,
@@ -131,12 +137,5 @@ function createSteps<Item>(
   items: Item[],
   writeChunk: (chunk: Item[]) => void,
 ): WriteStep[] {
-  const steps = [];
-  for (let start = 0; start < items.length; start += RECORDS_PER_STEP) {
-    steps.push({
-      topic,
-      write: () => writeChunk(items.slice(start, start + RECORDS_PER_STEP)),
-    });
-  }
-  return steps;
+  return splitIntoSteps(items, writeChunk).map((write) => ({ topic, write }));
 }
