@@ -24,3 +24,21 @@ export function runTransaction(
 ): void {
   database.transaction(write);
 }
+
+const statementCaches = new WeakMap<Database, Map<string, unknown>>();
+
+/**
+ * Returns the statement that `name` identifies, preparing it on first use. Otherwise
+ * each query builds its SQL and a native statement, which only garbage collection frees.
+ * `buildQuery` must take its values through `sql.placeholder`.
+ */
+export function prepareOnce<Statement>(
+  database: Database,
+  name: string,
+  buildQuery: () => { prepare: () => Statement },
+): Statement {
+  const statements = statementCaches.get(database) ?? new Map();
+  statementCaches.set(database, statements);
+  if (!statements.has(name)) statements.set(name, buildQuery().prepare());
+  return statements.get(name);
+}

@@ -1,10 +1,11 @@
-import { and, eq, inArray, notInArray } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, sql } from 'drizzle-orm';
 
 import type { JobResponse } from '@/api/generated';
 import { buildJobView, type JobView } from '@/domain/job-view';
+import type { ItemResult } from '@/domain/mutations';
 
-import type { Database } from './database';
-import { listOutboxRows } from './outbox';
+import { prepareOnce, type Database } from './database';
+import { listItemOutboxRows, listQueuedMutations } from './outbox';
 import { jobs, outbox } from './schema';
 
 export interface LocalJob {
@@ -12,16 +13,39 @@ export interface LocalJob {
   isRemoved: boolean;
 }
 
+function findJobRow(
+  database: Database,
+  jobId: string,
+): typeof jobs.$inferSelect | undefined {
+  return prepareOnce(database, 'findJobRow', () =>
+    database
+      .select()
+      .from(jobs)
+      .where(eq(jobs.id, sql.placeholder('jobId'))),
+  ).all({ jobId })[0];
+}
+
 export function findLocalJob(
   database: Database,
   jobId: string,
 ): LocalJob | null {
-  const [row] = database.select().from(jobs).where(eq(jobs.id, jobId)).all();
+  const row = findJobRow(database, jobId);
   if (!row) return null;
   return {
-    job: buildJobView(row.data, listOutboxRows(database, jobId)),
+    job: buildJobView(row.data, listQueuedMutations(database, jobId)),
     isRemoved: row.isRemoved,
   };
+}
+
+/** Returns one result of `findLocalJob`, without reading the rest of the queue. */
+export function findLocalResult(
+  database: Database,
+  jobId: string,
+  itemId: string,
+): ItemResult | undefined {
+  const row = findJobRow(database, jobId);
+  const queue = listItemOutboxRows(database, jobId, itemId);
+  return row && buildJobView(row.data, queue).resultsByItemId[itemId];
 }
 
 /** Changes the stored server copy of a job, if the phone still has one. */
@@ -30,7 +54,7 @@ export function updateStoredJob(
   jobId: string,
   update: (job: JobResponse) => JobResponse,
 ): void {
-  const [row] = database.select().from(jobs).where(eq(jobs.id, jobId)).all();
+  const row = findJobRow(database, jobId);
   if (!row) return;
   database
     .update(jobs)

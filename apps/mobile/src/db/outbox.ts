@@ -1,11 +1,17 @@
 import { and, count, desc, eq, inArray, min, sql } from 'drizzle-orm';
 
-import type { Mutation, MutationState } from '@/domain/mutations';
+import type {
+  Mutation,
+  MutationState,
+  QueuedMutation,
+} from '@/domain/mutations';
 
-import type { Database } from './database';
+import { prepareOnce, type Database } from './database';
 import { outbox } from './schema';
 
 export type OutboxRow = typeof outbox.$inferSelect;
+
+const hasQueueKey = eq(outbox.queueKey, sql.placeholder('queueKey'));
 
 /** Returns the rows of `queueKey`, or all rows, oldest first. */
 export function listOutboxRows(
@@ -18,6 +24,43 @@ export function listOutboxRows(
     .where(queueKey ? eq(outbox.queueKey, queueKey) : undefined)
     .orderBy(outbox.id)
     .all();
+}
+
+/** Returns what a screen applies over the server's copy, oldest first. */
+export function listQueuedMutations(
+  database: Database,
+  queueKey: string,
+): QueuedMutation[] {
+  // One JSON value crosses from SQLite much faster than hundreds of rows.
+  return prepareOnce(database, 'listQueuedMutations', () =>
+    database
+      .select({
+        json: sql<string>`json_group_array(
+          json_object('state', ${outbox.state}, 'mutation', json(${outbox.mutation}))
+          ORDER BY ${outbox.id}
+        )`,
+      })
+      .from(outbox)
+      .where(hasQueueKey),
+  )
+    .all({ queueKey })
+    .flatMap((row) => JSON.parse(row.json));
+}
+
+/** Returns the rows that hold a result of one checklist item, oldest first. */
+export function listItemOutboxRows(
+  database: Database,
+  queueKey: string,
+  itemId: string,
+): OutboxRow[] {
+  const hasItemId = sql`${outbox.mutation} ->> '$.result.itemId' = ${sql.placeholder('itemId')}`;
+  return prepareOnce(database, 'listItemOutboxRows', () =>
+    database
+      .select()
+      .from(outbox)
+      .where(and(hasQueueKey, hasItemId))
+      .orderBy(outbox.id),
+  ).all({ queueKey, itemId });
 }
 
 export type OutboxRowOfType<Type extends Mutation['type']> = OutboxRow & {
@@ -54,11 +97,12 @@ export function countOutboxRows(
   database: Database,
 ): Record<MutationState, number> {
   const counts = { pending: 0, failed: 0, refused: 0 };
-  const rows = database
-    .select({ state: outbox.state, rowCount: count() })
-    .from(outbox)
-    .groupBy(outbox.state)
-    .all();
+  const rows = prepareOnce(database, 'countOutboxRows', () =>
+    database
+      .select({ state: outbox.state, rowCount: count() })
+      .from(outbox)
+      .groupBy(outbox.state),
+  ).all();
   for (const { state, rowCount } of rows) counts[state] = rowCount;
   return counts;
 }
@@ -69,13 +113,14 @@ export function enqueueMutation(
   queueKey: string,
   mutation: Mutation,
 ): void {
-  const [lastRow] = database
-    .select()
-    .from(outbox)
-    .where(eq(outbox.queueKey, queueKey))
-    .orderBy(desc(outbox.id))
-    .limit(1)
-    .all();
+  const [lastRow] = prepareOnce(database, 'findLastOutboxRow', () =>
+    database
+      .select()
+      .from(outbox)
+      .where(hasQueueKey)
+      .orderBy(desc(outbox.id))
+      .limit(1),
+  ).all({ queueKey });
   if (
     lastRow &&
     !lastRow.wasSent &&
@@ -83,7 +128,12 @@ export function enqueueMutation(
   ) {
     updateOutboxRows(database, [lastRow], { mutation });
   } else {
-    database.insert(outbox).values({ queueKey, mutation }).run();
+    prepareOnce(database, 'insertOutboxRow', () =>
+      database.insert(outbox).values({
+        queueKey: sql.placeholder('queueKey'),
+        mutation: sql.placeholder('mutation'),
+      }),
+    ).run({ queueKey, mutation });
   }
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, inArray, isNotNull, isNull, sql } from 'drizzle-orm';
 
-import type { Database } from './database';
+import { prepareOnce, type Database } from './database';
 import { jobs, sheetDrafts } from './schema';
 
 /** A null field has not been edited, and takes its default. */
@@ -20,11 +20,12 @@ const firstEdit = sql`coalesce(
 )`;
 
 export function readSheetDraft(database: Database, jobId: string): SheetDraft {
-  const [draft] = database
-    .select()
-    .from(sheetDrafts)
-    .where(eq(sheetDrafts.jobId, jobId))
-    .all();
+  const [draft] = prepareOnce(database, 'readSheetDraft', () =>
+    database
+      .select()
+      .from(sheetDrafts)
+      .where(eq(sheetDrafts.jobId, sql.placeholder('jobId'))),
+  ).all({ jobId });
   return draft ?? { ...NO_EDITS, contactId: null };
 }
 

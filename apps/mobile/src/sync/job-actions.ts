@@ -1,6 +1,6 @@
 // A technician's changes to a job. Each is committed to the outbox before it returns.
 import type { ContactResponse } from '@/api/generated';
-import { findLocalJob } from '@/db/jobs';
+import { findLocalJob, findLocalResult } from '@/db/jobs';
 import { deleteOutboxRows, enqueueMutation, listOutboxRows } from '@/db/outbox';
 import {
   readSheetDraft,
@@ -40,8 +40,7 @@ export function saveResult(
   itemId: string,
   change: ResultChange,
 ): void {
-  const previous = findLocalJob(engine.context.database, jobId)?.job
-    .resultsByItemId[itemId];
+  const previous = findLocalResult(engine.context.database, jobId, itemId);
   // An edit must win over the value that it replaces, whatever the clocks say.
   const updatedAtMs = Math.max(
     engine.getTimeMs(),

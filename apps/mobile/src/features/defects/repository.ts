@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { LiftResponse } from '@/api/generated';
-import type { Database } from '@/db/database';
+import { prepareOnce, type Database } from '@/db/database';
 import { defects, jobs, lifts, unpulledSheets } from '@/db/schema';
 import {
   buildLiftState,
@@ -20,11 +20,12 @@ export function findLiftState(
 ): LiftState | null {
   const lift = findRecord(database, lifts, liftId);
   if (!lift) return null;
-  const defectRows = database
-    .select()
-    .from(defects)
-    .where(eq(defects.liftId, liftId))
-    .all();
+  const defectRows = prepareOnce(database, 'listLiftDefects', () =>
+    database
+      .select()
+      .from(defects)
+      .where(eq(defects.liftId, sql.placeholder('liftId'))),
+  ).all({ liftId });
   return buildLiftState(
     lift,
     defectRows.map((row) => row.data),
@@ -46,12 +47,13 @@ function listUnpulledSheets(
   database: Database,
   liftId: string,
 ): SubmittedSheet[] {
-  const rows = database
-    .select({ sheet: unpulledSheets })
-    .from(unpulledSheets)
-    .innerJoin(jobs, eq(jobs.id, unpulledSheets.jobId))
-    .where(eq(jobLiftId, liftId))
-    .all();
+  const rows = prepareOnce(database, 'listUnpulledSheets', () =>
+    database
+      .select({ sheet: unpulledSheets })
+      .from(unpulledSheets)
+      .innerJoin(jobs, eq(jobs.id, unpulledSheets.jobId))
+      .where(eq(jobLiftId, sql.placeholder('liftId'))),
+  ).all({ liftId });
   return rows.flatMap(({ sheet: { sheetId, jobId, wasInService } }) => {
     const detail = findJobDetail(database, jobId);
     // A refused or withdrawn sheet is no longer the job's.

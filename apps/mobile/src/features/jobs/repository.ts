@@ -1,7 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { BuildingResponse, ContactResponse } from '@/api/generated';
-import type { Database } from '@/db/database';
+import { prepareOnce, type Database } from '@/db/database';
 import { findLocalJob } from '@/db/jobs';
 import { listOutboxRows, listOutboxRowsOfType } from '@/db/outbox';
 import { buildings, contacts, jobs, templates } from '@/db/schema';
@@ -22,16 +22,17 @@ export function findJobDetail(
   const localJob = findLocalJob(database, jobId);
   if (!localJob) return null;
   const { job, isRemoved } = localJob;
-  const [template] = database
-    .select()
-    .from(templates)
-    .where(
-      and(
-        eq(templates.id, job.templateId),
-        eq(templates.version, job.templateVersion),
+  const [template] = prepareOnce(database, 'findTemplate', () =>
+    database
+      .select()
+      .from(templates)
+      .where(
+        and(
+          eq(templates.id, sql.placeholder('id')),
+          eq(templates.version, sql.placeholder('version')),
+        ),
       ),
-    )
-    .all();
+  ).all({ id: job.templateId, version: job.templateVersion });
   return template ? buildJobDetail(job, template.data, !isRemoved) : null;
 }
 
