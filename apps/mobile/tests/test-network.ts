@@ -16,6 +16,12 @@ export const loseResponse: Fault = async (request, signal) => {
   return loseRequest(request, signal);
 };
 
+export const hangRequest: Fault = async (request, signal) => {
+  if (!signal.aborted)
+    await new Promise((resolve) => signal.addEventListener('abort', resolve));
+  return loseRequest(request, signal);
+};
+
 export function respondWith(status: number, body: string | null = ''): Fault {
   return async () => new Response(body, { status });
 }

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   ALARM_ITEM,
@@ -17,6 +17,10 @@ import {
   pressRadio,
 } from '@tests/render-app';
 import { API_URL } from '@tests/test-phone';
+
+import * as gradeSelectorModule from './grade-selector';
+
+const gradeSelectorSpy = jest.spyOn(gradeSelectorModule, 'GradeSelector');
 
 let visit, phone, checklistPath;
 
@@ -38,6 +42,27 @@ test('an offline grade is counted in the badge', async () => {
   await pressRadio(`N/A: ${ALARM_ITEM}`);
 
   expect(await findSyncBadge('1 waiting')).toBeVisible();
+});
+
+test('a grade is selected before its tap returns', async () => {
+  const button = await screen.findByRole('radio', {
+    name: `N/A: ${ALARM_ITEM}`,
+  });
+
+  fireEvent.press(button);
+
+  expect(button).toBeChecked();
+});
+
+test('a grade renders only its own row', async () => {
+  await screen.findByRole('radio', { name: `Pass: ${BRAKE_ITEM}` });
+  gradeSelectorSpy.mockClear();
+
+  await pressRadio(`N/A: ${ALARM_ITEM}`);
+
+  expect(gradeSelectorSpy.mock.calls.map(([props]) => props.itemText)).toEqual([
+    ALARM_ITEM,
+  ]);
 });
 
 test('a grade and its note survive the app being killed during a photo capture', async () => {

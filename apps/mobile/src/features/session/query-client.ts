@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { isRefusal } from '@/api/errors';
 import type { Database } from '@/db/database';
 import { createQueryCacheStorage } from '@/db/query-cache';
+import { LOCAL_KEY } from '@/hooks/use-local-query';
 import { PERSISTED_KEY, SERVER_KEY } from '@/hooks/use-server-query';
 
 // Increase this when the shape of a persisted response changes.
@@ -30,5 +31,7 @@ export function createQueryClient(database: Database): QueryClient {
   queryClient.setQueryDefaults([SERVER_KEY, PERSISTED_KEY], {
     persister: persisterFn,
   });
+  // useLocalQuery compares a result with the one on screen by itself.
+  queryClient.setQueryDefaults([LOCAL_KEY], { structuralSharing: false });
   return queryClient;
 }

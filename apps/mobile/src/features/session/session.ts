@@ -43,10 +43,10 @@ export async function openSession(
     userId,
     token,
     onSessionError,
-    onChange: (topic) => invalidateLocalQueries(queryClient, topic),
+    onChange: invalidateLocalQueries,
   });
   const { database, client, transferClient } = engine.context;
-  const queryClient: QueryClient = createQueryClient(database);
+  const queryClient = createQueryClient(database);
   const stopTriggers = startSyncTriggers({
     services,
     engine,

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { logOut, updateJob } from '@/api/generated';
-import { createJob, createVisit } from '@dev/testing/test-firm';
+import * as jobRepository from '@/features/jobs/repository';
+import { ALARM_ITEM, createJob, createVisit } from '@dev/testing/test-firm';
 import {
   confirmDialog,
   launchApp,
@@ -10,6 +11,7 @@ import {
   pressButton,
   pressRadio,
 } from '@tests/render-app';
+import { hangRequest } from '@tests/test-network';
 import { API_URL, createTestPhone } from '@tests/test-phone';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -37,6 +39,44 @@ test('Today opens from the phone after a restart with no connection', async () =
   expect(
     await screen.findByRole('button', { name: 'Start · 3 checks' }),
   ).toBeVisible();
+});
+
+test('Today opens after a restart while every request hangs', async () => {
+  const phone = await launchSignedIn(visit.technician);
+  phone.network.injectFault('', hangRequest, Infinity);
+
+  await launchApp(phone);
+
+  expect(
+    await screen.findByRole('button', { name: 'Start · 3 checks' }),
+  ).toBeVisible();
+});
+
+describe('Today, covered by the checklist', () => {
+  beforeEach(async () => {
+    const phone = await launchSignedIn(visit.technician);
+    phone.network.setOnline(false);
+    await pressButton('Start · 3 checks');
+    await screen.findByRole('heading', { name: 'Checklist' });
+  });
+
+  test('does not read its jobs after a grade', async () => {
+    const readSpy = jest.spyOn(jobRepository, 'listAssignedJobs');
+
+    await pressRadio(`Pass: ${ALARM_ITEM}`);
+
+    expect(readSpy).not.toHaveBeenCalled();
+  });
+
+  test('shows a grade as soon as it regains focus', async () => {
+    await pressRadio(`Pass: ${ALARM_ITEM}`);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+    expect(
+      screen.getByRole('button', { name: 'Continue · 1 of 3 checked' }),
+    ).toBeVisible();
+  });
 });
 
 test('a first launch with no connection continues when it returns', async () => {
