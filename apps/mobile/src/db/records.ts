@@ -1,4 +1,4 @@
-// Writes to the tables that hold pulled records as `id` and `data`.
+// Access to the tables that hold pulled records as `id` and `data`.
 import { inArray, sql } from 'drizzle-orm';
 
 import type { TemplateResponse } from '@/api/generated';
@@ -60,6 +60,18 @@ export function deleteRecords(
   ids: string[],
 ): void {
   database.delete(table).where(inArray(table.id, ids)).run();
+}
+
+export function listRecords<Table extends RecordTable>(
+  database: Database,
+  table: Table,
+): RecordData<Table>[] {
+  // One value crosses from SQLite much faster than thousands of rows.
+  const [row] = database
+    .select({ records: sql<string | null>`group_concat(${table.data})` })
+    .from(table as RecordTable)
+    .all();
+  return JSON.parse(`[${row?.records ?? ''}]`);
 }
 
 export function listRecordIds(

@@ -1,9 +1,10 @@
 // A date is a `yyyy-MM-dd` string in the firm's time zone. Dates compare as strings.
-import { addDays, differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { addDays, format, parseISO } from 'date-fns';
 // Unlike @date-fns/tz, this package needs no Intl polyfill on Hermes.
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
+const DAY_MS = 24 * 60 * 60 * 1000;
 const RELATIVE_DAY_NAMES: Record<number, string> = {
   [-1]: 'Yesterday',
   0: 'Today',
@@ -36,7 +37,8 @@ export function addCalendarDays(date: string, dayCount: number): string {
 }
 
 export function countDaysBetween(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+  // Date.parse reads a date as midnight UTC, so every day here has 24 hours.
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** Returns "10:04". */

@@ -29,6 +29,8 @@ export function joinDetails(
 
 /** Lower-cases `text` and strips its accents, so that "cafe" finds "Café". */
 export function normalizeSearchText(text: string): string {
+  // Hermes calls into the platform to normalize, and ASCII text does not need it.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

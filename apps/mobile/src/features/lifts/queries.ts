@@ -18,7 +18,7 @@ import {
   type PagedQueryResult,
 } from '@/hooks/use-server-query';
 
-import type { RegistryBuilding } from './registry';
+import { replaceLifts, type RegistryBuilding } from './registry';
 import { findLiftDetail, readRegistry, type LiftDetail } from './repository';
 
 const HISTORY_PAGE_SIZE = 20;
@@ -34,11 +34,12 @@ export function useRegistry(): RegistryBuilding[] {
     topics: ['registry', 'work'],
     read: () => listLocallyChangedLifts(database),
   });
-  return useLocalQuery({
-    key: ['registry', changedLifts],
+  const registry = useLocalQuery({
+    key: ['registry'],
     topics: ['registry'],
-    read: () => readRegistry(database, changedLifts),
+    read: () => readRegistry(database),
   });
+  return replaceLifts(registry, changedLifts);
 }
 
 export function useLiftDetail(liftId: string): LiftDetail | null {

@@ -53,18 +53,8 @@ export function RegistryFilter({
   onFilterChange,
   children,
 }: RegistryFilterProps): ReactNode {
-  const { today } = useCalendar();
-  const refreshData = useRefresh();
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
-  const flag = zLiftFlag.safeParse(filter).data;
-  const groups = searchRegistry(registry, deferredSearch, (lift) =>
-    flag
-      ? hasLiftFlag(lift, flag, today)
-      : filter === 'all' || getComplianceStatus(lift, today) === filter,
-  );
-  const hasLifts = registry.some(({ lifts }) => lifts.length > 0);
-
   return (
     <>
       <Toolbar>
@@ -80,14 +70,42 @@ export function RegistryFilter({
           onChange={onFilterChange}
         />
       </Toolbar>
-      {children({
-        groups,
-        // A link can select a flag whose chip is scrolled out of view.
-        header: flag && <FlagBanner flag={flag} />,
-        emptyState: hasLifts ? <NoMatchesState /> : <NoLiftsState />,
-        scrollResetKey: `${filter}:${deferredSearch}`,
-        onRefresh: refreshData,
-      })}
+      <MatchingLifts
+        registry={registry}
+        filter={filter}
+        search={deferredSearch}
+      >
+        {children}
+      </MatchingLifts>
     </>
   );
+}
+
+/** A component of its own, so that a keystroke is shown before the search runs. */
+function MatchingLifts({
+  registry,
+  filter,
+  search,
+  children,
+}: Omit<RegistryFilterProps, 'onFilterChange'> & {
+  search: string;
+}): ReactNode {
+  const { today } = useCalendar();
+  const refreshData = useRefresh();
+  const flag = zLiftFlag.safeParse(filter).data;
+  const groups = searchRegistry(registry, search, (lift) =>
+    flag
+      ? hasLiftFlag(lift, flag, today)
+      : filter === 'all' || getComplianceStatus(lift, today) === filter,
+  );
+  const hasLifts = registry.some(({ lifts }) => lifts.length > 0);
+
+  return children({
+    groups,
+    // A link can select a flag whose chip is scrolled out of view.
+    header: flag && <FlagBanner flag={flag} />,
+    emptyState: hasLifts ? <NoMatchesState /> : <NoLiftsState />,
+    scrollResetKey: `${filter}:${search}`,
+    onRefresh: refreshData,
+  });
 }

@@ -38,14 +38,35 @@ export function buildRegistry(
   lifts: LiftResponse[],
 ): RegistryBuilding[] {
   const liftsByBuildingId = groupBy(lifts, (lift) => lift.buildingId);
-  return sortByName(buildings).map((building) => ({
-    building,
-    searchText: normalizeSearchText(`${building.name} ${building.addressText}`),
-    lifts: sortByName(liftsByBuildingId.get(building.id) ?? []).map((lift) => ({
-      lift,
-      searchText: normalizeSearchText(
-        `${lift.name} ${building.name} ${building.addressText}`,
+  return sortByName(buildings).map((building) => {
+    const searchText = normalizeSearchText(
+      `${building.name} ${building.addressText}`,
+    );
+    return {
+      building,
+      searchText,
+      lifts: sortByName(liftsByBuildingId.get(building.id) ?? []).map(
+        (lift) => ({
+          lift,
+          searchText: `${normalizeSearchText(lift.name)} ${searchText}`,
+        }),
       ),
+    };
+  });
+}
+
+/** `changedLifts` must have the names and buildings of the lifts that they replace. */
+export function replaceLifts(
+  registry: RegistryBuilding[],
+  changedLifts: LiftResponse[],
+): RegistryBuilding[] {
+  if (changedLifts.length === 0) return registry;
+  const liftsById = new Map(changedLifts.map((lift) => [lift.id, lift]));
+  return registry.map((entry) => ({
+    ...entry,
+    lifts: entry.lifts.map(({ lift, searchText }) => ({
+      lift: liftsById.get(lift.id) ?? lift,
+      searchText,
     })),
   }));
 }

@@ -1,12 +1,12 @@
-import { eq, or } from 'drizzle-orm';
+import { eq, getTableName, or, sql } from 'drizzle-orm';
 
 import type {
   BuildingResponse,
   LiftResponse,
   PlanResponse,
 } from '@/api/generated';
-import type { Database } from '@/db/database';
-import type { RecordData, RecordTable } from '@/db/records';
+import { prepareOnce, type Database } from '@/db/database';
+import { listRecords, type RecordData, type RecordTable } from '@/db/records';
 import { buildings, lifts, plans } from '@/db/schema';
 
 import { buildRegistry, type RegistryBuilding } from './registry';
@@ -22,29 +22,19 @@ export function findRecord<Table extends RecordTable>(
   table: Table,
   id: string,
 ): RecordData<Table> | null {
-  const [row] = database
-    .select({ data: table.data })
-    .from(table as RecordTable)
-    .where(eq(table.id, id))
-    .all();
+  const [row] = prepareOnce(database, `findRecord:${getTableName(table)}`, () =>
+    database
+      .select({ data: table.data })
+      .from(table as RecordTable)
+      .where(eq(table.id, sql.placeholder('id'))),
+  ).all({ id });
   return row?.data ?? null;
 }
 
-/** `changedLifts` replace the stored copies. */
-export function readRegistry(
-  database: Database,
-  changedLifts: LiftResponse[] = [],
-): RegistryBuilding[] {
-  const buildingRows = database
-    .select({ data: buildings.data })
-    .from(buildings)
-    .all();
-  const liftRows = database.select({ data: lifts.data }).from(lifts).all();
+export function readRegistry(database: Database): RegistryBuilding[] {
   return buildRegistry(
-    buildingRows.map((row) => row.data),
-    liftRows.map(
-      ({ data }) => changedLifts.find(({ id }) => id === data.id) ?? data,
-    ),
+    listRecords(database, buildings),
+    listRecords(database, lifts),
   );
 }
 
