@@ -20,6 +20,11 @@ interface FormScreenProps {
   request: SaveRequest;
   /** Leaves the screen after a successful save. Goes back by default. */
   onSaved?: () => void;
+  /** Shown above the submit button, except while saving. */
+  warning?: ReactNode;
+  validationError?: string;
+  /** For `children` that are a virtualized list, which a scroll view cannot hold. */
+  hasOwnScrollView?: boolean;
   children: ReactNode;
 }
 
@@ -31,8 +36,12 @@ export function FormScreen({
   isDirty,
   request,
   onSaved = navigateBack,
+  warning,
+  validationError,
+  hasOwnScrollView,
   children,
 }: FormScreenProps): ReactNode {
+  const isBusy = request.isPending || request.isSuccess;
   useDiscardPrompt(isDirty && !request.isSuccess);
 
   // In an effect, so that the discard prompt is already off when the screen closes.
@@ -45,18 +54,22 @@ export function FormScreen({
     <Screen
       footer={
         <>
-          <RequestError error={request.error} />
+          {!isBusy && warning}
+          <RequestError
+            error={request.error}
+            validationError={validationError}
+          />
           <Button
             label={submitLabel}
             variant="primary"
-            isBusy={request.isPending || request.isSuccess}
+            isBusy={isBusy}
             onPress={onSubmit}
           />
         </>
       }
     >
       <Header title={title} />
-      <ScrollContent>{children}</ScrollContent>
+      {hasOwnScrollView ? children : <ScrollContent>{children}</ScrollContent>}
     </Screen>
   );
 }

@@ -4,11 +4,20 @@ import { ApiError, getErrorMessage } from '@/api/errors';
 
 import { Banner } from '../ui';
 
+interface RequestErrorProps {
+  error: unknown;
+  /** Why the request was not sent, for a field that may be out of view. Replaces `error`. */
+  validationError?: string;
+}
+
 /** Says why a form's request failed. Renders nothing without an error. */
-export function RequestError({ error }: { error: unknown }): ReactNode {
-  if (!error) return null;
-  const title = getErrorMessage(error);
-  return error instanceof ApiError ? (
+export function RequestError({
+  error,
+  validationError,
+}: RequestErrorProps): ReactNode {
+  if (!error && !validationError) return null;
+  const title = validationError ?? getErrorMessage(error);
+  return validationError || error instanceof ApiError ? (
     <Banner icon="alert-circle" colorRole="danger" title={title} />
   ) : (
     <Banner icon="cloud-offline" colorRole="warning" title={title} />

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
+import { FormScreen } from '@/components/form/form-screen';
 import { FormTextField } from '@/components/form/form-text-field';
-import { RequestError } from '@/components/form/request-error';
-import { Banner, Button, Header, Screen } from '@/components/ui';
-import { useDiscardPrompt } from '@/hooks/use-discard-prompt';
 import { useNewRecordId } from '@/hooks/use-new-record-id';
 
 import { draftSchema, flattenSections, type TemplateDraft } from './draft';
@@ -23,7 +21,6 @@ interface TemplateEditorProps {
   onSaved: () => void;
 }
 
-/** Not a `FormScreen`, whose scroll view cannot hold a virtualized list. */
 export function TemplateEditor({
   title,
   templateId,
@@ -43,12 +40,6 @@ export function TemplateEditor({
   // Shown in the footer, because the cause can be hundreds of rows away.
   const validationError = formState.errors.name ?? formState.errors.sections;
 
-  useDiscardPrompt(formState.isDirty && !save.isSuccess);
-  const leaveScreen = useEffectEvent(onSaved);
-  useEffect(() => {
-    if (save.isSuccess) leaveScreen();
-  }, [save.isSuccess]);
-
   const submitForm = handleSubmit(({ name, sections }) =>
     save.mutate({
       id: templateId ?? newTemplateId,
@@ -59,29 +50,17 @@ export function TemplateEditor({
   );
 
   return (
-    <Screen
-      footer={
-        <>
-          {!isBusy && warning}
-          {validationError?.message ? (
-            <Banner
-              icon="alert-circle"
-              colorRole="danger"
-              title={validationError.message}
-            />
-          ) : (
-            <RequestError error={save.error} />
-          )}
-          <Button
-            label="Save template"
-            variant="primary"
-            isBusy={isBusy}
-            onPress={submitForm}
-          />
-        </>
-      }
+    <FormScreen
+      title={title}
+      submitLabel="Save template"
+      isDirty={formState.isDirty}
+      request={save}
+      warning={warning}
+      validationError={validationError?.message}
+      hasOwnScrollView
+      onSubmit={submitForm}
+      onSaved={onSaved}
     >
-      <Header title={title} />
       <SectionsEditor
         sections={sectionsField.value}
         onChange={sectionsField.onChange}
@@ -98,6 +77,6 @@ export function TemplateEditor({
           />
         }
       />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -175,6 +175,21 @@ test('a template with 500 items offers no further item', async () => {
   expect(screen.queryByText('Add check')).toBeNull();
 });
 
+test("a validation error replaces the previous save's error", async () => {
+  const { network } = await openTemplate();
+  await pressButton('Edit template');
+  await fillField('Template name', 'Long visit');
+  network.isReachable = false;
+  await pressButton('Save template');
+  await screen.findByText(/Can't reach the server/);
+  await addSection('Pit');
+
+  await pressButton('Save template');
+
+  await screen.findByText(/Add a check to “Pit”/);
+  expect(screen.queryByText(/Can't reach the server/)).toBeNull();
+});
+
 test('leaving with edits asks first', async () => {
   await openEditor();
   await addSection('Pit');
