@@ -290,6 +290,34 @@ describe('a new job', () => {
       { jobNumber: 1002, instructions: 'Call first.' },
     ]);
   });
+
+  test('reports a job type that was changed after a lost response', async () => {
+    const { network } = await fillRequiredFields();
+    network.injectFault('POST /jobs', loseResponse);
+    await pressButton('Create job');
+    await screen.findByText(/Can't reach the server/);
+    await pressRadio('Repair');
+
+    await pressButton('Create job');
+
+    expect(
+      await screen.findByText(
+        /^Job 1002 was already created with your earlier job type\./,
+      ),
+    ).toBeVisible();
+  });
+
+  test('sends no update after a first attempt', async () => {
+    const { network } = await fillRequiredFields();
+    await pickDateTime(/^Date:/, '2035-01-15');
+
+    await pressButton('Create job');
+
+    await screen.findByText('Job 1002 created');
+    expect(network.requestLog).not.toContainEqual(
+      expect.stringMatching(/^PATCH/),
+    );
+  });
 });
 
 describe('Job detail', () => {

@@ -5,7 +5,6 @@ import { Controller, useForm } from 'react-hook-form';
 import { FormScreen } from '@/components/form/form-screen';
 import { LiftPickerField } from '@/features/lifts/lift-picker-field';
 import { useCalendar } from '@/features/session/clock';
-import { useNewRecordId } from '@/hooks/use-new-record-id';
 
 import { EditableJobFields } from './editable-job-fields';
 import { JobTypeField } from './job-type-field';
@@ -19,7 +18,6 @@ import { useCreateJob } from './queries';
 import { TemplatePickerField } from './template-picker-field';
 
 export function NewJobScreen({ liftId = '' }: { liftId?: string }): ReactNode {
-  const id = useNewRecordId();
   const { timeZone } = useCalendar();
   const creation = useCreateJob();
   const { control, handleSubmit, formState } = useForm<JobValues>({
@@ -28,14 +26,12 @@ export function NewJobScreen({ liftId = '' }: { liftId?: string }): ReactNode {
   });
 
   function saveJob(values: JobValues): void {
-    const body = {
-      id,
+    creation.mutate({
       liftId: values.liftId,
       type: values.type,
       templateId: values.templateId,
       ...getEditableFields(values, timeZone),
-    };
-    creation.mutate({ body, isRetry: creation.isError });
+    });
   }
 
   return (

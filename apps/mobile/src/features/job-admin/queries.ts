@@ -21,6 +21,7 @@ import {
   type TemplateDetailResponse,
   type UserSummary,
 } from '@/api/generated';
+import { reconcileCreation } from '@/api/retried-creation';
 import type { QueryState } from '@/components/query-content';
 import { formatDate, getLocalDate } from '@/domain/dates';
 import type { JobSummary } from '@/domain/job-view';
@@ -29,6 +30,7 @@ import {
   useServerMutation,
   type ServerMutation,
 } from '@/features/session/use-server-mutation';
+import { useNewRecordId } from '@/hooks/use-new-record-id';
 import {
   usePagedQuery,
   useServerQuery,
@@ -125,18 +127,25 @@ export function useSelectedTemplate(
 
 export function useCreateJob(): ServerMutation<
   JobResponse,
-  { body: JobCreate; isRetry: boolean }
+  Omit<JobCreate, 'id'>
 > {
+  const id = useNewRecordId();
   return useServerMutation({
-    send: async (client, { body, isRetry }) => {
-      const job = await createJob({ client, body });
-      if (!isRetry) return job;
-      // If an earlier attempt was stored, the server ignored the edits made since.
-      const { assigneeUid, scheduledAt, instructions } = body;
-      return updateJob({
-        client,
-        path: { id: job.id },
-        body: { assigneeUid, scheduledAt, instructions },
+    async send(client, values) {
+      const job = await createJob({ client, body: { id, ...values } });
+      // The server omits the zero milliseconds that `values.scheduledAt` has.
+      const scheduledAt =
+        job.scheduledAt && new Date(job.scheduledAt).toISOString();
+      return reconcileCreation({
+        record: { ...job, scheduledAt },
+        values,
+        recordLabel: `Job ${job.jobNumber}`,
+        immutableFieldLabels: {
+          liftId: 'lift',
+          type: 'job type',
+          templateId: 'checklist',
+        },
+        sendUpdate: (body) => updateJob({ client, path: { id }, body }),
       });
     },
     getSuccessMessage: (job) => `Job ${job.jobNumber} created`,
