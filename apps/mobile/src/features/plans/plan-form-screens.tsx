@@ -4,16 +4,12 @@ import type { PlanSummary } from '@/api/generated';
 import { QueryScreen } from '@/components/query-content';
 import { getChangedFields } from '@/domain/changed-fields';
 import { useCalendar } from '@/features/session/clock';
-import { useNewRecordId } from '@/hooks/use-new-record-id';
 
 import { PlanForm } from './plan-form';
-import type { PlanValues } from './plan-values';
+import { DEFAULT_INTERVAL_DAYS, type PlanValues } from './plan-values';
 import { useCreatePlan, usePlan, useUpdatePlan } from './queries';
 
-const DEFAULT_INTERVAL_DAYS = 30;
-
 export function NewPlanScreen({ liftId = '' }: { liftId?: string }): ReactNode {
-  const id = useNewRecordId();
   const { today } = useCalendar();
   const creation = useCreatePlan();
   return (
@@ -27,9 +23,7 @@ export function NewPlanScreen({ liftId = '' }: { liftId?: string }): ReactNode {
         startDate: today,
       }}
       request={creation}
-      onSubmit={(values) =>
-        creation.mutate({ body: { id, ...values }, isRetry: creation.isError })
-      }
+      onSubmit={(values) => creation.mutate(values)}
     />
   );
 }

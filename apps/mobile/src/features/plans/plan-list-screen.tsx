@@ -6,6 +6,7 @@ import type { ListGroup } from '@/components/list/grouped-list';
 import { PagedList } from '@/components/list/paged-list';
 import {
   Button,
+  ButtonRow,
   ChipGroup,
   EmptyState,
   Header,
@@ -49,12 +50,19 @@ export function PlanListScreen(): ReactNode {
   return (
     <Screen
       footer={
-        <Button
-          label="New plan"
-          icon="add"
-          variant="primary"
-          onPress={() => router.navigate('/admin/plans/new')}
-        />
+        <ButtonRow>
+          <Button
+            label="Plan many lifts"
+            icon="layers-outline"
+            onPress={() => router.navigate('/admin/plans/bulk')}
+          />
+          <Button
+            label="New plan"
+            icon="add"
+            variant="primary"
+            onPress={() => router.navigate('/admin/plans/new')}
+          />
+        </ButtonRow>
       }
     >
       <Header title="Maintenance plans" />

@@ -10,6 +10,15 @@ import { useCalendar } from '@/features/session/clock';
 import { previewNextJob } from './plan-text';
 import { intervalSchema, type PlanInput, type PlanValues } from './plan-values';
 
+export const INTERVAL_FIELD_PROPS = {
+  name: 'intervalDays',
+  label: 'Days between visits',
+  keyboardType: 'number-pad',
+  returnKeyType: 'done',
+  maxLength: 3,
+  selectTextOnFocus: true,
+} as const;
+
 interface PlanScheduleFieldsProps {
   control: Control<PlanInput, unknown, PlanValues>;
   plan?: PlanSummary;
@@ -30,15 +39,7 @@ export function PlanScheduleFields({
     previewNextJob({ startDate, intervalDays: interval.data }, calendar, plan);
   return (
     <>
-      <FormTextField
-        control={control}
-        name="intervalDays"
-        label="Days between visits"
-        keyboardType="number-pad"
-        returnKeyType="done"
-        maxLength={3}
-        selectTextOnFocus
-      />
+      <FormTextField control={control} {...INTERVAL_FIELD_PROPS} />
       <Controller
         control={control}
         name="startDate"

@@ -1,6 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listPlans, updatePlan, type PlanUpdate } from '@/api/generated';
+import {
+  createLift,
+  listPlans,
+  updatePlan,
+  type PlanUpdate,
+} from '@/api/generated';
 import { createVisit, type TestVisit } from '@dev/testing/test-firm';
 import { createPlannedVisit, type PlannedVisit } from '@dev/testing/test-plans';
 import {
@@ -16,6 +21,13 @@ import { API_URL, type TestPhone } from '@tests/test-phone';
 
 async function fetchPlans({ admin }: TestVisit) {
   return (await listPlans({ client: admin.client })).items;
+}
+
+async function addGoodsLift({ admin, lift }: TestVisit) {
+  await createLift({
+    client: admin.client,
+    body: { buildingId: lift.buildingId, name: 'Goods Lift', type: 'goods' },
+  });
 }
 
 describe('a new plan', () => {
@@ -64,6 +76,103 @@ describe('a new plan', () => {
 
     await screen.findByText(/^Plan created/);
     expect(await fetchPlans(visit)).toMatchObject([{ intervalDays: 60 }]);
+  });
+
+  test('reports a lift that was changed after a lost response', async () => {
+    await addGoodsLift(visit);
+    phone.network.injectFault('POST /plans', loseResponse);
+    await pressButton('Create plan');
+    await screen.findByText(/Can't reach the server/);
+    await pressButton(/^Lift:/);
+    await pressRadio(/Goods Lift/);
+
+    await pressButton('Create plan');
+
+    expect(
+      await screen.findByText(
+        /^This plan was already created with your earlier lift\./,
+      ),
+    ).toBeVisible();
+  });
+});
+
+describe('bulk plans', () => {
+  let visit: TestVisit;
+  let phone: TestPhone;
+
+  beforeEach(async () => {
+    visit = await createVisit(API_URL);
+    await addGoodsLift(visit);
+    phone = await launchSignedIn(visit.admin, '/admin/plans');
+    await pressButton('Plan many lifts');
+    fireEvent.press(
+      await screen.findByRole('checkbox', { name: 'All 2 lifts listed' }),
+    );
+    await pressButton('Continue with 2 lifts');
+    await pressButton(/^Checklist:/);
+    await pressRadio(/Short visit/);
+  });
+
+  test('give every selected lift the same settings', async () => {
+    await fillField('Days between visits', '90');
+    await pressRadio('Inspection');
+    await pressButton(/^Technician:/);
+    await pressRadio(/Tom Okafor/);
+    await pickDateTime(/^Earliest visit:/, '2041-03-04');
+
+    await pressButton('Create 2 plans');
+
+    await screen.findByText('2 plans created');
+    const expectedPlan = {
+      templateName: 'Short visit',
+      intervalDays: 90,
+      jobType: 'inspection',
+      assigneeName: 'Tom Okafor',
+      dueDate: '2041-03-04',
+    };
+    expect(await fetchPlans(visit)).toMatchObject([expectedPlan, expectedPlan]);
+  });
+
+  test('refuse an earliest visit in the past', async () => {
+    await pickDateTime(/^Earliest visit:/, '2020-01-06');
+
+    await pressButton('Create 2 plans');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'Choose today or a later date.',
+    );
+  });
+
+  test('report the lifts of a lost response as skipped', async () => {
+    phone.network.injectFault('POST /plans/bulk', loseResponse);
+    await pressButton('Create 2 plans');
+    await screen.findByText(/Can't reach the server/);
+
+    await pressButton('Create 2 plans');
+
+    expect(await screen.findByText('2 lifts skipped')).toBeVisible();
+  });
+
+  test('list the lifts of one type', async () => {
+    await pressButton('Back');
+
+    await pressRadio('Goods');
+
+    await screen.findByText('Goods Lift');
+    expect(screen.queryByText('Passenger Lift 2')).toBeNull();
+  });
+
+  test('keep their settings while the selection is changed', async () => {
+    await pressButton('Back');
+    fireEvent.press(
+      await screen.findByRole('checkbox', { name: /Goods Lift/ }),
+    );
+
+    await pressButton('Continue with 1 lift');
+
+    expect(
+      await screen.findByLabelText('Checklist: Short visit'),
+    ).toBeVisible();
   });
 });
 

@@ -1,14 +1,17 @@
 import {
   createPlan,
+  createPlans,
   deletePlan,
   getPlan,
   listPlans,
   updatePlan,
+  type BulkPlanResponse,
   type DeletionResponse,
-  type PlanCreate,
+  type LiftResponse,
   type PlanSummary,
   type PlanUpdate,
 } from '@/api/generated';
+import { reconcileCreation } from '@/api/retried-creation';
 import type { QueryState } from '@/components/query-content';
 import { formatDate } from '@/domain/dates';
 import { useSession } from '@/features/session/context';
@@ -16,12 +19,16 @@ import {
   useServerMutation,
   type ServerMutation,
 } from '@/features/session/use-server-mutation';
+import { useNewRecordId } from '@/hooks/use-new-record-id';
 import {
   usePagedQuery,
   useServerQuery,
   type Page,
   type PagedQueryResult,
 } from '@/hooks/use-server-query';
+
+import { mergeBulkResponses, splitIntoBatches } from './bulk-batches';
+import type { BulkPlanValues, PlanValues } from './plan-values';
 
 export function usePlans(query: {
   search: string;
@@ -39,25 +46,45 @@ export function usePlan(id: string): QueryState<PlanSummary> {
   return useServerQuery(['plan', id], () => getPlan({ client, path: { id } }));
 }
 
-export function useCreatePlan(): ServerMutation<
-  PlanSummary,
-  { body: PlanCreate; isRetry: boolean }
-> {
+export function useCreatePlan(): ServerMutation<PlanSummary, PlanValues> {
+  const id = useNewRecordId();
   return useServerMutation({
-    send: async (client, { body, isRetry }) => {
-      const plan = await createPlan({ client, body });
-      if (!isRetry) return plan;
-      // If an earlier attempt was stored, the server ignored the edits made since.
-      const { templateId, assigneeUid, jobType, intervalDays, startDate } =
-        body;
-      return updatePlan({
-        client,
-        path: { id: plan.id },
-        body: { templateId, assigneeUid, jobType, intervalDays, startDate },
+    async send(client, values) {
+      return reconcileCreation({
+        record: await createPlan({ client, body: { id, ...values } }),
+        values,
+        recordLabel: 'This plan',
+        // An update accepts the last three, but the plan's first job would keep its own.
+        immutableFieldLabels: {
+          liftId: 'lift',
+          jobType: 'job type',
+          templateId: 'checklist',
+          assigneeUid: 'technician',
+        },
+        sendUpdate: (body) => updatePlan({ client, path: { id }, body }),
       });
     },
     getSuccessMessage: (plan) =>
       `Plan created. Its first job is on ${formatDate(plan.dueDate)}.`,
+  });
+}
+
+/** A retry is safe, because the server skips the lifts of the batches that it stored. */
+export function useCreatePlans(): ServerMutation<
+  BulkPlanResponse,
+  { lifts: LiftResponse[]; values: BulkPlanValues }
+> {
+  // A full batch can outlast the ordinary client's timeout.
+  const { transferClient } = useSession();
+  return useServerMutation({
+    async send(_client, { lifts, values }) {
+      const responses: BulkPlanResponse[] = [];
+      for (const liftIds of splitIntoBatches(lifts)) {
+        const body = { ...values, liftIds };
+        responses.push(await createPlans({ client: transferClient, body }));
+      }
+      return mergeBulkResponses(responses);
+    },
   });
 }
 

@@ -1,0 +1,1 @@
+export { BulkPlansScreen as default } from '@/features/plans/bulk-plans-screen';

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { BulkPlanResponse } from '@/api/generated';
+import {
+  Banner,
+  Button,
+  ButtonRow,
+  EmptyState,
+  Header,
+  navigateBack,
+  Screen,
+  ScrollContent,
+} from '@/components/ui';
+import { formatDate } from '@/domain/dates';
+import { formatCount } from '@/domain/text';
+
+interface BulkPlanResultProps {
+  title: string;
+  result: BulkPlanResponse;
+}
+
+function describeFirstVisits({
+  firstVisitDate,
+  lastVisitDate,
+}: BulkPlanResponse): string {
+  if (!firstVisitDate || !lastVisitDate)
+    return 'To change an existing plan, open it in Maintenance plans.';
+  return firstVisitDate === lastVisitDate
+    ? `Visits start on ${formatDate(firstVisitDate)}.`
+    : `First visits run from ${formatDate(firstVisitDate)} to ${formatDate(lastVisitDate)}.`;
+}
+
+export function BulkPlanResult({
+  title,
+  result,
+}: BulkPlanResultProps): ReactNode {
+  const hasCreatedPlans = result.createdCount > 0;
+  return (
+    <Screen
+      footer={
+        <ButtonRow>
+          <Button
+            label="Print labels"
+            icon="qr-code"
+            onPress={() => router.replace('/admin/lifts/labels')}
+          />
+          <Button label="Done" variant="primary" onPress={navigateBack} />
+        </ButtonRow>
+      }
+    >
+      <Header title={title} />
+      <ScrollContent>
+        <EmptyState
+          icon={hasCreatedPlans ? 'checkmark' : 'repeat'}
+          colorRole={hasCreatedPlans ? 'success' : 'neutral'}
+          title={
+            hasCreatedPlans
+              ? `${formatCount(result.createdCount, 'plan')} created`
+              : 'No new plans'
+          }
+          message={describeFirstVisits(result)}
+        />
+        {result.skippedCount > 0 && (
+          <Banner
+            icon="information-circle"
+            colorRole="info"
+            title={`${formatCount(result.skippedCount, 'lift')} skipped`}
+            detail="A lift that already has a plan of this job type, with the same checklist or interval, keeps that plan unchanged."
+          />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
