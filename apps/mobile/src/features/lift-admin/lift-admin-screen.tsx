@@ -24,6 +24,12 @@ export function LiftAdminScreen(): ReactNode {
               subtitle="In a new or an existing building"
               onPress={() => router.navigate('/admin/lifts/new')}
             />
+            <Row
+              leading={<IconTile name="document-attach" colorRole="accent" />}
+              title="Import lifts"
+              subtitle="From an Excel or CSV spreadsheet"
+              onPress={() => router.navigate('/admin/lifts/import')}
+            />
           </RowGroup>
         </Section>
         <Section title="Your lifts">
@@ -35,10 +41,22 @@ export function LiftAdminScreen(): ReactNode {
               onPress={() => router.dismissTo('/lifts')}
             />
             <Row
+              leading={<IconTile name="repeat" />}
+              title="Plan many lifts"
+              subtitle="Give them repeating visits in one go"
+              onPress={() => router.navigate('/admin/plans/bulk')}
+            />
+            <Row
               leading={<IconTile name="qr-code" />}
               title="Print labels"
               subtitle="QR labels on A4 sheets"
               onPress={() => router.navigate('/admin/lifts/labels')}
+            />
+            <Row
+              leading={<IconTile name="share" />}
+              title="Export records"
+              subtitle="Lifts, jobs and defects, for Excel"
+              onPress={() => router.navigate('/admin/export')}
             />
           </RowGroup>
         </Section>

@@ -1,0 +1,147 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState } from 'react';
+
+import { hasErrorCode, isRefusal } from '@/api/errors';
+import type { ImportOptions, ImportSummary } from '@/api/generated';
+import { useDiscardPrompt } from '@/hooks/use-discard-prompt';
+import { useServices } from '@/services/context';
+import { showErrorToast } from '@/store/toast';
+
+import {
+  useImportLifts,
+  usePreviewImport,
+  type PreviewedUpload,
+  type PreviewRequest,
+} from './queries';
+import { findOpenQuestion, listQuestions, type Question } from './questions';
+
+export interface ImportFlow {
+  /** The latest upload that the server accepted. A failed request leaves it in place. */
+  upload?: PreviewedUpload;
+  /** The question on screen, or null for the review. */
+  question: Question | null;
+  /** The upload's options, with the edits that have not been previewed yet. */
+  answers: ImportOptions;
+  summary?: ImportSummary;
+  isPreviewing: boolean;
+  isImporting: boolean;
+  error: unknown;
+  pickFile: () => Promise<void>;
+  /** Present after a preview failed for a cause other than the file. */
+  retryPreview?: () => void;
+  setAnswers: (answers: ImportOptions) => void;
+  submitAnswers: (answers: ImportOptions) => void;
+  reopenQuestion: (question: Question) => void;
+  confirmImport: () => void;
+}
+
+export interface StepProps {
+  flow: ImportFlow;
+  upload: PreviewedUpload;
+}
+
+/** Returns the question before `question`, null for the review, or undefined to leave. */
+function findPreviousStep(
+  { preview, options }: PreviewedUpload,
+  question: Question,
+): Question | null | undefined {
+  if (!findOpenQuestion(preview, options)) return null;
+  const questions = listQuestions(preview);
+  return questions[questions.indexOf(question) - 1];
+}
+
+/** The state of an import, from picking a file to its summary. Also handles going back. */
+export function useImportFlow(): ImportFlow {
+  const { documents } = useServices();
+  const previewRequest = usePreviewImport();
+  const importRequest = useImportLifts();
+  const [upload, setUpload] = useState<PreviewedUpload>();
+  const [question, setQuestion] = useState<Question | null>(null);
+  const [answers, setAnswers] = useState<ImportOptions>({});
+
+  const previousStep =
+    upload && question ? findPreviousStep(upload, question) : undefined;
+  const shouldStayOnScreen =
+    previousStep !== undefined || importRequest.isPending;
+  usePreventRemove(shouldStayOnScreen, () => {
+    if (previousStep !== undefined) showStep(previousStep);
+  });
+  useDiscardPrompt(
+    !shouldStayOnScreen &&
+      !importRequest.isSuccess &&
+      Object.keys(answers).length > 0,
+  );
+
+  /** Also clears the errors, and ignores the response of a pending preview. */
+  function showStep(step: Question | null): void {
+    previewRequest.reset();
+    importRequest.reset();
+    setQuestion(step);
+  }
+
+  function sendPreview(request: PreviewRequest): void {
+    previewRequest.mutate(request, {
+      onSuccess(nextUpload) {
+        setUpload(nextUpload);
+        setAnswers(nextUpload.options);
+        setQuestion(findOpenQuestion(nextUpload.preview, nextUpload.options));
+      },
+    });
+  }
+
+  async function pickFile(): Promise<void> {
+    const file = await documents
+      .pickDocument()
+      .catch(() =>
+        showErrorToast(
+          "Couldn't open that file. Save it on this phone and try again.",
+        ),
+      );
+    if (!file) return;
+    importRequest.reset();
+    const replacedUpload = upload && { ...upload, options: answers };
+    sendPreview({ file, options: {}, replacedUpload });
+  }
+
+  function submitAnswers(options: ImportOptions): void {
+    if (!upload) return;
+    sendPreview({ file: upload.file, options });
+  }
+
+  function reopenQuestion(nextQuestion: Question): void {
+    if (!upload) return;
+    setAnswers(upload.options);
+    showStep(nextQuestion);
+  }
+
+  function confirmImport(): void {
+    if (!upload) return;
+    previewRequest.reset();
+    importRequest.mutate(upload, {
+      onError(error) {
+        // The registry changed after the preview, so the review lacks these problems.
+        if (hasErrorCode(error, 'import_has_problems'))
+          submitAnswers(upload.options);
+      },
+    });
+  }
+
+  return {
+    upload,
+    question,
+    answers,
+    summary: importRequest.data,
+    isPreviewing: previewRequest.isPending,
+    isImporting: importRequest.isPending,
+    error: previewRequest.error ?? importRequest.error,
+    pickFile,
+    retryPreview:
+      previewRequest.isError && !isRefusal(previewRequest.error)
+        ? () => sendPreview(previewRequest.variables)
+        : undefined,
+    setAnswers,
+    submitAnswers,
+    reopenQuestion,
+    confirmImport,
+  };
+}

@@ -1,0 +1,39 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { AppDriver } from './app-driver';
+
+/** Has our own headers, so it raises no question. */
+export const STANDARD_CSV = `Lift,Building,Address,Type,Floors,Notes
+Lift 1,Aire Court,3 Dock Street,Traction,6,Otis
+Lift 2,Aire Court,3 Dock Street,Goods,2,Stannah
+`;
+
+/** Raises the questions about columns, lift types and the date order. */
+export const AMBIGUOUS_CSV = `Site;Site address;Reg no;Equipment type;Last exam
+Aire Court;3 Dock Street;LS101;Roped hydraulic;03/04/2024
+Aire Court;3 Dock Street;LS102;Screw;05/04/2024
+Minster View;8 Goodramgate;YO201;Escalator;06/04/2024
+`;
+
+/** Returns a workbook with "Lift 1" on sheet Leeds, "Lift 2" on York, and an empty Notes. */
+export function readWorkbook(): Buffer {
+  return readFileSync(path.join(__dirname, 'three-sheets.xlsx'));
+}
+
+/** Taps the button that opens the preview's document picker, and picks `content`. */
+export async function pickFile(
+  app: AppDriver,
+  buttonName: string | RegExp,
+  content: string | Buffer,
+  fileName = 'lifts.csv',
+): Promise<void> {
+  const chooserPromise = app.page.waitForEvent('filechooser');
+  await app.tapButton(buttonName);
+  const chooser = await chooserPromise;
+  await chooser.setFiles({
+    name: fileName,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  });
+}
