@@ -67,6 +67,12 @@ export function listManagementLinks(
       href: '/admin/tickets',
     },
     {
+      title: 'Export records',
+      subtitle: 'Lifts, jobs and defects, for Excel',
+      icon: 'share',
+      href: '/admin/export',
+    },
+    {
       title: 'Firm settings',
       subtitle: 'Name, phone and time zone',
       icon: 'settings',
@@ -90,11 +96,11 @@ export function listSetupLinks(counts: RecordCounts): AdminLink[] {
   }
   if (counts.lifts === 0) {
     links.push({
-      title: 'Add your lifts',
-      subtitle: 'One by one, or from a spreadsheet',
-      icon: 'add',
+      title: 'Import your lifts',
+      subtitle: 'From an Excel or CSV spreadsheet',
+      icon: 'document-attach',
       colorRole: 'accent',
-      href: '/admin/lifts',
+      href: '/admin/lifts/import',
     });
   } else {
     links.push({
@@ -102,7 +108,7 @@ export function listSetupLinks(counts: RecordCounts): AdminLink[] {
       subtitle: 'A plan schedules each job by itself',
       icon: 'calendar',
       colorRole: 'accent',
-      href: '/admin/plans',
+      href: '/admin/plans/bulk',
     });
   }
   return links;

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { RequestError } from '@/components/form/request-error';
@@ -71,6 +72,12 @@ export function FileStep({ flow }: { flow: ImportFlow }): ReactNode {
             title="Get a blank spreadsheet"
             subtitle="With our headings, ready to fill in"
             onPress={() => shareCsv(BLANK_SPREADSHEET)}
+          />
+          <Row
+            leading={<IconTile name="create" colorRole="accent" />}
+            title="Add a lift by hand"
+            subtitle="Quicker if you have only a few"
+            onPress={() => router.navigate('/admin/lifts/new')}
           />
         </RowGroup>
       </Section>

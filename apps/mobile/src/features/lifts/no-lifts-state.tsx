@@ -12,17 +12,24 @@ export function NoLiftsState(): ReactNode {
       title="No lifts registered yet."
       message={
         isAdmin
-          ? 'Add your first lift, then print its label.'
+          ? 'Import your spreadsheet, or add lifts one by one.'
           : 'Lifts appear here when an administrator adds them.'
       }
     >
       {isAdmin && (
-        <Button
-          label="Add a lift"
-          icon="add"
-          variant="primary"
-          onPress={() => router.navigate('/admin/lifts/new')}
-        />
+        <>
+          <Button
+            label="Import lifts"
+            icon="document-attach"
+            variant="primary"
+            onPress={() => router.navigate('/admin/lifts/import')}
+          />
+          <Button
+            label="Add a lift"
+            icon="add"
+            onPress={() => router.navigate('/admin/lifts/new')}
+          />
+        </>
       )}
     </EmptyState>
   );
