@@ -2,7 +2,7 @@
 import * as api from '@/api/generated';
 
 import { ALARM_ITEM, type TestFirm, type TestVisit } from './test-firm';
-import { gradeVisit, putResult } from './visit-steps';
+import { putResult } from './visit-steps';
 
 export const DEFECT_NOTE = 'The bell is silent.';
 
@@ -12,17 +12,16 @@ export async function reportDefect(
   severity: api.Severity,
   { leftInService = true } = {},
 ): Promise<void> {
-  await gradeVisit(visit);
-  await putResult(visit, ALARM_ITEM, {
-    grade: 'fail',
-    severity,
-    note: DEFECT_NOTE,
-  });
-  await api.submitJob({
-    client: visit.technician.client,
-    path: { id: visit.job.id },
-    body: { leftInService },
-  });
+  const { client } = visit.technician;
+  const path = { id: visit.job.id };
+  const failure = { grade: 'fail', severity, note: DEFECT_NOTE } as const;
+  // The device times follow a test's fake clock, which the server's does not.
+  const startedAt = new Date().toISOString();
+  await api.startJob({ client, path, body: { startedAt } });
+  for (const { text } of visit.job.template.items)
+    await putResult(visit, text, text === ALARM_ITEM ? failure : {});
+  const submittedAt = new Date().toISOString();
+  await api.submitJob({ client, path, body: { leftInService, submittedAt } });
 }
 
 export async function fetchDefects(

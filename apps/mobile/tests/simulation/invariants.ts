@@ -4,6 +4,7 @@ import { listOutboxRows } from '@/db/outbox';
 import { getSite } from '@/features/jobs/repository';
 
 import { API_URL } from '../test-phone';
+import { DEFECT_INVARIANTS } from './defect-invariants';
 import {
   getDisplayedContent,
   getStoredContent,
@@ -20,6 +21,7 @@ export const INVARIANTS = [
   checkSignedSheets,
   checkPhotosPresent,
   checkPhonesMatchServer,
+  ...DEFECT_INVARIANTS,
 ];
 
 /** The refusals that another user's action can cause. */
@@ -94,11 +96,7 @@ async function checkSignedSheets(
     // The document is rendered from the immutable sheet, not from the job.
     const { client } = visit.admin;
     const { html } = await getJobSheet({ client, path: { id: job.id } });
-    const printedMarkers = listMarkers(html);
-    // It also lists the lift's open defects, which come from other jobs.
-    for (const { jobId, note } of record.edits)
-      if (jobId !== job.id) printedMarkers.delete(note);
-    expect(printedMarkers).toEqual(
+    expect(listMarkers(html)).toEqual(
       listMarkers(JSON.stringify([displayedSheet, signerName])),
     );
     expect(html.match(/<img class="photo"/g) ?? []).toHaveLength(
@@ -142,7 +140,10 @@ function checkPhonesMatchServer(
       jobs: phone
         .listJobs()
         .map(({ job, entries }) =>
-          describeJob(job, getDisplayedContent({ ...job, entries })),
+          describeJob(
+            job,
+            getDisplayedContent({ ...job, entries, outcome: job.sheetOutcome }),
+          ),
         ),
     }).toEqual({
       name: phone.name,

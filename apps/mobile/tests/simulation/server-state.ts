@@ -1,5 +1,6 @@
 import * as api from '@/api/generated';
 import type { DisplayedSheet } from '@/sync/sign-off-actions';
+import { fetchDefects, fetchLift } from '@dev/testing/defect-steps';
 import { fetchTicket, fetchTickets } from '@dev/testing/ticket-steps';
 
 import type { Simulation } from './simulation';
@@ -19,7 +20,17 @@ export async function fetchServerState({ visit, jobIds }: Simulation) {
     tickets.push(await fetchTicket(admin, id));
   const query = { buildingId: lift.buildingId };
   const { items: contacts } = await api.listContacts({ client, query });
-  return { jobs, tickets, contacts };
+  const defects: api.DefectDetailResponse[] = [];
+  for (const status of ['open', 'resolved'] as const)
+    for (const { id } of await fetchDefects(visit, status))
+      defects.push(await api.getDefect({ client, path: { id } }));
+  return { jobs, tickets, contacts, defects, lift: await fetchLift(visit) };
+}
+
+function describeDefects(defects: api.SheetDefect[]) {
+  return defects
+    .map(({ id, severity, note }) => `${id} ${severity} ${note}`)
+    .sort();
 }
 
 // The next two functions give a job the same shape on a phone and on the server.
@@ -28,23 +39,35 @@ export function getDisplayedContent({
   entries,
   technicianNotes,
   labourMinutes,
+  outcome,
 }: Omit<DisplayedSheet, 'jobId' | 'sheetId'>) {
-  const items = entries.map(({ text, grade, note, photos }) => ({
+  const items = entries.map(({ text, grade, severity, note, photos }) => ({
     text,
     grade,
+    severity,
     note,
     photoIds: photos.map(({ id }) => id).sort(),
   }));
-  return { items, technicianNotes, labourMinutes };
+  return {
+    items,
+    technicianNotes,
+    labourMinutes,
+    outcome: outcome && {
+      leftInService: outcome.leftInService,
+      fixedDefects: describeDefects(outcome.fixedDefects),
+      openDefects: describeDefects(outcome.openDefects),
+    },
+  };
 }
 
 export function getStoredContent(job: api.JobDetailResponse): SheetContent {
   const entries = job.template.items.map((item) => ({
     ...item,
     grade: 'unset',
+    severity: null,
     note: '',
     ...job.results.find(({ itemId }) => itemId === item.itemId),
     photos: job.photos.filter(({ itemId }) => itemId === item.itemId),
   }));
-  return getDisplayedContent({ ...job, entries });
+  return getDisplayedContent({ ...job, entries, outcome: job.sheetOutcome });
 }

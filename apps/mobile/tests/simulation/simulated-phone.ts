@@ -1,4 +1,5 @@
 import { drizzle } from 'drizzle-orm/sql-js';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { findJobDetail, listAssignedJobs } from '@/features/jobs/repository';
 import { SessionManager } from '@/features/session/session-manager';
@@ -18,6 +19,8 @@ export class SimulatedPhone {
   isDiskFull = false;
   /** The app is killed instead of running the write after this many. */
   writesUntilKill = Infinity;
+  /** The share of writes of a job's server copy at which the app is killed instead. */
+  jobWriteKillRate = 0;
   private readonly device = createTestPhone().services;
   private clockErrorMs = 0;
   private clockChangedAtMs = 0;
@@ -111,8 +114,10 @@ export class SimulatedPhone {
     return summarizeOutbox(this.session.database).attentionGroups;
   }
 
-  releaseResources() {
+  async releaseResources() {
     this.killApp();
+    // The sync loop still uses the database after its request is aborted.
+    await flushPromises();
     for (const connection of this.device.databases.connections.values())
       connection.close();
   }
@@ -132,8 +137,17 @@ export class SimulatedPhone {
     if (!/^(insert|update|delete)/i.test(sql)) return;
     if (this.isDiskFull) throw new StorageError('database or disk is full');
     this.writesUntilKill -= 1;
-    if (this.writesUntilKill >= 0) return;
+    if (this.writesUntilKill >= 0 && !this.pickJobWriteKill(sql)) return;
     this.restartApp();
     throw new StorageError('process was killed');
+  }
+
+  private pickJobWriteKill(sql: string) {
+    const { random, summary } = this.simulation;
+    const isKilled =
+      /^insert .*into "jobs"/i.test(sql) &&
+      random.pickFraction() < this.jobWriteKillRate;
+    if (isKilled) summary.countEvent('faults', 'kill at a job write');
+    return isKilled;
   }
 }

@@ -8,6 +8,7 @@ import {
 } from '@dev/testing/test-firm';
 
 import { API_URL } from '../test-phone';
+import { addInitialDefect } from './actions/defects';
 import { Random } from './random';
 import { SimulatedPhone, StorageError } from './simulated-phone';
 import type { Summary } from './summary';
@@ -57,6 +58,7 @@ export class Simulation {
     this.technicians = [first, second];
     this.jobIds.push(this.visit.job.id);
     await this.addJob(second);
+    await addInitialDefect(this);
     this.phones.push(
       new SimulatedPhone(this, "Tom's phone", first),
       new SimulatedPhone(this, "Tom's tablet", first),

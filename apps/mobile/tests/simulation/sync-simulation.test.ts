@@ -56,7 +56,7 @@ test.each(SEEDS)('every invariant holds with seed %i', async (seed) => {
       ].join('\n'),
     );
   } finally {
-    for (const phone of simulation.phones) phone.releaseResources();
+    for (const phone of simulation.phones) await phone.releaseResources();
     jest.useRealTimers();
     jest.restoreAllMocks();
   }

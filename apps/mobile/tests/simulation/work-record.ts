@@ -1,5 +1,6 @@
 import type { OutboxRow } from '@/db/outbox';
 import type { Mutation } from '@/domain/mutations';
+import type { DisplayedOutcome } from '@/domain/sheet-outcome';
 
 import type { ServerState, SheetContent } from './server-state';
 import type { SimulatedPhone } from './simulated-phone';
@@ -27,11 +28,20 @@ export interface ResultEdit {
   isClockCorrected: boolean;
 }
 
+/** What one sheet stated about the lift, whether or not the server accepted it. */
+interface StatedOutcome extends Pick<
+  DisplayedOutcome,
+  'leftInService' | 'wasInService' | 'fixedDefects'
+> {
+  jobId: string;
+}
+
 /** What the users did and saw, oldest first. It is kept apart from the app's storage. */
 export class WorkRecord {
   readonly changes: SavedChange[] = [];
   readonly edits: ResultEdit[] = [];
   readonly signOffs: { jobId: string; phone: SimulatedPhone }[] = [];
+  readonly outcomes: StatedOutcome[] = [];
   readonly reassignedJobIds: string[] = [];
   readonly removedPhotoIds = new Set<string>();
   readonly sheetsBySignerName = new Map<string, SheetContent>();

@@ -1,6 +1,7 @@
 import type { ChecklistEntry } from '@/domain/checklist';
 import { canEditJob } from '@/domain/job-detail';
 import { isUnstarted } from '@/domain/job-view';
+import { SEVERITIES } from '@/domain/severity';
 import * as jobActions from '@/sync/job-actions';
 import { createTestPng } from '@dev/testing/images';
 
@@ -50,8 +51,10 @@ export function gradeItem(
 ) {
   const { record } = simulation;
   const note = simulation.createMarker('note');
+  const severity =
+    grade === 'fail' ? simulation.random.pickItem(SEVERITIES) : null;
 
-  jobActions.saveResult(phone.engine, jobId, itemId, { grade, note });
+  jobActions.saveResult(phone.engine, jobId, itemId, { grade, severity, note });
 
   const isClockCorrected = phone.isClockCorrected();
   const edit = { jobId, itemId, note, replacedNote, isClockCorrected };
@@ -64,7 +67,11 @@ export function gradeItem(
     marker: note,
     countApplications(server) {
       const result = findResult(server);
-      return result?.note === note && result.grade === grade ? 1 : 0;
+      return result?.note === note &&
+        result.grade === grade &&
+        result.severity === severity
+        ? 1
+        : 0;
     },
     isSuperseded: (server) =>
       record.isEditSuperseded(edit, findResult(server)?.note),

@@ -1,4 +1,4 @@
-// Every fault but a wrong clock ends by itself, within `pickFaultDurationMs`.
+// A fault that can stop a phone from syncing must end, after `pickFaultDurationMs`.
 import { logOut } from '@/api/generated';
 
 import type { SimulatedPhone } from '../simulated-phone';
@@ -9,7 +9,8 @@ export const FAULT_ACTIONS: Action[] = [
   { weight: 10, run: disturbRequests },
   { weight: 3, run: disconnectPhone },
   { weight: 1, run: restartApp },
-  { weight: 4, run: killAppDuringWrite },
+  { weight: 3, run: killAppDuringWrite },
+  { weight: 2, run: killAppAtJobWrites },
   { weight: 1, run: fillDisk },
   { weight: 2, run: changeClock },
   { weight: 1, run: expireToken },
@@ -49,6 +50,12 @@ function killAppDuringWrite(simulation: Simulation, phone: SimulatedPhone) {
   phone.writesUntilKill = writeCount;
   setTimeout(() => (phone.writesUntilKill = Infinity), durationMs);
   return `${phone.name} restarts the app if it exceeds ${writeCount} writes in ${durationMs} ms`;
+}
+
+/** Never ends, because a later change to a job would hide that a pull skipped it. */
+function killAppAtJobWrites(_simulation: Simulation, phone: SimulatedPhone) {
+  phone.jobWriteKillRate = 0.5;
+  return `${phone.name} restarts the app at half of its attempts to store a job`;
 }
 
 function fillDisk(simulation: Simulation, phone: SimulatedPhone) {

@@ -5,10 +5,12 @@ import * as jobActions from '@/sync/job-actions';
 import { signSheet, submitSheet } from '@/sync/sign-off-actions';
 import { createTestPng } from '@dev/testing/images';
 
+import { readOutcome } from '../../test-sheets';
 import { getDisplayedContent } from '../server-state';
 import type { SimulatedPhone } from '../simulated-phone';
 import type { Action, Simulation } from '../simulation';
 import { gradeItem, pickEditableJob } from './checklist';
+import { reviewOutcome } from './defects';
 
 export const SIGN_OFF_ACTIONS: Action[] = [
   { weight: 3, run: addContact },
@@ -85,16 +87,28 @@ function prepareSheet(
 ) {
   const { id: jobId, sheetId, technicianNotes, labourMinutes } = job;
   if (sheetId)
-    return { jobId, sheetId, entries, technicianNotes, labourMinutes };
+    return {
+      jobId,
+      sheetId,
+      entries,
+      technicianNotes,
+      labourMinutes,
+      outcome: readOutcome(phone.engine, jobId),
+    };
 
-  for (const entry of entries.filter(findSubmissionProblem))
-    simulation.logStep(gradeItem(simulation, phone, job, entry, 'pass'));
+  for (const entry of entries.filter(findSubmissionProblem)) {
+    const grade = entry.requiresPhotoOnFail
+      ? 'pass'
+      : simulation.random.pickItem(['pass', 'pass', 'fail']);
+    simulation.logStep(gradeItem(simulation, phone, job, entry, grade));
+  }
   return {
     jobId,
     sheetId,
     entries: findJobDetail(phone.session.database, jobId).entries,
     technicianNotes: simulation.createMarker('sheet'),
     labourMinutes: simulation.createSerialNumber(),
+    outcome: reviewOutcome(simulation, phone, job),
   };
 }
 
@@ -102,7 +116,7 @@ function prepareSheet(
 function recordSignOff(
   simulation: Simulation,
   phone: SimulatedPhone,
-  { jobId, sheetId, technicianNotes },
+  { jobId, sheetId, technicianNotes, outcome },
 ) {
   const { signOffs, reassignedJobIds } = simulation.record;
   const signOffCount = signOffs.push({ jobId, phone });
@@ -114,6 +128,7 @@ function recordSignOff(
       .some((later) => later.jobId === jobId && later.phone === phone);
 
   if (!sheetId) {
+    simulation.record.outcomes.push({ jobId, ...outcome });
     simulation.recordChange({
       type: 'submitJob',
       phone,
