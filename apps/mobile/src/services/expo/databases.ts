@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseService } from '../types';
+import { createFinalizingClient } from './finalizing-client';
 
 export const databases: DatabaseService = {
   async openDatabase(name) {
@@ -11,7 +12,7 @@ export const databases: DatabaseService = {
       'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;',
     );
     return {
-      database: drizzle(connection),
+      database: drizzle(createFinalizingClient(connection)),
       close: () => connection.closeAsync(),
     };
   },
