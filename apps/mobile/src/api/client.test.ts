@@ -53,3 +53,17 @@ test('a request times out when the server accepts it and never answers', async (
 
   await expect(request).rejects.toMatchObject({ name: 'AbortError' });
 });
+
+test('an aborted request rejects when its body never settles', async () => {
+  const controller = new AbortController();
+
+  const request = sendRequest({
+    signal: controller.signal,
+    async fetch() {
+      controller.abort();
+      return { status: 200, text: () => new Promise(() => undefined) };
+    },
+  });
+
+  await expect(request).rejects.toThrow('aborted');
+});

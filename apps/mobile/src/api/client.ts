@@ -52,11 +52,23 @@ async function fetchText(
     const response = await fetch(request, { signal: controller.signal });
     clearTimeout(timer);
     timer = setTimeout(abortRequest, TRANSFER_TIMEOUT_MS);
-    return { status: response.status, text: await response.text() };
+    const text = await readText(response, controller.signal);
+    return { status: response.status, text };
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);
   }
+}
+
+/** On Android, expo/fetch never settles `text()` of a response that is already aborted. */
+function readText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const rejectAsAborted = (): void =>
+      reject(new Error('request was aborted before its body was read'));
+    if (signal.aborted) rejectAsAborted();
+    signal.addEventListener('abort', rejectAsAborted);
+    response.text().then(resolve, reject);
+  });
 }
 
 /** Throws if `text` is not the API's error body, as from a proxy or a captive portal. */
