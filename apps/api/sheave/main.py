@@ -5,6 +5,7 @@ from fastapi import FastAPI
 from starlette.middleware.gzip import GZipMiddleware
 
 from sheave.body_limit import BodyLimitMiddleware
+from sheave.cache_control import NoStoreMiddleware
 from sheave.error_handlers import register_error_handlers
 from sheave.limits import MAX_REQUEST_BYTES
 from sheave.live_updates.session_loader import SessionLoader
@@ -51,6 +52,7 @@ def create_app(
     app.state.session_loader = SessionLoader(services.database)
     app.state.is_scheduler_enabled = is_scheduler_enabled
     register_error_handlers(app)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=5)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
     app.add_middleware(RequestLoggingMiddleware)
