@@ -30,6 +30,7 @@ export class TestDatabases implements DatabaseService {
 
 export class TestFiles implements FileStorage {
   readonly contents = new Map<string, Buffer>();
+  readonly deletedTemporaryUris: string[] = [];
   private isReadOnly = false;
 
   /** Makes every write throw, as on a full disk. */
@@ -58,6 +59,10 @@ export class TestFiles implements FileStorage {
 
   deleteFile(path: string) {
     this.contents.delete(path);
+  }
+
+  deleteTemporaryFile(uri: string) {
+    this.deletedTemporaryUris.push(uri);
   }
 
   deleteDirectory(directoryPath: string) {

@@ -32,6 +32,7 @@ export async function createFileStorage(): Promise<FileStorage> {
       return file.blob;
     },
     deleteFile,
+    deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
     deleteDirectory(directoryPath) {
       for (const path of files.keys()) {
         if (path.startsWith(`${directoryPath}/`)) deleteFile(path);

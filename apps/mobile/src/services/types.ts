@@ -2,6 +2,8 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import type { ComponentType, Ref } from 'react';
 import type { Svg } from 'react-native-svg';
 
+import type { ColorScheme } from '@/theme';
+
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
 
 export interface DatabaseConnection {
@@ -35,6 +37,8 @@ export interface FileStorage {
   getFileBlob: (path: string) => Blob;
   deleteFile: (path: string) => void;
   deleteDirectory: (path: string) => void;
+  /** Deletes a file that the camera or a picker left in the cache. Ignores any other. */
+  deleteTemporaryFile: (uri: string) => void;
 }
 
 export interface ResizedPhoto {
@@ -130,6 +134,8 @@ export interface AppServices {
   playHaptic: (kind: HapticKind) => void;
   /** Keeps the screen on until the returned function is called. */
   acquireWakeLock: () => () => void;
+  /** Themes what the system draws: its dialogs, menus and navigation bar. */
+  setNativeColorScheme: (scheme: ColorScheme | 'system') => void;
   databases: DatabaseService;
   credentials: CredentialStorage;
   preferences: PreferenceStorage;

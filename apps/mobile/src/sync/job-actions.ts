@@ -72,6 +72,7 @@ export async function addPhoto(
     sourceUri,
     MAX_PHOTO_EDGE_PIXELS,
   );
+  files.deleteTemporaryFile(sourceUri);
   const photo = {
     id: createId(),
     itemId,

@@ -29,6 +29,12 @@ beforeEach(async () => {
   ({ visit, phone, engine, jobId, itemId } = await createStartedPhone());
 });
 
+test('adding a photo deletes its full-size original', async () => {
+  await addPhoto(engine, jobId, itemId, PHOTO_URI);
+
+  expect(phone.services.files.deletedTemporaryUris).toEqual([PHOTO_URI]);
+});
+
 test('a photo that is sent eight times exists once', async () => {
   phone.network.injectFault('POST /photos', loseResponse, 7);
   await addPhoto(engine, jobId, itemId, PHOTO_URI);

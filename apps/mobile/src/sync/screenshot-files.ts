@@ -11,6 +11,7 @@ export async function storeScreenshotFile(
   sourceUri: string,
 ): Promise<string> {
   const { uri } = await images.resizePhoto(sourceUri, MAX_PHOTO_EDGE_PIXELS);
+  files.deleteTemporaryFile(sourceUri);
   const fileId = createId();
   await files.moveFile(uri, getScreenshotPath(userId, fileId));
   return fileId;

@@ -28,4 +28,9 @@ export const files: FileStorage = {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) directory.delete();
   },
+  deleteTemporaryFile(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
 };

@@ -58,6 +58,21 @@ describe('files', () => {
     expect(files.findFileUri('closed-job/photo.jpg')).toBeNull();
   });
 
+  test.each([
+    ['cache', false],
+    ['document', true],
+  ])(
+    'after deleteTemporaryFile, a file in the %s directory exists: %s',
+    (directoryName, expectedExists) => {
+      const file = new File(Paths[directoryName], 'original.jpg');
+      file.write('photo');
+
+      files.deleteTemporaryFile(file.uri);
+
+      expect(file.exists).toBe(expectedExists);
+    },
+  );
+
   test.each(['deleteFile', 'deleteDirectory'])(
     '%s accepts a missing path',
     (functionName) => {
