@@ -30,6 +30,7 @@ export function createTestPhone(apiUrl = API_URL) {
     getDeviceTimeMs: jest.fn(() => Date.now()),
     playHaptic: jest.fn(),
     acquireWakeLock: jest.fn(() => () => undefined),
+    setNativeColorScheme: jest.fn(),
     databases: new TestDatabases(),
     files: new TestFiles(),
     credentials: {

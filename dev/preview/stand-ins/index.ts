@@ -32,6 +32,7 @@ export async function createPreviewServices(): Promise<AppServices> {
     getDeviceTimeMs: () => Date.now(),
     playHaptic: () => undefined,
     acquireWakeLock: () => () => undefined,
+    setNativeColorScheme: () => undefined,
     databases,
     credentials: {
       readCredential: async () => localStorage.getItem('credential'),

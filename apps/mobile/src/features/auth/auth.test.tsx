@@ -17,6 +17,7 @@ import {
   launchSignedIn,
   openTab,
   pressButton,
+  pressRadio,
 } from '@tests/render-app';
 import { API_URL } from '@tests/test-phone';
 
@@ -231,4 +232,15 @@ describe('changing the password', () => {
       await screen.findByText('The two passwords are not the same.'),
     ).toBeVisible();
   });
+});
+
+test("choosing a theme applies it to the system's dialogs", async () => {
+  const { technician } = await createVisit(API_URL);
+  const { services } = await launchSignedIn(technician, '/more');
+
+  await pressRadio('Dark');
+
+  await waitFor(() =>
+    expect(services.setNativeColorScheme).toHaveBeenLastCalledWith('dark'),
+  );
 });

@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +12,7 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   useEffect(() => void hideSplashScreen(), []);
   return (
     <View style={styles.screen}>
+      <StatusBar style="light" />
       <EmptyState
         icon="warning"
         colorRole="danger"

@@ -53,7 +53,12 @@ export function RootLayout(): ReactNode {
 }
 
 function AppTheme({ children }: { children: ReactNode }): ReactNode {
+  const { setNativeColorScheme } = useServices();
   const preference = useThemePreference();
+  useEffect(() => {
+    setNativeColorScheme(preference);
+  }, [setNativeColorScheme, preference]);
+
   const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
   const scheme = preference === 'system' ? systemScheme : preference;
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { AppServices } from '../types';
+import { setNativeColorScheme } from './appearance';
 import { camera } from './camera';
 import { credentials } from './credentials';
 import { databases } from './databases';
@@ -25,6 +26,7 @@ export function createExpoServices(): AppServices {
     getDeviceTimeMs: Date.now,
     playHaptic,
     acquireWakeLock,
+    setNativeColorScheme,
     databases,
     credentials,
     preferences,
