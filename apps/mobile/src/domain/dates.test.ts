@@ -3,6 +3,8 @@ import {
   formatMinutes,
   getLocalDate,
   getTimestamp,
+  isSupportedTimeZone,
+  resolveTimeZone,
 } from './dates';
 
 test.each([
@@ -33,4 +35,17 @@ test.each([
   [125, '2 h 5 min'],
 ])('formatMinutes(%i) is %s', (minuteCount, expectedText) => {
   expect(formatMinutes(minuteCount)).toBe(expectedText);
+});
+
+test.each([
+  ['Europe/London', true],
+  ['Europe/Leeds', false],
+])('isSupportedTimeZone(%s) is %s', (timeZone, expected) => {
+  expect(isSupportedTimeZone(timeZone)).toBe(expected);
+});
+
+test('a zone that the phone lacks resolves to one that it can format in', () => {
+  const timeZone = resolveTimeZone('Europe/Leeds');
+
+  expect(isSupportedTimeZone(timeZone)).toBe(true);
 });

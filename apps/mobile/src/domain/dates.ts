@@ -16,6 +16,23 @@ export interface FirmCalendar {
   today: string;
 }
 
+/** The phone's zone database can be older than the server's. */
+export function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-GB', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns `timeZone`, or the phone's own zone if the phone cannot format in it. */
+export function resolveTimeZone(timeZone: string): string {
+  return isSupportedTimeZone(timeZone)
+    ? timeZone
+    : new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function getLocalDate(
   timestamp: string | number,
   timeZone: string,

@@ -6,13 +6,12 @@ import {
   type FirmResponse,
   type FirmUpdate,
 } from '@/api/generated';
+import { isSupportedTimeZone } from '@/domain/dates';
 import { useSession } from '@/features/session/context';
 import {
   useServerMutation,
   type ServerMutation,
 } from '@/features/session/use-server-mutation';
-
-import { isSupportedTimeZone } from './time-zones';
 
 /** Fetched once a session, because it tests each of several hundred zones. */
 export function useTimeZones(): UseQueryResult<string[]> {

@@ -1,15 +1,4 @@
-import {
-  formatTimeZone,
-  isSupportedTimeZone,
-  searchTimeZones,
-} from './time-zones';
-
-test.each([
-  ['Europe/London', true],
-  ['Europe/Leeds', false],
-])('isSupportedTimeZone(%s) is %s', (timeZone, expected) => {
-  expect(isSupportedTimeZone(timeZone)).toBe(expected);
-});
+import { formatTimeZone, searchTimeZones } from './time-zones';
 
 test('formatTimeZone puts the city first', () => {
   expect(formatTimeZone('America/Argentina/Buenos_Aires')).toBe(

@@ -1,15 +1,5 @@
 import { createSearchMatcher, normalizeSearchText } from '@/domain/text';
 
-/** The phone's zone database can be older than the server's. */
-export function isSupportedTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en-GB', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 /** Returns "New York, America" for `America/New_York`. */
 export function formatTimeZone(timeZone: string): string {
   return timeZone.replace(/_/g, ' ').split('/').reverse().join(', ');

@@ -25,7 +25,8 @@ import { reconcileCreation } from '@/api/retried-creation';
 import type { QueryState } from '@/components/query-content';
 import { formatDate, getLocalDate } from '@/domain/dates';
 import type { JobSummary } from '@/domain/job-view';
-import { useFirm, useSession } from '@/features/session/context';
+import { useCalendar } from '@/features/session/clock';
+import { useSession } from '@/features/session/context';
 import {
   useServerMutation,
   type ServerMutation,
@@ -174,7 +175,7 @@ export function useDeleteJob({
 export function useCloseJob(
   id: string,
 ): ServerMutation<ClosedJobResponse, JobClosure> {
-  const { timeZone } = useFirm();
+  const { timeZone } = useCalendar();
   return useServerMutation({
     send: (client, body) => closeJob({ client, path: { id }, body }),
     getSuccessMessage: ({ jobNumber, nextJob }) =>

@@ -7,7 +7,11 @@ import {
   type ReactNode,
 } from 'react';
 
-import { getLocalDate, type FirmCalendar } from '@/domain/dates';
+import {
+  getLocalDate,
+  resolveTimeZone,
+  type FirmCalendar,
+} from '@/domain/dates';
 import { useForegroundEffect } from '@/hooks/use-foreground-effect';
 
 import { useFirm, useSession } from './context';
@@ -36,7 +40,11 @@ export function CalendarProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const { timeZone } = useFirm();
+  const firm = useFirm();
+  const timeZone = useMemo(
+    () => resolveTimeZone(firm.timeZone),
+    [firm.timeZone],
+  );
   const today = getLocalDate(useNowMs(), timeZone);
   const calendar = useMemo(() => ({ timeZone, today }), [timeZone, today]);
   return <CalendarContext value={calendar}>{children}</CalendarContext>;
