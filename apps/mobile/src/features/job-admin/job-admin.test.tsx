@@ -173,6 +173,15 @@ describe('the job list', () => {
     await expectJobNumbers([1003, 1002]);
   });
 
+  test('ends the selection on Back, and stays open', async () => {
+    await launchSignedIn(visit.admin, '/admin/jobs');
+    await pressButton('Select');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Select' })).toBeVisible();
+  });
+
   test('clears the selection when a filter changes', async () => {
     await launchSignedIn(visit.admin, '/admin/jobs');
     await pressButton('Select');

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactNode } from 'react';
 
 import type { AttentionReason } from '@/api/generated';
@@ -50,6 +51,10 @@ export function JobListScreen({
   const jobQuery = buildJobQuery(filters, debouncedSearch, attention);
   const jobs = useJobs(jobQuery);
   const selection = useJobSelection(jobQuery, variant.actions);
+  // Going back ends a selection before it leaves the list.
+  usePreventRemove(selection.isActive && !bulkAction, () =>
+    selection.setActive(false),
+  );
   const firstJob = jobs.data?.pages[0]?.items[0];
   const isClosedList = filters.status === 'closed';
   const isFiltered =
