@@ -59,31 +59,33 @@ export function SignaturePad({
     });
 
   return (
-    <GestureDetector gesture={drawGesture}>
-      <View
-        accessible
-        role="img"
-        aria-label="Signature pad"
-        collapsable={false}
-        onLayout={(event) =>
-          setScale(event.nativeEvent.layout.width / PAD_WIDTH)
-        }
-        style={[styles.pad, { borderColor: palette.outline }]}
-      >
-        <View style={styles.baseline} />
-        <Svg
-          ref={svgRef}
-          width="100%"
-          height="100%"
-          viewBox={`0 0 ${PAD_WIDTH} ${PAD_HEIGHT}`}
-          style={styles.drawing}
+    <View style={styles.frame}>
+      <GestureDetector gesture={drawGesture}>
+        <View
+          accessible
+          role="img"
+          aria-label="Signature pad"
+          collapsable={false}
+          onLayout={(event) =>
+            setScale(event.nativeEvent.layout.width / PAD_WIDTH)
+          }
+          style={[styles.pad, { borderColor: palette.outline }]}
         >
-          {strokes.map((stroke, index) => (
-            <StrokePath key={index} stroke={stroke} />
-          ))}
-        </Svg>
-      </View>
-    </GestureDetector>
+          <View style={styles.baseline} />
+          <Svg
+            ref={svgRef}
+            width="100%"
+            height="100%"
+            viewBox={`0 0 ${PAD_WIDTH} ${PAD_HEIGHT}`}
+            style={styles.drawing}
+          >
+            {strokes.map((stroke, index) => (
+              <StrokePath key={index} stroke={stroke} />
+            ))}
+          </Svg>
+        </View>
+      </GestureDetector>
+    </View>
   );
 }
 
@@ -101,11 +103,10 @@ function StrokePath({ stroke }: { stroke: Stroke }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Yoga applies `aspectRatio` before `maxWidth`, so they are on separate views.
+  frame: { width: '100%', maxWidth: 520, alignSelf: 'center' },
   pad: {
-    width: '100%',
-    maxWidth: 520,
     aspectRatio: PAD_WIDTH / PAD_HEIGHT,
-    alignSelf: 'center',
     borderWidth: StyleSheet.hairlineWidth,
     borderRadius: radii.card,
     backgroundColor: fixedColors.paper,
