@@ -1,4 +1,5 @@
 import type { ImageSource } from 'expo-image';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -11,6 +12,9 @@ import {
 } from '@/components/ui';
 
 import { ZoomableView } from './zoomable-view';
+
+// From iOS 26, a swipe anywhere goes back, which would conflict with panning the image.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 interface ImageViewerProps {
   title: string;
@@ -26,6 +30,7 @@ export function ImageViewer({
 }: ImageViewerProps): ReactNode {
   return (
     <DarkScheme>
+      <Stack.Screen options={SCREEN_OPTIONS} />
       <Screen footer={footer}>
         <Header title={title} />
         <ZoomableView>
