@@ -20,13 +20,20 @@ import {
 const API_PORT = 8000;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
+// Adapters of containers, virtual machines and VPNs, which a phone cannot reach.
+const VIRTUAL_INTERFACE_PATTERN =
+  /^(br-|bridge|docker|veth|virbr|vmnet|vboxnet|utun|tun|tap|wg|tailscale)/;
 
 /** Returns the address at which a phone on the same network reaches this machine. */
 function getLanAddress(): string {
-  const addresses = Object.values(networkInterfaces()).flat();
+  const addresses = Object.entries(networkInterfaces())
+    .filter(([name]) => !VIRTUAL_INTERFACE_PATTERN.test(name))
+    .flatMap(([, entries]) => entries ?? []);
   return (
-    addresses.find((entry) => entry?.family === 'IPv4' && !entry.internal)
-      ?.address ?? '127.0.0.1'
+    process.env.REACT_NATIVE_PACKAGER_HOSTNAME ??
+    addresses.find((entry) => entry.family === 'IPv4' && !entry.internal)
+      ?.address ??
+    '127.0.0.1'
   );
 }
 
@@ -41,7 +48,12 @@ function startExpo(
     [require.resolve('expo/bin/cli'), 'start', '--port', String(port)],
     {
       cwd: path.join(ROOT_DIRECTORY, projectPath),
-      env: { ...process.env, EXPO_PUBLIC_API_URL: apiUrl },
+      env: {
+        ...process.env,
+        EXPO_PUBLIC_API_URL: apiUrl,
+        // Makes the QR code name the same host as the API's address.
+        REACT_NATIVE_PACKAGER_HOSTNAME: getLanAddress(),
+      },
       stdio,
     },
   );
