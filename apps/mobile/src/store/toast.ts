@@ -5,9 +5,25 @@ export interface Toast {
   role: 'success' | 'danger';
 }
 
-export const useToastStore = create<{ toast: Toast | null }>(() => ({
+interface ToastState {
+  toast: Toast | null;
+  footers: { height: number }[];
+}
+
+export const useToastStore = create<ToastState>(() => ({
   toast: null,
+  footers: [],
 }));
+
+/** Keeps toasts above a footer of `height` until the returned function is called. */
+export function registerFooter(height: number): () => void {
+  const footer = { height };
+  useToastStore.setState(({ footers }) => ({ footers: [...footers, footer] }));
+  return () =>
+    useToastStore.setState(({ footers }) => ({
+      footers: footers.filter((other) => other !== footer),
+    }));
+}
 
 export function showSuccessToast(message: string): void {
   useToastStore.setState({ toast: { message, role: 'success' } });

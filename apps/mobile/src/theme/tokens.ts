@@ -19,7 +19,13 @@ export const radii = {
   round: 999,
 };
 
-export const minHeights = { target: 44, field: 48, button: 52, row: 60 };
+export const minHeights = {
+  target: 44,
+  field: 48,
+  button: 52,
+  row: 60,
+  tabBar: 58,
+};
 
 export const durationsMs = { press: 90, state: 140, content: 200 };
 

@@ -18,8 +18,8 @@ export function RequestError({
   if (!error && !validationError) return null;
   const title = validationError ?? getErrorMessage(error);
   return validationError || error instanceof ApiError ? (
-    <Banner icon="alert-circle" colorRole="danger" title={title} />
+    <Banner isAlert icon="alert-circle" colorRole="danger" title={title} />
   ) : (
-    <Banner icon="cloud-offline" colorRole="warning" title={title} />
+    <Banner isAlert icon="cloud-offline" colorRole="warning" title={title} />
   );
 }

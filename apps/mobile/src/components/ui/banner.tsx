@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { minHeights, radii, space, useTint, type ColorRole } from '@/theme';
 
+import { useAnnouncement } from './announcements';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -12,6 +13,8 @@ interface BannerProps {
   detail?: string | null;
   icon: IconName;
   colorRole: ColorRole;
+  /** The banner is the result of the user's action, so a screen reader speaks it. */
+  isAlert?: boolean;
   onPress?: () => void;
 }
 
@@ -20,8 +23,10 @@ export function Banner({
   detail,
   icon,
   colorRole,
+  isAlert,
   onPress,
 }: BannerProps): ReactNode {
+  useAnnouncement(isAlert ? title : null);
   const style = [styles.banner, { backgroundColor: useTint(colorRole) }];
   const content = (
     <>
@@ -40,7 +45,7 @@ export function Banner({
   );
   if (!onPress)
     return (
-      <View aria-live="polite" style={style}>
+      <View aria-live={isAlert ? 'off' : 'polite'} style={style}>
         {content}
       </View>
     );

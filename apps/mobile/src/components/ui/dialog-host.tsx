@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { dismissDialog, useDialogStore } from '@/store/dialog';
 import { fixedColors, radii, space } from '@/theme';
@@ -11,6 +11,11 @@ import { Text } from './text';
 /** Shows the dialog that `requestConfirmation` opens. */
 export function DialogHost(): ReactNode {
   const dialog = useDialogStore((state) => state.dialog);
+  // An open keyboard would cover the dialog's buttons.
+  useEffect(() => {
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
+
   if (!dialog) return null;
   return (
     <Modal
@@ -20,7 +25,7 @@ export function DialogHost(): ReactNode {
       animationType="fade"
       onRequestClose={dismissDialog}
     >
-      <View style={styles.backdrop}>
+      <View style={styles.backdrop} onAccessibilityEscape={dismissDialog}>
         <Card
           role="alertdialog"
           aria-label={dialog.title}

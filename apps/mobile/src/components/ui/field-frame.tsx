@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from './announcements';
 import { Text } from './text';
 
 export interface FieldFrameProps {
@@ -19,6 +20,7 @@ export function FieldFrame({
   error,
   children,
 }: FieldFrameProps & { children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       {!isLabelHidden && (

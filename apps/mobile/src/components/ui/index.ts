@@ -1,3 +1,4 @@
+export * from './announcements';
 export * from './badge';
 export * from './banner';
 export * from './button';

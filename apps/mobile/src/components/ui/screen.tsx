@@ -1,6 +1,8 @@
+import { useIsFocused } from 'expo-router';
 import {
   createContext,
   use,
+  useEffect,
   useState,
   type ComponentProps,
   type ReactNode,
@@ -12,6 +14,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { registerFooter } from '@/store/toast';
 import { contentColumn, space, usePalette } from '@/theme';
 
 import { Divider } from './card';
@@ -30,7 +33,13 @@ interface ScreenProps {
 export function Screen({ children, footer, isTab }: ScreenProps): ReactNode {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const isFocused = useIsFocused();
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
+  useEffect(() => {
+    if (isFocused) return registerFooter(footerHeight);
+  }, [isFocused, footerHeight]);
+
   const canvasStyle = { backgroundColor: palette.canvas };
   const insetStyle = {
     paddingTop: insets.top,
@@ -49,7 +58,9 @@ export function Screen({ children, footer, isTab }: ScreenProps): ReactNode {
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           style={canvasStyle}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) =>
+            setMeasuredHeight(event.nativeEvent.layout.height)
+          }
         >
           <Divider />
           <View style={[contentColumn, styles.footer]}>{footer}</View>

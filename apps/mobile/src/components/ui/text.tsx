@@ -27,6 +27,10 @@ export function Text({
   const palette = usePalette();
   return (
     <NativeText
+      // Unlike View, the native Text ignores `aria-live`.
+      accessibilityLiveRegion={
+        props['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       style={[
         textStyles[variant],
         { color: palette[color], textAlign: align, flexShrink: 1 },

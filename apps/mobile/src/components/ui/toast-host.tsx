@@ -1,23 +1,38 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { hideToast, useToastStore } from '@/store/toast';
-import { radii, space, usePalette } from '@/theme';
+import { hideToast, useToastStore, type Toast } from '@/store/toast';
+import {
+  ColorSchemeContext,
+  contentColumn,
+  durationsMs,
+  minHeights,
+  radii,
+  space,
+  useActiveScheme,
+  usePalette,
+} from '@/theme';
 
 import { Icon } from './icon';
 import { Text } from './text';
 
 const TOAST_STYLES = {
-  success: { icon: 'checkmark-circle', color: 'onSuccess', durationMs: 2500 },
-  danger: { icon: 'alert-circle', color: 'onDanger', durationMs: 6000 },
+  success: { icon: 'checkmark-circle', durationMs: 2500 },
+  danger: { icon: 'alert-circle', durationMs: 6000 },
 } as const;
 
-/** Shows the current toast at the top, where the keyboard cannot cover it. */
+/** Shows the current toast above the tab bar, the screen's footer and the keyboard. */
 export function ToastHost(): ReactNode {
   const toast = useToastStore((state) => state.toast);
-  const palette = usePalette();
+  const barHeight = useToastStore((state) =>
+    Math.max(minHeights.tabBar, ...state.footers.map(({ height }) => height)),
+  );
   const insets = useSafeAreaInsets();
+  // The opposite scheme sets the toast apart from the cards and buttons around it.
+  const scheme = useActiveScheme() === 'dark' ? 'light' : 'dark';
 
   useEffect(() => {
     if (!toast) return;
@@ -27,37 +42,47 @@ export function ToastHost(): ReactNode {
   }, [toast]);
 
   if (!toast) return null;
-  const { icon, color } = TOAST_STYLES[toast.role];
   return (
-    <View style={[styles.container, { top: insets.top + space.xs }]}>
-      <View
-        role="status"
-        style={[styles.toast, { backgroundColor: palette[toast.role] }]}
-      >
-        <Icon name={icon} color={color} />
-        <Text variant="bodyStrong" color={color}>
-          {toast.message}
-        </Text>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[
+        styles.container,
+        { bottom: insets.bottom + barHeight + space.md },
+      ]}
+    >
+      <View style={contentColumn}>
+        <ColorSchemeContext value={scheme}>
+          <ToastCard toast={toast} />
+        </ColorSchemeContext>
       </View>
-    </View>
+    </KeyboardStickyView>
+  );
+}
+
+function ToastCard({ toast }: { toast: Toast }): ReactNode {
+  const palette = usePalette();
+  return (
+    <Animated.View
+      role="status"
+      entering={FadeIn.duration(durationsMs.state)}
+      style={[styles.card, { backgroundColor: palette.control }]}
+    >
+      <Icon name={TOAST_STYLES[toast.role].icon} size={22} color={toast.role} />
+      <Text variant="bodyStrong">{toast.message}</Text>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    position: 'absolute',
-    left: space.lg,
-    right: space.lg,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  toast: {
-    maxWidth: '100%',
+  container: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  card: {
+    minHeight: minHeights.field,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radii.card,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.3)',
   },
 });

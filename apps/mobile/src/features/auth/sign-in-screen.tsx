@@ -59,6 +59,7 @@ export function SignInScreen(): ReactNode {
             colorRole="warning"
             title={notice.message}
             detail="Any unsent work is kept on this phone."
+            isAlert
           />
         )}
         <FormEmailField

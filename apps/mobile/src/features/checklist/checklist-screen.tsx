@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
+  FooterAlert,
   Header,
   KeyboardScrollView,
   Screen,
-  Text,
 } from '@/components/ui';
 import { findSubmissionProblem } from '@/domain/checklist';
 import { includesDefect } from '@/domain/defects';
@@ -78,10 +78,9 @@ export function ChecklistScreen({ detail }: { detail: JobDetail }): ReactNode {
     return (
       <>
         {shouldShowProblems && firstBlockingEntry && (
-          <Text variant="captionStrong" color="danger" align="center">
-            Finish {formatCount(blockingEntries.length, 'item')} before you
-            submit.
-          </Text>
+          <FooterAlert
+            message={`Finish ${formatCount(blockingEntries.length, 'item')} before you submit.`}
+          />
         )}
         {nextEntry ? (
           <Button

@@ -17,6 +17,7 @@ export function LookupFailureBanner({
           colorRole="danger"
           title="Lift not in your firm's registry."
           detail="The label may be old, or belong to another firm."
+          isAlert
         />
       );
     case 'unchecked':
@@ -26,6 +27,7 @@ export function LookupFailureBanner({
           colorRole="warning"
           title="This code can't be checked yet."
           detail="It is not on this phone. Try again when you have a signal."
+          isAlert
         />
       );
     default:

@@ -4,9 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui';
 import { useIsAdmin } from '@/features/session/context';
-import { textStyles, usePalette } from '@/theme';
-
-const TAB_BAR_HEIGHT = 58;
+import { minHeights, textStyles, usePalette } from '@/theme';
 
 function getTabOptions(
   title: string,
@@ -37,7 +35,7 @@ export function TabsLayout(): ReactNode {
         // The navigator's own weight would make Android fall back to Roboto.
         tabBarLabelStyle: { ...textStyles.badge, fontWeight: 'normal' },
         tabBarStyle: {
-          height: TAB_BAR_HEIGHT + insets.bottom,
+          height: minHeights.tabBar + insets.bottom,
           backgroundColor: palette.canvas,
           borderTopColor: palette.divider,
           elevation: 0,

@@ -7,6 +7,7 @@ import { MissingRecordScreen } from '@/components/query-content';
 import {
   Button,
   ButtonRow,
+  FooterAlert,
   Header,
   IconTile,
   Row,
@@ -113,14 +114,7 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
       footer={
         <>
           {hasTriedBlank && isBlank && (
-            <Text
-              role="alert"
-              variant="captionStrong"
-              color="danger"
-              align="center"
-            >
-              Sign in the white box first.
-            </Text>
+            <FooterAlert message="Sign in the white box first." />
           )}
           <ButtonRow>
             <Button
