@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -30,6 +31,29 @@ from sheave.services import Services
 RecordT = TypeVar("RecordT", bound=FirmRecord)
 ArchivableT = TypeVar("ArchivableT", bound=ArchivableRecord)
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
+
+# `FirmContext.fetch_all` supplies its value. Without one, a statement cannot run.
+FIRM_ID_PARAMETER = sa.bindparam("context_firm_id", type_=sa.Uuid())
+
+
+@cache
+def get_schema_columns(
+    model: type[FirmRecord], schema: type[BaseModel]
+) -> list[sa.ColumnElement[Any]]:
+    """Return the columns of `model` that are also fields of `schema`."""
+    table = sa.inspect(model, raiseerr=True).local_table
+    return [column for column in table.columns if column.name in schema.model_fields]
+
+
+def select_firm_columns(
+    model: type[FirmRecord], schema: type[BaseModel]
+) -> sa.Select[Any]:
+    """Like `FirmContext.select_columns`, for a statement that requests share.
+
+    Building a statement costs about as much as running it.
+    """
+    columns = get_schema_columns(model, schema)
+    return sa.select(*columns).where(col(model.firm_id) == FIRM_ID_PARAMETER)
 
 
 @dataclass
@@ -60,18 +84,17 @@ class FirmContext:
     def select_columns(
         self, model: type[FirmRecord], schema: type[BaseModel]
     ) -> sa.Select[Any]:
-        """Select the columns of `model` that are also fields of `schema`."""
-        table = sa.inspect(model, raiseerr=True).local_table
-        field_names = schema.model_fields
-        columns = [column for column in table.columns if column.name in field_names]
+        columns = get_schema_columns(model, schema)
         return sa.select(*columns).where(self.match_firm(model))
 
     async def fetch_all(
-        self, schema: type[SchemaT], statement: sa.Select[Any]
+        self, schema: type[SchemaT], statement: sa.Select[Any], **parameters: object
     ) -> list[SchemaT]:
         """Map column rows to `schema`, which is faster than loading ORM objects."""
         connection = await self.session.connection()
-        rows = await connection.execute(statement)
+        rows = await connection.execute(
+            statement, {**parameters, FIRM_ID_PARAMETER.key: self.firm_id}
+        )
         column_names = list(rows.keys())
         return [
             schema.model_validate(dict(zip(column_names, row, strict=True)))

@@ -23,7 +23,7 @@ from sheave.jobs.attention import (
     AttentionReason,
     match_attention_reason,
 )
-from sheave.lifts.compliance import ComplianceStatus, build_compliance_expression
+from sheave.lifts.compliance import ComplianceStatus, match_compliance_status
 from sheave.lifts.flags import LiftFlag, match_lift_flag
 from sheave.models import (
     Building,
@@ -57,9 +57,10 @@ async def get_dashboard(context: FirmContext) -> DashboardResponse:
 
 
 async def get_compliance_counts(context: FirmContext) -> ComplianceCounts:
-    compliance_status = build_compliance_expression(context.today)
     columns = [
-        func.count().filter(compliance_status == status.value).label(status.value)
+        func.count()
+        .filter(match_compliance_status(status, context.today))
+        .label(status.value)
         for status in ComplianceStatus
     ]
     statement = sa.select(*columns).where(

@@ -18,7 +18,7 @@ from sheave.job_conditions import match_unclosed_jobs
 from sheave.models import Building, Defect, DefectFinding, Job, Lift, User
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import fetch_one, match_unarchived
-from sheave.text_search import match_words
+from sheave.text_search import match_lift_word, match_word
 
 
 def match_open_defects() -> sa.ColumnElement[bool]:
@@ -56,15 +56,12 @@ def select_defect_summaries(context: FirmContext) -> sa.Select[Any]:
 async def list_defects(
     context: FirmContext, query: DefectQuery
 ) -> Page[DefectListItem]:
-    statement = select_defect_summaries(context).where(
-        match_words(
-            query.search,
-            col(Defect.item_text),
-            col(Defect.note),
-            col(Lift.name),
-            col(Building.name),
+    statement = select_defect_summaries(context)
+    for word in query.search.split():
+        statement = statement.where(
+            match_lift_word(context, word, col(Defect.lift_id))
+            | match_word(word, col(Defect.item_text), col(Defect.note))
         )
-    )
     if query.status == "open":
         severity_rank = sa.case(SEVERITY_RANKS, value=col(Defect.severity))
         statement = statement.where(match_open_defects()).order_by(

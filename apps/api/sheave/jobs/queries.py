@@ -1,3 +1,4 @@
+from functools import cache
 from typing import Any
 from uuid import UUID
 
@@ -6,10 +7,14 @@ from sqlmodel import col
 
 from sheave.auth.sessions import Principal
 from sheave.checklists.queries import get_job_template
-from sheave.firm_context import FirmContext
+from sheave.firm_context import FirmContext, select_firm_columns
 from sheave.job_conditions import match_scheduled_dates
 from sheave.jobs.access import get_readable_job
-from sheave.jobs.attention import ATTENTION_TIMESTAMPS, match_attention_reason
+from sheave.jobs.attention import (
+    ATTENTION_TIMESTAMPS,
+    AttentionReason,
+    match_attention_reason,
+)
 from sheave.jobs.child_records import attach_child_records
 from sheave.jobs.schemas import (
     JobDetailResponse,
@@ -18,36 +23,33 @@ from sheave.jobs.schemas import (
     JobResponse,
     JobSummary,
 )
+from sheave.jobs.search import match_job_search
 from sheave.models import Building, Job, JobStatus, Lift, SignRequest, User
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import match_unarchived
-from sheave.text_search import match_words
 
-
-def select_job_summaries(context: FirmContext) -> sa.Select[Any]:
-    return (
-        context.select_columns(Job, JobSummary)
-        .add_columns(
-            col(Lift.name).label("lift_name"),
-            col(Lift.building_id),
-            col(Building.name).label("building_name"),
-            col(Building.address_text),
-            col(User.display_name).label("assignee_name"),
-        )
-        .select_from(Job)
-        .join(Lift, col(Lift.id) == Job.lift_id)
-        .join(Building, col(Building.id) == Lift.building_id)
-        .outerjoin(User, col(User.id) == Job.assignee_uid)
+JOB_SUMMARY_QUERY = (
+    select_firm_columns(Job, JobSummary)
+    .add_columns(
+        col(Lift.name).label("lift_name"),
+        col(Lift.building_id),
+        col(Building.name).label("building_name"),
+        col(Building.address_text),
+        col(User.display_name).label("assignee_name"),
     )
+    .select_from(Job)
+    .join(Lift, col(Lift.id) == Job.lift_id)
+    .join(Building, col(Building.id) == Lift.building_id)
+    .outerjoin(User, col(User.id) == Job.assignee_uid)
+)
 
 
-async def list_jobs(
-    context: FirmContext, principal: Principal, query: JobQuery
-) -> Page[JobListItem]:
-    job_label = sa.literal("#") + sa.cast(col(Job.job_number), sa.String)
-    statement = (
-        select_job_summaries(context)
-        .add_columns(
+@cache
+def select_job_list(
+    statuses: frozenset[JobStatus], attention: AttentionReason | None
+) -> sa.Select[Any]:
+    return (
+        JOB_SUMMARY_QUERY.add_columns(
             col(User.active).label("assignee_active"),
             col(SignRequest.state).label("sign_request_state"),
             col(SignRequest.mail_state).label("sign_request_mail_state"),
@@ -56,19 +58,36 @@ async def list_jobs(
             SignRequest,
             sa.and_(col(SignRequest.job_id) == Job.id, col(SignRequest.is_current)),
         )
-        .where(
-            match_unarchived(Job),
-            match_words(query.search, col(Lift.name), col(Building.name), job_label),
-            match_scheduled_dates(context, query.date_from, query.date_to),
-        )
-        .order_by(*get_sort_keys(query))
+        .where(match_unarchived(Job), col(Job.status).in_(statuses))
+        .order_by(*get_sort_keys(statuses, attention))
     )
+
+
+def get_sort_keys(
+    statuses: frozenset[JobStatus], attention: AttentionReason | None
+) -> list[sa.ColumnElement[Any]]:
+    if statuses == {JobStatus.CLOSED}:
+        return [col(Job.closed_at).desc(), col(Job.job_number).desc()]
+    timestamp = col(Job.scheduled_at)
+    if attention is not None:
+        timestamp = ATTENTION_TIMESTAMPS[attention]
+    return [timestamp.nulls_last(), col(Job.job_number).asc()]
+
+
+async def list_jobs(
+    context: FirmContext, principal: Principal, query: JobQuery
+) -> Page[JobListItem]:
+    statement = select_job_list(frozenset(query.status or JobStatus), query.attention)
+    if query.search:
+        statement = statement.where(await match_job_search(context, query.search))
+    if query.date_from or query.date_to:
+        statement = statement.where(
+            match_scheduled_dates(context, query.date_from, query.date_to)
+        )
     if query.assignee == "me" or not principal.is_admin:
         statement = statement.where(col(Job.assignee_uid) == principal.user_id)
     if isinstance(query.assignee, UUID):
         statement = statement.where(col(Job.assignee_uid) == query.assignee)
-    if query.status:
-        statement = statement.where(col(Job.status).in_(query.status))
     if query.lift_id is not None:
         statement = statement.where(col(Job.lift_id) == query.lift_id)
     if query.plan_id is not None:
@@ -78,18 +97,9 @@ async def list_jobs(
     return await fetch_page(context, JobListItem, statement, query)
 
 
-def get_sort_keys(query: JobQuery) -> list[sa.ColumnElement[Any]]:
-    if query.status == [JobStatus.CLOSED]:
-        return [col(Job.closed_at).desc(), col(Job.job_number).desc()]
-    timestamp = col(Job.scheduled_at)
-    if query.attention is not None:
-        timestamp = ATTENTION_TIMESTAMPS[query.attention]
-    return [timestamp.nulls_last(), col(Job.job_number).asc()]
-
-
 async def get_job(context: FirmContext, job_id: UUID) -> JobResponse:
     """Load a job whose access the caller has already checked."""
-    statement = select_job_summaries(context).where(col(Job.id) == job_id)
+    statement = JOB_SUMMARY_QUERY.where(col(Job.id) == job_id)
     summaries = await context.fetch_all(JobSummary, statement)
     [job] = await attach_child_records(context, summaries)
     return job

@@ -1,3 +1,5 @@
+from datetime import date
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
@@ -5,8 +7,8 @@ import sqlalchemy as sa
 from sqlmodel import col
 
 from sheave.codes import normalize_code
-from sheave.firm_context import FirmContext
-from sheave.lifts.compliance import build_compliance_expression
+from sheave.firm_context import FIRM_ID_PARAMETER, FirmContext, select_firm_columns
+from sheave.lifts.compliance import build_compliance_expression, match_compliance_status
 from sheave.lifts.flags import match_lift_flag
 from sheave.lifts.schemas import LiftQuery, LiftResponse
 from sheave.models import Building, Lift
@@ -15,28 +17,38 @@ from sheave.record_queries import fetch_one, match_unarchived
 from sheave.text_search import match_words
 
 
-def select_lifts(context: FirmContext) -> sa.Select[Any]:
-    compliance_status = build_compliance_expression(context.today)
+# Firms in different time zones span at most three dates.
+@lru_cache(maxsize=3)
+def select_lifts(today: date) -> sa.Select[Any]:
     return (
-        context.select_columns(Lift, LiftResponse)
-        .add_columns(compliance_status.label("compliance_status"))
+        select_firm_columns(Lift, LiftResponse)
+        .add_columns(build_compliance_expression(today).label("compliance_status"))
         .where(match_unarchived(Lift))
     )
 
 
-async def list_lifts(context: FirmContext, query: LiftQuery) -> Page[LiftResponse]:
-    statement = (
-        select_lifts(context)
+@lru_cache(maxsize=3)
+def select_lift_list(today: date) -> sa.Select[Any]:
+    return (
+        select_lifts(today)
         .join(Building, col(Building.id) == Lift.building_id)
-        .where(context.match_firm(Building))
-        .where(match_words(query.search, col(Lift.name), col(Building.name)))
+        .where(col(Building.firm_id) == FIRM_ID_PARAMETER)
         .order_by(col(Building.name), col(Building.id), col(Lift.name), col(Lift.id))
     )
+
+
+async def list_lifts(context: FirmContext, query: LiftQuery) -> Page[LiftResponse]:
+    statement = select_lift_list(context.today)
+    if query.search:
+        statement = statement.where(
+            match_words(query.search, col(Lift.name), col(Building.name))
+        )
     if query.building_id is not None:
         statement = statement.where(col(Lift.building_id) == query.building_id)
     if query.compliance_status is not None:
-        compliance_status = build_compliance_expression(context.today)
-        statement = statement.where(compliance_status == query.compliance_status.value)
+        statement = statement.where(
+            match_compliance_status(query.compliance_status, context.today)
+        )
     if query.flag is not None:
         statement = statement.where(match_lift_flag(query.flag, context.today))
     return await fetch_page(context, LiftResponse, statement, query)
@@ -57,5 +69,5 @@ async def get_lift_by_code(context: FirmContext, code: str) -> LiftResponse:
 async def get_matching_lift(
     context: FirmContext, condition: sa.ColumnElement[bool]
 ) -> LiftResponse:
-    statement = select_lifts(context).where(condition)
+    statement = select_lifts(context.today).where(condition)
     return await fetch_one(context, Lift, LiftResponse, statement)

@@ -20,7 +20,7 @@ from sheave.models import (
 from sheave.pagination import Page, fetch_page
 from sheave.plans.schemas import PlanQuery, PlanSummary
 from sheave.record_queries import fetch_one, match_unarchived
-from sheave.text_search import match_words
+from sheave.text_search import match_user_word, match_word
 
 
 def select_plans(context: FirmContext) -> sa.Select[Any]:
@@ -30,13 +30,20 @@ def select_plans(context: FirmContext) -> sa.Select[Any]:
     last_closed_at = (
         select(func.max(Job.closed_at)).where(is_plan_job).correlate(MaintenancePlan)
     )
+    # As two more joins, this would take PostgreSQL longer to plan than to run.
+    template_name = (
+        select(TemplateVersion.name)
+        .join(ChecklistTemplate, match_current_version())
+        .where(col(ChecklistTemplate.id) == MaintenancePlan.template_id)
+        .correlate(MaintenancePlan)
+    )
     return (
         context.select_columns(MaintenancePlan, PlanSummary)
         .add_columns(
             col(Lift.name).label("lift_name"),
             col(Lift.building_id),
             col(Building.name).label("building_name"),
-            col(TemplateVersion.name).label("template_name"),
+            template_name.label("template_name"),
             col(User.display_name).label("assignee_name"),
             col(User.active).label("assignee_active"),
             col(Job.id).label("current_job_id"),
@@ -47,27 +54,32 @@ def select_plans(context: FirmContext) -> sa.Select[Any]:
         .select_from(MaintenancePlan)
         .join(Lift, col(Lift.id) == MaintenancePlan.lift_id)
         .join(Building, col(Building.id) == Lift.building_id)
-        .join(
-            ChecklistTemplate, col(ChecklistTemplate.id) == MaintenancePlan.template_id
-        )
-        .join(TemplateVersion, match_current_version())
         .outerjoin(User, col(User.id) == MaintenancePlan.assignee_uid)
         .outerjoin(Job, is_current_job)
         .where(context.match_firm(Building), match_unarchived(MaintenancePlan))
     )
 
 
-async def list_plans(context: FirmContext, query: PlanQuery) -> Page[PlanSummary]:
-    matches_search = match_words(
-        query.search,
-        col(Lift.name),
-        col(Building.name),
-        col(TemplateVersion.name),
-        col(User.display_name),
+def match_plan_word(context: FirmContext, word: str) -> sa.ColumnElement[bool]:
+    template_ids = (
+        select(ChecklistTemplate.id)
+        .join(TemplateVersion, match_current_version())
+        .where(
+            context.match_firm(ChecklistTemplate),
+            match_word(word, col(TemplateVersion.name)),
+        )
     )
+    return (
+        match_word(word, col(Lift.name), col(Building.name))
+        | match_user_word(context, word, col(MaintenancePlan.assignee_uid))
+        | col(MaintenancePlan.template_id).in_(template_ids)
+    )
+
+
+async def list_plans(context: FirmContext, query: PlanQuery) -> Page[PlanSummary]:
     statement = (
         select_plans(context)
-        .where(matches_search)
+        .where(*(match_plan_word(context, word) for word in query.search.split()))
         .order_by(
             col(Building.name),
             col(Building.id),
@@ -78,7 +90,9 @@ async def list_plans(context: FirmContext, query: PlanQuery) -> Page[PlanSummary
     if query.lift_id is not None:
         statement = statement.where(col(MaintenancePlan.lift_id) == query.lift_id)
     if query.template_id is not None:
-        statement = statement.where(col(ChecklistTemplate.id) == query.template_id)
+        statement = statement.where(
+            col(MaintenancePlan.template_id) == query.template_id
+        )
     if query.active is not None:
         statement = statement.where(col(MaintenancePlan.active) == query.active)
     return await fetch_page(context, PlanSummary, statement, query)

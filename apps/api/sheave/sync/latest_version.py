@@ -27,6 +27,8 @@ FIRM_WIDE_MODELS: list[type[SyncedRecord]] = [
     ManagerContact,
     TemplateVersion,
 ]
+# Only their assignee pulls these.
+ASSIGNED_MODELS = (Job, JobUnassignment)
 
 TABLE_VERSIONS = sa.union_all(
     *(
@@ -39,7 +41,7 @@ TABLE_VERSIONS = sa.union_all(
         select(func.max(model.sync_version)).where(
             col(model.assignee_uid) == sa.bindparam("user_id")
         )
-        for model in (Job, JobUnassignment)
+        for model in ASSIGNED_MODELS
     ),
 ).subquery()
 LATEST_VERSION_QUERY = select(func.coalesce(func.max(TABLE_VERSIONS.c.version), 0))

@@ -12,7 +12,7 @@ from sheave.firm_context import FirmContext
 from sheave.firms.schemas import FirmResponse
 from sheave.job_conditions import UNCLOSED_STATUSES
 from sheave.jobs.child_records import attach_child_records
-from sheave.jobs.queries import select_job_summaries
+from sheave.jobs.queries import JOB_SUMMARY_QUERY
 from sheave.jobs.schemas import JobResponse, JobSummary
 from sheave.lifts.queries import select_lifts
 from sheave.lifts.schemas import LiftResponse
@@ -87,7 +87,8 @@ async def pull_changes(
         ),
     )
     response.lifts = await context.fetch_all(
-        LiftResponse, select_lifts(context).where(col(Lift.sync_version) > version)
+        LiftResponse,
+        select_lifts(context.today).where(col(Lift.sync_version) > version),
     )
     response.contacts = await list_changed_records(
         context, ManagerContact, ContactResponse, version
@@ -142,7 +143,7 @@ async def list_changed_jobs(
     context: FirmContext, user_id: UUID, version: int
 ) -> list[JobResponse]:
     # A job carries the names of its lift and building, so their edits resend it.
-    statement = select_job_summaries(context).where(
+    statement = JOB_SUMMARY_QUERY.where(
         match_jobs_on_phone(user_id),
         sa.or_(
             col(Job.sync_version) > version,

@@ -10,7 +10,7 @@ from sheave.firm_context import FirmContext
 from sheave.models import Building, Lift, SupportTicket, TicketMessage, User
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import select_count
-from sheave.text_search import match_words
+from sheave.text_search import match_lift_word, match_user_word, match_word
 from sheave.tickets.schemas import (
     TicketMessageResponse,
     TicketQuery,
@@ -42,18 +42,15 @@ def select_tickets(context: FirmContext) -> sa.Select[Any]:
 async def list_tickets(
     context: FirmContext, principal: Principal, query: TicketQuery
 ) -> Page[TicketSummary]:
-    matches_search = match_words(
-        query.search,
-        col(SupportTicket.subject),
-        col(User.display_name),
-        col(Lift.name),
-        col(Building.name),
+    statement = select_tickets(context).order_by(
+        col(SupportTicket.updated_at).desc(), col(SupportTicket.id)
     )
-    statement = (
-        select_tickets(context)
-        .where(matches_search)
-        .order_by(col(SupportTicket.updated_at).desc(), col(SupportTicket.id))
-    )
+    for word in query.search.split():
+        statement = statement.where(
+            match_user_word(context, word, col(SupportTicket.author_uid))
+            | match_lift_word(context, word, col(SupportTicket.lift_id))
+            | match_word(word, col(SupportTicket.subject))
+        )
     if query.author == "me" or not principal.is_admin:
         statement = statement.where(col(SupportTicket.author_uid) == principal.user_id)
     if query.status:

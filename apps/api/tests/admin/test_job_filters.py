@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from sheave.jobs import search as job_search
 from sheave.models import (
     Role,
 )
@@ -13,7 +14,9 @@ from tests.support.responses import get_item_values
 from tests.support.visit_steps import complete_visit
 
 
-@pytest.mark.parametrize("search", ["goods", "WHARF", "1002", "#1002", "tanner goods"])
+@pytest.mark.parametrize(
+    "search", ["goods", "WHARF", "1002", "#1002", "tanner goods", "goods 10", "# goods"]
+)
 def test_search_matches_lift_building_or_job_number(
     factory, admin_client, scheduled_job, search
 ):
@@ -23,6 +26,27 @@ def test_search_matches_lift_building_or_job_number(
     response = admin_client.get("/jobs", params={"search": search})
 
     assert get_item_values(response, "jobNumber") == [1002]
+
+
+@pytest.mark.parametrize(("search", "expected_numbers"), [("10", [1001]), ("001", [])])
+def test_search_matches_start_of_job_number(
+    admin_client, scheduled_job, search, expected_numbers
+):
+    response = admin_client.get("/jobs", params={"search": search})
+
+    assert get_item_values(response, "jobNumber") == expected_numbers
+
+
+def test_search_returns_jobs_of_more_than_max_listed_lifts(
+    factory, admin_client, scheduled_job, monkeypatch
+):
+    monkeypatch.setattr(job_search, "MAX_LISTED_LIFTS", 1)
+    for _ in range(3):
+        factory.create_job(lift_id=factory.create_lift(name="Goods Lift").id)
+
+    response = admin_client.get("/jobs?search=goods")
+
+    assert get_item_values(response, "jobNumber") == [1002, 1003, 1004]
 
 
 def test_date_range_is_inclusive_in_firm_time_zone(client):

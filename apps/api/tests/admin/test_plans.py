@@ -71,6 +71,18 @@ def test_list_plans_applies_filter(factory, admin_client, plan, query):
     assert get_item_values(response, "liftName") == ["Goods Lift"]
 
 
+@pytest.mark.parametrize("search", ["hydraulic", "zielinska"])
+def test_list_plans_searches_template_and_assignee(factory, admin_client, plan, search):
+    expected_plan = factory.create_plan(
+        template_id=factory.create_template(name="Hydraulic visit").id,
+        assignee_uid=factory.create_user(display_name="Ewa Zielinska").id,
+    )
+
+    response = admin_client.get(f"/plans?search={search}")
+
+    assert get_item_values(response, "id") == [str(expected_plan.id)]
+
+
 @pytest.mark.parametrize("body", [{"intervalDays": 40}, {"startDate": "2027-01-18"}])
 def test_new_dates_move_unstarted_job(admin_client, plan, body):
     update_plan(admin_client, plan, **body)

@@ -40,6 +40,8 @@ def test_list_lifts_continues_from_next_cursor(factory, technician_client):
         ("CALDER", ["Bed Lift"]),
         ("wharf goods", ["Goods Lift"]),
         ("%", []),
+        ("_", []),
+        ("/", []),
     ],
 )
 def test_list_lifts_searches_lift_and_building_names(

@@ -40,6 +40,17 @@ def test_list_filter_excludes_other_tickets(admin_client, ticket_url, query):
     assert get_item_values(admin_client.get(f"/tickets?{query}"), "id") == []
 
 
+@pytest.mark.parametrize("search", ["label", "okafor", "passenger", "calder label"])
+def test_search_matches_subject_author_lift_or_building(
+    admin_client, technician_client, lift, search
+):
+    post_ticket(technician_client, subject="Torn label", liftId=str(lift.id))
+
+    response = admin_client.get("/tickets", params={"search": search})
+
+    assert get_item_values(response, "subject") == ["Torn label"]
+
+
 def test_technician_lists_only_own_tickets(factory, ticket_url):
     assert get_item_values(factory.create_client().get("/tickets"), "id") == []
 
