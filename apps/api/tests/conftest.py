@@ -2,6 +2,7 @@ from dataclasses import replace
 from datetime import UTC, datetime
 
 import pytest
+import sqlalchemy as sa
 
 from dev.server.databases import create_temporary_database
 from sheave.adapters.storage import DiskStorage
@@ -138,3 +139,22 @@ def submitted_job(technician_client, graded_job):
 def signed_job(technician_client, submitted_job):
     visit_steps.post_signature(technician_client, submitted_job.id).raise_for_status()
     return submitted_job
+
+
+@pytest.fixture
+def count_statements(client):
+    """Return a function that counts the SQL statements that `action` executes."""
+    engine = client.app.state.services.database.engine.sync_engine
+    statements = []
+
+    def record_statement(connection, cursor, statement, *arguments):
+        statements.append(statement)
+
+    def count_action_statements(action):
+        statements.clear()
+        action()
+        return len(statements)
+
+    sa.event.listen(engine, "before_cursor_execute", record_statement)
+    yield count_action_statements
+    sa.event.remove(engine, "before_cursor_execute", record_statement)

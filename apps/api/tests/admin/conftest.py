@@ -2,7 +2,6 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
-import sqlalchemy as sa
 
 from sheave.models import MailState, SignRequest, SignRequestState
 from tests.support.admin_steps import get_plan_job
@@ -35,22 +34,3 @@ def job_with_link(factory, technician_client, submitted_job, contact, clock):
         expires_at=clock.time + timedelta(hours=72),
     )
     return submitted_job
-
-
-@pytest.fixture
-def count_statements(client):
-    """Return a function that counts the SQL statements that `action` executes."""
-    engine = client.app.state.services.database.engine.sync_engine
-    statements = []
-
-    def record_statement(connection, cursor, statement, *arguments):
-        statements.append(statement)
-
-    def count_action_statements(action):
-        statements.clear()
-        action()
-        return len(statements)
-
-    sa.event.listen(engine, "before_cursor_execute", record_statement)
-    yield count_action_statements
-    sa.event.remove(engine, "before_cursor_execute", record_statement)

@@ -1,8 +1,10 @@
 from uuid import uuid4
 
 import pytest
+from sqlmodel import SQLModel
 
 from sheave.models import JobStatus, JobUnassignment
+from sheave.sync.latest_version import ASSIGNED_MODELS, FIRM_WIDE_MODELS
 from tests.support.doubles import START_TIME
 from tests.support.visit_steps import put_result
 
@@ -54,6 +56,29 @@ def test_pull_without_changes_is_under_1_kilobyte(technician_client, cursor):
     response = technician_client.get("/sync", params={"cursor": cursor})
 
     assert len(response.content) < 1024
+
+
+def test_pull_after_write_of_colleague_executes_three_statements(
+    factory, technician_client, count_statements
+):
+    colleague_job = factory.create_job(factory.create_user())
+    cursor = pull_changes(technician_client)["cursor"]
+    factory.update_record(colleague_job, instructions="Bring a ladder.")
+
+    assert count_statements(lambda: pull_changes(technician_client, cursor)) == 3
+
+
+def test_latest_version_covers_every_synced_table():
+    synced_tables = {
+        table.name
+        for table in SQLModel.metadata.tables.values()
+        if {"firm_id", "sync_version"} <= set(table.columns.keys())
+    }
+    # A pull sends a template's versions instead.
+    synced_tables.remove("checklist_template")
+
+    models = [*FIRM_WIDE_MODELS, *ASSIGNED_MODELS]
+    assert {model.__tablename__ for model in models} == synced_tables
 
 
 def test_result_resends_whole_job(technician_client, started_job, cursor):
