@@ -1,6 +1,7 @@
 from functools import partial
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import event
 from sqlalchemy.engine import AdaptedConnection
 from sqlalchemy.exc import DisconnectionError
@@ -47,6 +48,7 @@ def create_engine(
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
+        json_deserializer=from_json,
     )
     event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine
@@ -59,10 +61,9 @@ class Database:
         self.engine = engine
         self.write_limiter = WriteLimiter()
         # Autocommit saves a read the BEGIN and ROLLBACK round trips.
+        self.read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         self.open_read_session = async_sessionmaker(
-            engine.execution_options(isolation_level="AUTOCOMMIT"),
-            class_=AsyncSession,
-            autoflush=False,
+            self.read_engine, class_=AsyncSession, autoflush=False
         )
         self.begin_transaction = async_sessionmaker(
             engine, class_=AsyncSession, expire_on_commit=False

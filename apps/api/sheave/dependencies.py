@@ -37,9 +37,13 @@ CredentialsDep = Annotated[
 ]
 
 
+# FastAPI resolves a dependency's parameters at each use, even if its value is cached.
+# The dependencies that every request uses therefore call the getters directly.
 async def get_principal(
-    settings: SettingsDep, services: ServicesDep, credentials: CredentialsDep
+    connection: HTTPConnection, credentials: CredentialsDep
 ) -> Principal:
+    settings = await get_settings(connection)
+    services = await get_services(connection)
     token = credentials.credentials if credentials else ""
     return await authenticate_token(services, settings.jwt_secret, token)
 
@@ -53,8 +57,9 @@ async def require_admin(principal: PrincipalDep) -> None:
 
 
 async def get_read_context(
-    services: ServicesDep, principal: PrincipalDep
+    connection: HTTPConnection, principal: PrincipalDep
 ) -> AsyncIterator[FirmContext]:
+    services = await get_services(connection)
     async with services.database.open_read_session() as session:
         yield FirmContext(
             session=session,
@@ -65,8 +70,9 @@ async def get_read_context(
 
 
 async def get_write_context(
-    services: ServicesDep, principal: PrincipalDep
+    connection: HTTPConnection, principal: PrincipalDep
 ) -> AsyncIterator[WriteContext]:
+    services = await get_services(connection)
     async with begin_write(services, principal.firm_id) as context:
         yield context
 

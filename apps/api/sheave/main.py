@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
@@ -10,10 +11,14 @@ from sheave.error_handlers import register_error_handlers
 from sheave.limits import MAX_REQUEST_BYTES
 from sheave.live_updates.session_loader import SessionLoader
 from sheave.request_logging.middleware import RequestLoggingMiddleware
-from sheave.routes import create_root_router
+from sheave.routes import include_routers
 from sheave.scheduled_tasks.scheduler import run_scheduler
+from sheave.schemas import ErrorResponse
 from sheave.services import Services, create_services
 from sheave.settings import Settings
+
+# One list response allocates more objects than the default of 700.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 @asynccontextmanager
@@ -33,13 +38,14 @@ def create_unconfigured_app() -> FastAPI:
         title="Sheave",
         version="1.0.0",
         lifespan=manage_lifespan,
+        responses={"default": {"model": ErrorResponse}},
         # The generated client names each function after its route's function.
         generate_unique_id_function=lambda route: route.name,
         # Both documentation pages load scripts from a third party.
         docs_url=None,
         redoc_url=None,
     )
-    app.include_router(create_root_router())
+    include_routers(app)
     return app
 
 
@@ -61,4 +67,8 @@ def create_app(
 
 def create_production_app() -> FastAPI:
     settings = Settings.load_from_environment()
-    return create_app(settings, create_services(settings))
+    app = create_app(settings, create_services(settings))
+    # Otherwise each full collection pauses the worker to scan every imported object.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app

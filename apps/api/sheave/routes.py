@@ -1,6 +1,6 @@
 """Mounts every feature's routers, each behind the access check that it needs."""
 
-from fastapi import APIRouter, Depends
+from fastapi import Depends, FastAPI
 
 from sheave.admin_dashboard import router as admin_dashboard
 from sheave.auth import router as auth
@@ -22,7 +22,6 @@ from sheave.password_resets import router as password_resets
 from sheave.photos import router as photos
 from sheave.plans import router as plans
 from sheave.results import router as results
-from sheave.schemas import ErrorResponse
 from sheave.signing import page_router as signing_pages
 from sheave.signing import router as signing
 from sheave.sync import router as sync
@@ -37,19 +36,20 @@ PUBLIC_ROUTERS = [
     signing_pages.public_router,
 ]
 
+# Routers are matched in order, so those with the most requests come first.
 USER_ROUTERS = [
+    sync.router,
+    results.router,
+    jobs.router,
+    lifts.router,
     auth.router,
     buildings.router,
     checklists.router,
     defects.router,
     firms.router,
-    jobs.router,
-    lifts.router,
     job_sheets.router,
     photos.router,
-    results.router,
     signing.router,
-    sync.router,
     tickets.router,
     users.router,
 ]
@@ -70,12 +70,11 @@ ADMIN_ROUTERS = [
 ]
 
 
-def create_root_router() -> APIRouter:
-    root_router = APIRouter(responses={"default": {"model": ErrorResponse}})
-    for router in PUBLIC_ROUTERS:
-        root_router.include_router(router)
+def include_routers(app: FastAPI) -> None:
+    # FastAPI matches a request again at each level of nesting, so there is only one.
     for router in USER_ROUTERS:
-        root_router.include_router(router, dependencies=[Depends(get_principal)])
+        app.include_router(router, dependencies=[Depends(get_principal)])
     for router in ADMIN_ROUTERS:
-        root_router.include_router(router, dependencies=[Depends(require_admin)])
-    return root_router
+        app.include_router(router, dependencies=[Depends(require_admin)])
+    for router in PUBLIC_ROUTERS:
+        app.include_router(router)

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any, Protocol, TypeVar
 from uuid import UUID
 
@@ -84,9 +85,9 @@ def create_session_token(
     return jwt.encode(claims, secret.get_secret_value(), JWT_ALGORITHM)
 
 
-async def authenticate_token(
-    services: Services, secret: SecretStr, token: str
-) -> Principal:
+@lru_cache(maxsize=4096)
+def decode_session_id(secret: SecretStr, token: str) -> UUID:
+    """The result can be cached, because only the database holds a session's state."""
     try:
         claims = jwt.decode(
             token,
@@ -96,10 +97,14 @@ async def authenticate_token(
         )
     except jwt.InvalidTokenError as error:
         raise SessionExpiredError from error
+    return UUID(claims["sid"])
 
-    session_id = UUID(claims["sid"])
-    async with services.database.open_read_session() as session:
-        connection = await session.connection()
+
+async def authenticate_token(
+    services: Services, secret: SecretStr, token: str
+) -> Principal:
+    session_id = decode_session_id(secret, token)
+    async with services.database.read_engine.connect() as connection:
         result = await connection.execute(PRINCIPAL_QUERY, {"session_id": session_id})
     row = require_valid_session(result.first(), services.clock.get_time())
     return Principal(
