@@ -22,6 +22,19 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
   from: getPaths(LAYERS.slice(0, index + 1).flat()),
 }));
 
+// TypeScript, Node and Chromium have these, so only a phone would show the crash.
+const MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'crypto' },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'],
+  },
+].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -75,5 +88,10 @@ export default defineConfig(
         },
       ],
     },
+  },
+  {
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
   },
 );
