@@ -1,20 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
-import { Header, Screen, Text } from '@/components/ui';
-import { formatCount } from '@/domain/text';
+import { ChipGroup, Header, Screen, Text } from '@/components/ui';
 import { LiftSelectionList } from '@/features/lifts/lift-selection-list';
 import { useLiftSelection } from '@/features/lifts/use-lift-selection';
 import { useCalendar } from '@/features/session/clock';
 
-import { LABELS_PER_PAGE } from './label';
+import type { Label } from './label';
+import { countPdfParts, getPdfPart } from './pdf-parts';
 import { PrintActions } from './print-actions';
-
-function describeSheets(labelCount: number): string {
-  if (labelCount === 0)
-    return `Select lifts. An A4 page holds ${LABELS_PER_PAGE} labels.`;
-  const pageCount = Math.ceil(labelCount / LABELS_PER_PAGE);
-  return `${formatCount(labelCount, 'label')} on ${formatCount(pageCount, 'page')} of A4`;
-}
 
 export function LabelSheetsScreen({
   buildingId,
@@ -22,28 +15,43 @@ export function LabelSheetsScreen({
   buildingId?: string;
 }): ReactNode {
   const selection = useLiftSelection(buildingId);
-  const { today } = useCalendar();
   return (
-    <Screen
-      footer={
-        <>
-          <Text
-            aria-live="polite"
-            variant="captionStrong"
-            color="neutral"
-            align="center"
-          >
-            {describeSheets(selection.selectedLifts.length)}
-          </Text>
-          <PrintActions
-            labels={selection.selectedLifts}
-            fileName={`labels-${today}.pdf`}
-          />
-        </>
-      }
-    >
+    <Screen footer={<SheetActions labels={selection.selectedLifts} />}>
       <Header title="Print labels" />
       <LiftSelectionList selection={selection} />
     </Screen>
+  );
+}
+
+function SheetActions({ labels }: { labels: Label[] }): ReactNode {
+  const { today } = useCalendar();
+  const [chosenIndex, setChosenIndex] = useState(0);
+  const partCount = countPdfParts(labels);
+  // Deselecting lifts can remove the chosen part.
+  const partIndex = Math.min(chosenIndex, partCount - 1);
+  const part = getPdfPart(labels, partIndex, today);
+  return (
+    <>
+      {partCount > 1 && (
+        <ChipGroup
+          label="Part to print"
+          options={Array.from({ length: partCount }, (_, index) => ({
+            value: index,
+            label: `Part ${index + 1}`,
+          }))}
+          value={partIndex}
+          onChange={setChosenIndex}
+        />
+      )}
+      <Text
+        aria-live="polite"
+        variant="captionStrong"
+        color="neutral"
+        align="center"
+      >
+        {part.description}
+      </Text>
+      <PrintActions labels={part.labels} fileName={part.fileName} />
+    </>
   );
 }

@@ -1,17 +1,8 @@
+import { createLabels } from '@tests/test-labels';
+
 import { buildSheetHtml } from './sheet-html';
 
 const FIRM = { name: 'Northgate Lifts', phone: '0113 496 0100' };
-
-function createLabels(count: number) {
-  return Array.from({ length: count }, (_, index) => ({
-    lift: {
-      name: `Lift ${index + 1}`,
-      qrToken: String(index).padStart(22, 'a'),
-      shortCode: '7K3M9QXD',
-    },
-    building: { name: 'Calder House', addressText: '14 Canal Street' },
-  }));
-}
 
 test.each([
   'Northgate Lifts',
