@@ -91,7 +91,6 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.captureScreen('manage-lifts');
   await captureImport(driver);
   await captureBulkPlans(driver);
-  await driver.goBack();
   await captureExport(driver);
   await driver.page.goto('/admin/plans');
   await driver.getButton(/LS101/).waitFor();

@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { Button, Header, Screen, ScrollContent, Text } from '@/components/ui';
+import { Button, Header, Screen, ScrollContent } from '@/components/ui';
 import { formatCode } from '@/domain/codes';
 import { useRegenerateCode } from '@/features/lift-admin/queries';
 import { MissingLiftScreen } from '@/features/lifts/missing-lift-screen';
 import { useLiftDetail } from '@/features/lifts/queries';
-import { useFirm } from '@/features/session/context';
 import { requestConfirmation } from '@/store/dialog';
 
 import { LabelCard } from './label-card';
+import { MissingPhoneHint } from './missing-phone-hint';
 import { PrintActions } from './print-actions';
 
 export function LabelScreen({ liftId }: { liftId: string }): ReactNode {
   const detail = useLiftDetail(liftId);
-  const firm = useFirm();
   const regeneration = useRegenerateCode(liftId);
   if (!detail?.building) return <MissingLiftScreen />;
   const { lift, building } = detail;
@@ -43,11 +42,7 @@ export function LabelScreen({ liftId }: { liftId: string }): ReactNode {
       <Header title="QR label" />
       <ScrollContent>
         <LabelCard lift={lift} building={building} />
-        {!firm.phone && (
-          <Text variant="caption" color="muted" align="center">
-            Add a phone number in Firm settings to have it on the label.
-          </Text>
-        )}
+        <MissingPhoneHint />
         <Button
           label="Regenerate code"
           icon="refresh"

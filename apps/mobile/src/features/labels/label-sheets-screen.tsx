@@ -6,6 +6,7 @@ import { useLiftSelection } from '@/features/lifts/use-lift-selection';
 import { useCalendar } from '@/features/session/clock';
 
 import type { Label } from './label';
+import { MissingPhoneHint } from './missing-phone-hint';
 import { countPdfParts, getPdfPart } from './pdf-parts';
 import { PrintActions } from './print-actions';
 
@@ -32,6 +33,7 @@ function SheetActions({ labels }: { labels: Label[] }): ReactNode {
   const part = getPdfPart(labels, partIndex, today);
   return (
     <>
+      <MissingPhoneHint />
       {partCount > 1 && (
         <ChipGroup
           label="Part to print"

@@ -4,9 +4,11 @@ import {
   createBuilding,
   createLift,
   getLift,
+  importLifts,
   listLifts,
   updateLift,
 } from '@/api/generated';
+import { serializeMultipart } from '@/api/multipart';
 import { createVisit, type TestVisit } from '@dev/testing/test-firm';
 import {
   confirmDialog,
@@ -33,6 +35,17 @@ function blockPulls() {
 async function fetchLifts(search: string) {
   return (await listLifts({ client: visit.admin.client, query: { search } }))
     .items;
+}
+
+async function pressCheckbox(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
+async function printLiftNames() {
+  const { printHtml } = phone.services.documents;
+  await pressButton('Print');
+  await waitFor(() => expect(printHtml).toHaveBeenCalled());
+  return printHtml.mock.lastCall[0].match(/(?<=class="lift">)[^<]+/g);
 }
 
 describe('a new lift', () => {
@@ -239,17 +252,6 @@ describe('with lifts in two buildings', () => {
     });
   });
 
-  async function pressCheckbox(name: string | RegExp) {
-    fireEvent.press(await screen.findByRole('checkbox', { name }));
-  }
-
-  async function printLiftNames() {
-    const { printHtml } = phone.services.documents;
-    await pressButton('Print');
-    await waitFor(() => expect(printHtml).toHaveBeenCalled());
-    return printHtml.mock.lastCall[0].match(/(?<=class="lift">)[^<]+/g);
-  }
-
   test('a deleted lift leaves the registry', async () => {
     await launchSignedIn(visit.admin, '/lifts');
     await pressButton(/Service 9/);
@@ -306,4 +308,22 @@ describe('with lifts in two buildings', () => {
       ]);
     });
   });
+});
+
+test('the second PDF of 801 labels holds the last one', async () => {
+  const rows = Array.from(
+    { length: 800 },
+    (_, index) => `Lift ${index},Abbey Mill,2 Mill Lane,Goods\n`,
+  );
+  await importLifts({
+    client: visit.admin.client,
+    bodySerializer: serializeMultipart,
+    body: { file: new Blob(['Lift,Building,Address,Type\n', ...rows]) },
+  });
+  phone = await launchSignedIn(visit.admin, '/admin/lifts/labels');
+  await pressCheckbox('All 801 lifts listed');
+
+  await pressRadio('Part 2');
+
+  expect(await printLiftNames()).toEqual(['Passenger Lift 2']);
 });

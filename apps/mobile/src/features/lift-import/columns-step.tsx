@@ -62,7 +62,7 @@ export function ColumnsStep({ flow, upload }: StepProps): ReactNode {
       flow={flow}
       upload={upload}
       title="Match the columns"
-      subtitle="One column can fill two fields."
+      subtitle="Check which of your columns fills each field. One column can fill two."
       validationError={
         isSubmitted && missingLabels.length > 0
           ? `Choose a column for ${missingLabels.join(', ')}.`

@@ -166,6 +166,15 @@ describe('the questions', () => {
     ).toBeVisible();
   });
 
+  test('leave a suggested lift type out of "Match the rest"', async () => {
+    await openLiftTypesQuestion();
+
+    await pressButton('Match the rest');
+    await pressButton(/^Platform/);
+
+    expect(await screen.findByText(/^2 of 3 matched/)).toBeVisible();
+  });
+
   test('include the sheet of a workbook with several', async () => {
     await chooseFile(readWorkbook());
     await pressRadio('York');

@@ -21,6 +21,7 @@ export function LiftTypesStep({ flow, upload }: StepProps): ReactNode {
   const suggestedTypes = unmappedTypes.flatMap(({ suggestion, ...liftType }) =>
     suggestion ? [{ ...liftType, suggestion }] : [],
   );
+  const unknownTypes = unmappedTypes.filter(({ suggestion }) => !suggestion);
 
   function updateMappings(entries: [text: string, mapping: Mapping][]): void {
     flow.setAnswers({
@@ -46,11 +47,11 @@ export function LiftTypesStep({ flow, upload }: StepProps): ReactNode {
           : undefined
       }
       secondaryButton={
-        unmappedTypes.length > 1 && (
+        unknownTypes.length > 1 && (
           <BulkMappingButton
-            liftTypes={unmappedTypes}
+            liftTypes={unknownTypes}
             onChange={(value) =>
-              updateMappings(unmappedTypes.map(({ text }) => [text, value]))
+              updateMappings(unknownTypes.map(({ text }) => [text, value]))
             }
           />
         )

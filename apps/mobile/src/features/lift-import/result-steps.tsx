@@ -57,7 +57,7 @@ export function SummaryStep({ summary, preview }: SummaryStepProps): ReactNode {
             label="Plan visits"
             icon="repeat"
             variant="primary"
-            onPress={() => router.navigate('/admin/plans/bulk')}
+            onPress={() => router.replace('/admin/plans/bulk')}
           />
         </ButtonRow>
       }

@@ -12,7 +12,7 @@ export function NoLiftsState(): ReactNode {
       title="No lifts registered yet."
       message={
         isAdmin
-          ? 'Import your spreadsheet, or add lifts one by one.'
+          ? 'Import your spreadsheet, or add a lift.'
           : 'Lifts appear here when an administrator adds them.'
       }
     >

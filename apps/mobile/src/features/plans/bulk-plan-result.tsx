@@ -18,6 +18,7 @@ import { formatCount } from '@/domain/text';
 interface BulkPlanResultProps {
   title: string;
   result: BulkPlanResponse;
+  onPlanMore: () => void;
 }
 
 function describeFirstVisits({
@@ -34,6 +35,7 @@ function describeFirstVisits({
 export function BulkPlanResult({
   title,
   result,
+  onPlanMore,
 }: BulkPlanResultProps): ReactNode {
   const hasCreatedPlans = result.createdCount > 0;
   return (
@@ -60,7 +62,9 @@ export function BulkPlanResult({
               : 'No new plans'
           }
           message={describeFirstVisits(result)}
-        />
+        >
+          <Button label="Plan more lifts" icon="repeat" onPress={onPlanMore} />
+        </EmptyState>
         {result.skippedCount > 0 && (
           <Banner
             icon="information-circle"

@@ -14,6 +14,7 @@ import { useDiscardPrompt } from '@/hooks/use-discard-prompt';
 import { BulkPlanFields } from './bulk-plan-fields';
 import { BulkPlanResult } from './bulk-plan-result';
 import { BulkPlanSelection } from './bulk-plan-selection';
+import { describeLiftTypes } from './plan-text';
 import { bulkPlanSchema, DEFAULT_INTERVAL_DAYS } from './plan-values';
 import { useCreatePlans } from './queries';
 
@@ -24,7 +25,7 @@ export function BulkPlansScreen(): ReactNode {
   const selection = useLiftSelection();
   const creation = useCreatePlans();
   const [step, setStep] = useState<'lifts' | 'settings' | 'result'>('lifts');
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, resetField } = useForm({
     resolver: zodResolver(
       bulkPlanSchema.refine((values) => values.earliestVisitDate >= today, {
         path: ['earliestVisitDate'],
@@ -48,8 +49,22 @@ export function BulkPlansScreen(): ReactNode {
     if (!creation.isPending) setStep('lifts');
   });
 
+  /** Keeps the settings, except the checklist, which usually suits one lift type. */
+  function restartSelection(): void {
+    selection.toggleLifts(lifts.map((lift) => lift.id));
+    resetField('templateId');
+    creation.reset();
+    setStep('lifts');
+  }
+
   if (step === 'result' && creation.data)
-    return <BulkPlanResult title={TITLE} result={creation.data} />;
+    return (
+      <BulkPlanResult
+        title={TITLE}
+        result={creation.data}
+        onPlanMore={restartSelection}
+      />
+    );
 
   if (step === 'settings') {
     const buildingCount = new Set(lifts.map((lift) => lift.buildingId)).size;
@@ -64,7 +79,7 @@ export function BulkPlansScreen(): ReactNode {
       >
         <TitleBlock
           title={`${liftCountText} in ${formatCount(buildingCount, 'building')}`}
-          subtitle="A lift that already has such a plan is left as it is."
+          subtitle={describeLiftTypes(lifts)}
         />
         <BulkPlanFields control={control} />
       </FormScreen>

@@ -1,4 +1,4 @@
-import { previewNextJob } from './plan-text';
+import { describeLiftTypes, previewNextJob } from './plan-text';
 
 const CALENDAR = { timeZone: 'Europe/London', today: '2027-10-10' };
 const PLAN = {
@@ -41,4 +41,14 @@ test('a first job in the past is overdue', () => {
     title: 'First job on 31 Jan 2027',
     isOverdue: true,
   });
+});
+
+test('lift types are counted, most frequent first', () => {
+  expect(
+    describeLiftTypes([
+      { type: 'goods' },
+      { type: 'traction' },
+      { type: 'traction' },
+    ]),
+  ).toBe('2 Traction · 1 Goods');
 });

@@ -1,7 +1,10 @@
-import type { PlanSummary } from '@/api/generated';
+import type { LiftResponse, PlanSummary } from '@/api/generated';
+import { groupBy } from '@/domain/collections';
 import { formatDate, getLocalDate, type FirmCalendar } from '@/domain/dates';
 import { isUnstarted } from '@/domain/job-view';
+import { LIFT_TYPE_LABELS } from '@/domain/labels';
 import { computeDueDate, type PlanDates } from '@/domain/plans';
+import { joinDetails } from '@/domain/text';
 import { describeRestoration } from '@/features/job-admin/job-text';
 
 type PlanState = Pick<
@@ -77,4 +80,12 @@ export function describeDeactivation(plan: PlanState): string {
   if (!plan.currentJobStatus)
     return "Its closed jobs stay in the lift's history.";
   return `Its next job is deleted, and no more are scheduled. ${describeRestoration('A technician')}`;
+}
+
+/** Counts `lifts` by type, most frequent first. */
+export function describeLiftTypes(lifts: Pick<LiftResponse, 'type'>[]): string {
+  const counts = [...groupBy(lifts, (lift) => lift.type)]
+    .sort(([, first], [, second]) => second.length - first.length)
+    .map(([type, group]) => `${group.length} ${LIFT_TYPE_LABELS[type]}`);
+  return joinDetails(...counts);
 }

@@ -153,6 +153,14 @@ describe('bulk plans', () => {
     expect(await screen.findByText('2 lifts skipped')).toBeVisible();
   });
 
+  test('start a second round with no lift selected', async () => {
+    await pressButton('Create 2 plans');
+
+    await pressButton('Plan more lifts');
+
+    expect(await screen.findByText('Select lifts to continue')).toBeVisible();
+  });
+
   test('list the lifts of one type', async () => {
     await pressButton('Back');
 
