@@ -115,7 +115,7 @@ export function ExportScreen(): ReactNode {
               mode="date"
               label="Scheduled until"
               placeholder="The last job"
-              hint="Clear both dates for every job, with or without a date. If you have years of jobs, export a year at a time."
+              hint="Clear both dates to export every job, undated ones too. If you have years of jobs, export a year at a time."
               error={rangeError}
               value={dateTo ?? null}
               initialValue={today}

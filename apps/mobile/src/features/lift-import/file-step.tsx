@@ -56,7 +56,7 @@ export function FileStep({ flow }: { flow: ImportFlow }): ReactNode {
           <Row
             leading={<IconTile name="checkmark" />}
             title="Four columns"
-            subtitle="Lift name or number, building, address and type"
+            subtitle="Lift, building, address and type"
           />
           <Row
             leading={<IconTile name="add" />}

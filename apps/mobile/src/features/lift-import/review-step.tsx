@@ -48,7 +48,7 @@ export function ReviewStep({ flow, upload }: StepProps): ReactNode {
       {hasChanges ? (
         <TitleBlock
           title="Check and import"
-          subtitle="Nothing is deleted, and an empty cell erases nothing."
+          subtitle="No lift is deleted. Where a cell is empty, the saved value stays."
         />
       ) : (
         <TitleBlock

@@ -12,8 +12,9 @@ import {
   Screen,
   ScrollContent,
 } from '@/components/ui';
-import { formatDate } from '@/domain/dates';
+import { formatShortDate } from '@/domain/dates';
 import { formatCount } from '@/domain/text';
+import { useCalendar } from '@/features/session/clock';
 
 interface BulkPlanResultProps {
   title: string;
@@ -21,15 +22,15 @@ interface BulkPlanResultProps {
   onPlanMore: () => void;
 }
 
-function describeFirstVisits({
-  firstVisitDate,
-  lastVisitDate,
-}: BulkPlanResponse): string {
+function describeFirstVisits(
+  { firstVisitDate, lastVisitDate }: BulkPlanResponse,
+  today: string,
+): string {
   if (!firstVisitDate || !lastVisitDate)
     return 'To change an existing plan, open it in Maintenance plans.';
   return firstVisitDate === lastVisitDate
-    ? `Visits start on ${formatDate(firstVisitDate)}.`
-    : `First visits run from ${formatDate(firstVisitDate)} to ${formatDate(lastVisitDate)}.`;
+    ? `Visits start on ${formatShortDate(firstVisitDate, today)}.`
+    : `First visits run from ${formatShortDate(firstVisitDate, today)} to ${formatShortDate(lastVisitDate, today)}.`;
 }
 
 export function BulkPlanResult({
@@ -37,6 +38,7 @@ export function BulkPlanResult({
   result,
   onPlanMore,
 }: BulkPlanResultProps): ReactNode {
+  const { today } = useCalendar();
   const hasCreatedPlans = result.createdCount > 0;
   return (
     <Screen
@@ -61,7 +63,7 @@ export function BulkPlanResult({
               ? `${formatCount(result.createdCount, 'plan')} created`
               : 'No new plans'
           }
-          message={describeFirstVisits(result)}
+          message={describeFirstVisits(result, today)}
         >
           <Button label="Plan more lifts" icon="repeat" onPress={onPlanMore} />
         </EmptyState>

@@ -79,7 +79,7 @@ export function BulkPlansScreen(): ReactNode {
       >
         <TitleBlock
           title={`${liftCountText} in ${formatCount(buildingCount, 'building')}`}
-          subtitle={describeLiftTypes(lifts)}
+          subtitle={`${describeLiftTypes(lifts)}\nA lift that already has such a plan keeps it.`}
         />
         <BulkPlanFields control={control} />
       </FormScreen>
