@@ -7,6 +7,9 @@ import { contentColumn, space } from '@/theme';
 import { IconButton } from './button';
 import { Text } from './text';
 
+// Fits the sync badge at its largest font scale.
+const ACTION_WIDTH = 124;
+
 /** Goes back, or to Today if a deep link opened this screen. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
@@ -24,9 +27,10 @@ export function Header({
   action,
   onBack = navigateBack,
 }: HeaderProps & { onBack?: () => void }): ReactNode {
+  const hasAction = action !== undefined;
   return (
     <View style={[contentColumn, styles.header]}>
-      <View style={[styles.side, styles.backSide]}>
+      <View style={[styles.side, hasAction && styles.wideBackSide]}>
         <View style={styles.backButton}>
           <IconButton icon="chevron-back" label="Back" onPress={onBack} />
         </View>
@@ -36,6 +40,7 @@ export function Header({
         variant="header"
         numberOfLines={1}
         maxFontSizeMultiplier={1.3}
+        style={hasAction && styles.titleBesideAction}
       >
         {title}
       </Text>
@@ -43,7 +48,7 @@ export function Header({
         style={[
           styles.side,
           styles.actionSide,
-          action !== undefined && styles.occupiedSide,
+          hasAction && styles.wideActionSide,
         ]}
       >
         {action}
@@ -71,10 +76,16 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   tabHeader: { minHeight: 60, gap: space.md },
-  side: { flex: 1, flexDirection: 'row' },
-  backSide: { minWidth: space.xxxl },
+  // Equal bases centre the title. Unlike a browser, Yoga grows a view from its minWidth.
+  side: { flexGrow: 1, flexBasis: space.xxxl, flexDirection: 'row' },
+  wideBackSide: {
+    flexBasis: ACTION_WIDTH,
+    flexShrink: 1,
+    minWidth: space.xxxl,
+  },
+  wideActionSide: { flexBasis: ACTION_WIDTH },
+  titleBesideAction: { flexShrink: 0, maxWidth: '50%' },
   // Aligns the chevron, rather than its touch target, with the screen margin.
   backButton: { marginLeft: -space.lg },
   actionSide: { justifyContent: 'flex-end' },
-  occupiedSide: { minWidth: 116 },
 });
