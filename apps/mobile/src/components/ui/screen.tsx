@@ -7,7 +7,7 @@ import {
   type ComponentProps,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -19,6 +19,9 @@ import { contentColumn, space, usePalette } from '@/theme';
 
 import { Divider } from './card';
 import { useRefreshControl } from './use-refresh-control';
+
+// A taller footer above the keyboard would leave no room for the focused input.
+const MAX_STICKY_FOOTER_FRACTION = 0.25;
 
 const FooterHeightContext = createContext(0);
 
@@ -40,6 +43,13 @@ export function Screen({ children, footer, isTab }: ScreenProps): ReactNode {
     if (isFocused) return registerFooter(footerHeight);
   }, [isFocused, footerHeight]);
 
+  const { height: windowHeight } = useWindowDimensions();
+  const isSticky = footerHeight <= windowHeight * MAX_STICKY_FOOTER_FRACTION;
+  // A footer that grows to show an error must not drop behind an open keyboard.
+  useEffect(() => {
+    if (isFocused && !isSticky) Keyboard.dismiss();
+  }, [isFocused, isSticky]);
+
   const canvasStyle = { backgroundColor: palette.canvas };
   const insetStyle = {
     paddingTop: insets.top,
@@ -50,12 +60,13 @@ export function Screen({ children, footer, isTab }: ScreenProps): ReactNode {
   return (
     <View style={[styles.fill, canvasStyle, insetStyle]}>
       <View style={styles.fill}>
-        <FooterHeightContext value={footerHeight}>
+        <FooterHeightContext value={isSticky ? footerHeight : 0}>
           {children}
         </FooterHeightContext>
       </View>
       {footer ? (
         <KeyboardStickyView
+          enabled={isSticky}
           offset={{ opened: insets.bottom }}
           style={canvasStyle}
           onLayout={(event) =>
