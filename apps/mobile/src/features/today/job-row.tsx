@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Badge, BadgeRow, Row, Text } from '@/components/ui';
 import { getJobTimestamp } from '@/domain/agenda';
@@ -11,6 +11,8 @@ import { joinDetails } from '@/domain/text';
 import { getJobAppearance } from '@/features/jobs/job-status';
 import { useCalendar } from '@/features/session/clock';
 
+const MAX_INLINE_BADGE_FONT_SCALE = 1.2;
+
 interface JobRowProps {
   job: JobSummary;
   /** Shows the time even if the job is not today's, because the list names the day. */
@@ -19,6 +21,7 @@ interface JobRowProps {
 
 export function JobRow({ job, isGroupedByDay }: JobRowProps): ReactNode {
   const calendar = useCalendar();
+  const { fontScale } = useWindowDimensions();
   const timestamp = getJobTimestamp(job);
   const timeLabel =
     timestamp &&
@@ -26,8 +29,9 @@ export function JobRow({ job, isGroupedByDay }: JobRowProps): ReactNode {
       ? formatTime(timestamp, calendar.timeZone)
       : formatTimeOrDate(timestamp, calendar));
   const badge = <Badge {...getJobAppearance(job)} />;
-  // The sign-off labels are too long to share a line with the title.
-  const isBadgeBelow = isAwaitingSignOff(job);
+  // A sign-off label, or any label in large text, leaves the title too little width.
+  const isBadgeBelow =
+    isAwaitingSignOff(job) || fontScale > MAX_INLINE_BADGE_FONT_SCALE;
   return (
     <Row
       leading={
