@@ -30,7 +30,7 @@ export function listAttentionLinks(
     {
       count: outOfService.count,
       title: `${formatCount(outOfService.count, 'lift')} out of service`,
-      subtitle: describeTime('Longest since', outOfService.earliestAt),
+      subtitle: describeTime('Out since', outOfService.earliestAt),
       icon: 'power',
       colorRole: 'danger',
       href: '/lifts?filter=out_of_service',

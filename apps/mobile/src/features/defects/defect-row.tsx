@@ -10,7 +10,10 @@ import {
   type StatusAppearance,
 } from '@/components/ui';
 import { isUnsentDefect, type Defect } from '@/domain/defects';
-import { PhotoPreview } from '@/features/photos/photo-thumbnail';
+import {
+  PhotoPreview,
+  THUMBNAIL_SIZE,
+} from '@/features/photos/photo-thumbnail';
 import { useCalendar } from '@/features/session/clock';
 import { space } from '@/theme';
 
@@ -63,7 +66,11 @@ export function DefectRow({
         photoId && defect.lastJobId ? (
           <PhotoPreview jobId={defect.lastJobId} photoId={photoId} />
         ) : (
-          <IconTile name={appearance.icon} colorRole={appearance.colorRole} />
+          <IconTile
+            name={appearance.icon}
+            colorRole={appearance.colorRole}
+            size={THUMBNAIL_SIZE}
+          />
         )
       }
       {...getDefectTitles(defect)}

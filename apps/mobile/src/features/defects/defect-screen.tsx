@@ -76,6 +76,7 @@ function DefectContent({ defect, query }: DefectContentProps): ReactNode {
         </TitleBlock>
         <DefectPhotos jobId={defect.lastJobId} photoIds={defect.photoIds} />
         <LiftSection liftId={defect.liftId} />
+        {!query.data && <Section title="History" />}
         <QueryContent query={query}>
           {(detail) => <DefectHistory defect={detail} />}
         </QueryContent>

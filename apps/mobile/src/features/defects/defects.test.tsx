@@ -127,6 +127,17 @@ test('a defect from another checklist can be marked as fixed', async () => {
   expect(await screen.findByText('Fixed on this visit')).toBeVisible();
 });
 
+test('Job detail lists the failed items by severity', async () => {
+  await startVisit(visit);
+  await putResult(visit, ALARM_ITEM, { grade: 'fail', severity: 'monitor' });
+  await putResult(visit, DOORS_ITEM, { grade: 'fail', severity: 'unsafe' });
+
+  await launchSignedIn(visit.technician, `/jobs/${visit.job.id}`);
+
+  const [firstRow] = await screen.findAllByText(/^Failed: /);
+  expect(firstRow).toHaveTextContent(`Failed: ${DOORS_ITEM}`);
+});
+
 describe('a sheet with an unsafe Fail', () => {
   let phone;
 

@@ -2,16 +2,22 @@ import type { ReactNode } from 'react';
 
 import { IconTile, Row, RowGroup, Section } from '@/components/ui';
 import type { JobDetail } from '@/domain/job-detail';
+import { SEVERITIES } from '@/domain/severity';
 import { SEVERITY_APPEARANCES } from '@/features/defects/defect-display';
 import { StatusLine } from '@/features/defects/defect-row';
-import { PhotoThumbnail } from '@/features/photos/photo-thumbnail';
+import {
+  PhotoThumbnail,
+  THUMBNAIL_SIZE,
+} from '@/features/photos/photo-thumbnail';
 
 export function FailedItemsSection({
   detail: { job, entries },
 }: {
   detail: Pick<JobDetail, 'job' | 'entries'>;
 }): ReactNode {
-  const failedEntries = entries.filter((entry) => entry.grade === 'fail');
+  const failedEntries = SEVERITIES.flatMap((severity) =>
+    entries.filter((entry) => entry.severity === severity),
+  );
   if (failedEntries.length === 0) return null;
   return (
     <Section title="Found on this visit">
@@ -24,7 +30,11 @@ export function FailedItemsSection({
                 photo ? (
                   <PhotoThumbnail jobId={job.id} photo={photo} />
                 ) : (
-                  <IconTile name="close" colorRole="danger" />
+                  <IconTile
+                    name="close"
+                    colorRole="danger"
+                    size={THUMBNAIL_SIZE}
+                  />
                 )
               }
               title={

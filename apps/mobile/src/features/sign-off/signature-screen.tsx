@@ -160,18 +160,18 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
           Your signature confirms that this visit took place and that you have
           seen the job sheet. It does not approve any cost.
         </Text>
+        <Button
+          label="Someone else signs"
+          variant="plain"
+          isCompact
+          onPress={showReview}
+        />
         <FailedItemsSection detail={{ job, entries: sheet.entries }} />
         <EarlierDefectSections
           job={job}
           outcome={sheet.outcome}
           canMarkFixed={false}
           canOpen={false}
-        />
-        <Button
-          label="Someone else signs"
-          variant="plain"
-          isCompact
-          onPress={showReview}
         />
       </ScrollContent>
     </Screen>
