@@ -1,3 +1,4 @@
+import asyncio
 from functools import partial
 
 import asyncpg
@@ -8,7 +9,7 @@ from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sheave.write_limiter import WriteLimiter
+from sheave.limiters import WriteLimiter
 
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 15
@@ -60,6 +61,9 @@ class Database:
     def __init__(self, engine: AsyncEngine) -> None:
         self.engine = engine
         self.write_limiter = WriteLimiter()
+        # A request's first query waits here, in arrival order. The pool's own queue
+        # lets new arrivals overtake, which starves some requests under heavy load.
+        self.admission_semaphore = asyncio.Semaphore(POOL_SIZE)
         # Autocommit saves a read the BEGIN and ROLLBACK round trips.
         self.read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         self.open_read_session = async_sessionmaker(

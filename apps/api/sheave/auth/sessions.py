@@ -11,6 +11,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from sheave.errors import ForbiddenError, UnauthorizedError
+from sheave.limiters import acquire_with_timeout
 from sheave.models import Firm, Role, User, UserSession
 from sheave.services import Services
 
@@ -104,7 +105,10 @@ async def authenticate_token(
     services: Services, secret: SecretStr, token: str
 ) -> Principal:
     session_id = decode_session_id(secret, token)
-    async with services.database.read_engine.connect() as connection:
+    async with (
+        acquire_with_timeout(services.database.admission_semaphore),
+        services.database.read_engine.connect() as connection,
+    ):
         result = await connection.execute(PRINCIPAL_QUERY, {"session_id": session_id})
     row = require_valid_session(result.first(), services.clock.get_time())
     return Principal(

@@ -18,6 +18,7 @@ from sheave.auth.sessions import (
     authenticate_token,
 )
 from sheave.dependencies import ServicesDep, SettingsDep
+from sheave.errors import ServiceUnavailableError
 from sheave.live_updates.subscription import Subscription
 from sheave.services import Services
 from sheave.settings import Settings
@@ -90,6 +91,8 @@ async def send_updates(
         await close_socket(websocket, CloseCode.SESSION_ENDED)
     except AccountDeactivatedError:
         await close_socket(websocket, CloseCode.ACCOUNT_DEACTIVATED)
+    except ServiceUnavailableError:
+        await close_socket(websocket, CloseCode.TRY_AGAIN_LATER)
     except Exception as error:
         logger.exception("live updates failed")
         if is_transient_error(error):

@@ -2,7 +2,7 @@ import asyncio
 from concurrent.futures import wait
 from contextlib import contextmanager
 
-from sheave import write_limiter
+from sheave import limiters
 from sheave.firm_context import begin_write
 from tests.support.responses import get_error
 
@@ -58,7 +58,7 @@ def test_queued_writer_gets_503_after_timeout(
     client, factory, technician_client, monkeypatch
 ):
     with block_writers(client, factory.firm.id) as writers:
-        monkeypatch.setattr(write_limiter, "QUEUE_TIMEOUT_SECONDS", 0.05)
+        monkeypatch.setattr(limiters, "QUEUE_TIMEOUT_SECONDS", 0.05)
 
         response = patch_profile(technician_client)
 

@@ -7,6 +7,7 @@ import pytest
 import uvicorn
 from sqlalchemy import event
 
+from sheave import limiters
 from sheave.adapters.event_bus import ChangeEvent
 from sheave.live_updates import router
 from sheave.models import Role
@@ -230,3 +231,15 @@ def test_demotion_applies_to_open_socket(factory, open_socket, admin_client):
     factory.create_invitation()
 
     assert receive_all_messages(socket) == []
+
+
+def test_admission_timeout_closes_with_1013(
+    client, technician_client, anonymous_socket, monkeypatch
+):
+    database = client.app.state.services.database
+    monkeypatch.setattr(database, "admission_semaphore", asyncio.Semaphore(0))
+    monkeypatch.setattr(limiters, "QUEUE_TIMEOUT_SECONDS", 0.01)
+
+    send_token(anonymous_socket, technician_client.token)
+
+    assert receive_close_code(anonymous_socket) == 1013
