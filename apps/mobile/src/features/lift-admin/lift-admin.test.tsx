@@ -9,7 +9,11 @@ import {
   updateLift,
 } from '@/api/generated';
 import { serializeMultipart } from '@/api/multipart';
-import { createVisit, type TestVisit } from '@dev/testing/test-firm';
+import {
+  createFirm,
+  createVisit,
+  type TestVisit,
+} from '@dev/testing/test-firm';
 import {
   confirmDialog,
   fillField,
@@ -327,3 +331,17 @@ test('the second PDF of 801 labels holds the last one', async () => {
 
   expect(await printLiftNames()).toEqual(['Passenger Lift 2']);
 });
+
+test.each(['/admin', '/lifts'])(
+  '%s leads a firm without lifts to the import',
+  async (route) => {
+    const { admin } = await createFirm(API_URL);
+    await launchSignedIn(admin, route);
+
+    await pressButton(/Import/);
+
+    expect(
+      await screen.findByText('Start from your spreadsheet'),
+    ).toBeVisible();
+  },
+);
