@@ -1,5 +1,7 @@
 """Derives a defect from its findings and resolutions, and a lift's flag from those."""
 
+from collections import defaultdict
+from typing import TypeVar
 from uuid import UUID
 
 from sqlmodel import col
@@ -11,25 +13,38 @@ from sheave.limits import MAX_PHOTOS_PER_ITEM
 from sheave.models import Defect, DefectFinding, DefectResolution, Job, Lift, Severity
 from sheave.record_queries import list_records
 
+EventT = TypeVar("EventT", DefectFinding, DefectResolution)
 
-async def refresh_defect(context: WriteContext, defect: Defect) -> None:
-    findings = await list_records(
-        context, DefectFinding, col(DefectFinding.defect_id) == defect.id
-    )
-    if not findings:
-        defect.archived_at = context.now
-        await context.save(defect)
+
+async def refresh_defects(context: WriteContext, defect_ids: set[UUID]) -> None:
+    """Recompute the defects, without a query per defect unless it reopens."""
+    if not defect_ids:
         return
+    defects = await list_records(context, Defect, col(Defect.id).in_(defect_ids))
+    findings = await group_by_defect(context, DefectFinding, defect_ids)
+    resolutions = await group_by_defect(context, DefectResolution, defect_ids)
+    formerly_resolved = [defect for defect in defects if defect.resolved_at is not None]
+    for defect in defects:
+        if findings[defect.id]:
+            apply_findings(defect, findings[defect.id])
+            apply_resolutions(defect, resolutions[defect.id])
+        else:
+            defect.archived_at = context.now
+    await context.save(*defects)
+    for defect in formerly_resolved:
+        if defect.resolved_at is None:
+            await merge_into_successor(context, defect)
 
-    was_resolved = defect.resolved_at is not None
-    resolutions = await list_records(
-        context, DefectResolution, col(DefectResolution.defect_id) == defect.id
-    )
-    apply_findings(defect, findings)
-    apply_resolutions(defect, resolutions)
-    await context.save(defect)
-    if was_resolved and defect.resolved_at is None:
-        await merge_into_successor(context, defect)
+
+async def group_by_defect(
+    context: FirmContext, model: type[EventT], defect_ids: set[UUID]
+) -> defaultdict[UUID, list[EventT]]:
+    groups = defaultdict(list)
+    for record in await list_records(
+        context, model, col(model.defect_id).in_(defect_ids)
+    ):
+        groups[record.defect_id].append(record)
+    return groups
 
 
 def apply_findings(defect: Defect, findings: list[DefectFinding]) -> None:
@@ -82,7 +97,7 @@ async def merge_into_successor(context: WriteContext, reopened: Defect) -> None:
         record.sqlmodel_update({"defect_id": successor.id})
     reopened.archived_at = context.now
     await context.save(reopened, *findings, *repair_jobs)
-    await refresh_defect(context, successor)
+    await refresh_defects(context, {successor.id})
 
 
 async def list_unsafe_item_ids(context: FirmContext, lift_id: UUID) -> set[UUID]:

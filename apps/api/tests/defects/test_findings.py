@@ -6,6 +6,7 @@ from tests.support.firm_factory import ALARM_ITEM_ID, BRAKE_ITEM_ID
 from tests.support.responses import get_error
 from tests.support.visit_steps import (
     pass_all_items,
+    post_photo,
     post_submission,
     put_result,
     start_job,
@@ -152,3 +153,29 @@ def test_defect_survives_deletion_of_its_job(visits, admin_client, unsafe_defect
     admin_client.delete(f"/jobs/{unsafe_defect['firstJobId']}").raise_for_status()
 
     assert visits.get_defect() == unsafe_defect
+
+
+def test_submission_statement_count_is_constant(
+    factory, technician_client, count_statements
+):
+    def count_submission_statements(*failed_item_ids):
+        job = factory.create_job(technician_client.user)
+        start_job(technician_client, job.id)
+        pass_all_items(technician_client, job.id)
+        post_photo(technician_client, job.id).raise_for_status()
+        for item_id in failed_item_ids:
+            put_result(
+                technician_client,
+                job.id,
+                item_id,
+                grade="fail",
+                note="Worn",
+                updatedAt="2027-01-08T11:00:00Z",
+            ).raise_for_status()
+        return count_statements(
+            lambda: post_submission(technician_client, job.id).raise_for_status()
+        )
+
+    expected_count = count_submission_statements(ALARM_ITEM_ID)
+
+    assert count_submission_statements(ALARM_ITEM_ID, BRAKE_ITEM_ID) == expected_count
