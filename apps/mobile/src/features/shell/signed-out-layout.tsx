@@ -1,6 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { useAuthState } from '@/features/session/context';
 
@@ -12,6 +12,8 @@ export function SignedOutLayout(): ReactNode {
         defaultOptions: { mutations: { networkMode: 'always' } },
       }),
   );
+  // A cached mutation would hold its password and a timer for five minutes.
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   if (status !== 'signed_out') return <Redirect href="/" />;
   return (
     <QueryClientProvider client={queryClient}>
