@@ -24,9 +24,8 @@ async function launchWithFullDisk(path, storageName = 'databases') {
 }
 
 beforeEach(async () => {
-  // The app and the query cache log each failed write.
+  // The app logs each failed write.
   jest.spyOn(console, 'warn').mockImplementation(() => undefined);
-  jest.spyOn(console, 'error').mockImplementation(() => undefined);
   visit = await createVisit(API_URL);
   jobPath = `/jobs/${visit.job.id}`;
   await gradeVisit(visit);
