@@ -35,6 +35,11 @@ const MISSING_IN_HERMES = [
   },
 ].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
 
+const LARGE_INDEX_MODULES = ['date-fns', 'date-fns-tz'].map((name) => ({
+  name,
+  message: `Import ${name}/<function>. Metro would bundle the whole package.`,
+}));
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -92,6 +97,9 @@ export default defineConfig(
   {
     files: ['apps/mobile/src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-properties': ['error', ...MISSING_IN_HERMES] },
+    rules: {
+      'no-restricted-imports': ['error', ...LARGE_INDEX_MODULES],
+      'no-restricted-properties': ['error', ...MISSING_IN_HERMES],
+    },
   },
 );

@@ -1,7 +1,10 @@
 // A date is a `yyyy-MM-dd` string in the firm's time zone. Dates compare as strings.
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 // Unlike @date-fns/tz, this package needs no Intl polyfill on Hermes.
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -37,7 +40,7 @@ export function getLocalDate(
   timestamp: string | number,
   timeZone: string,
 ): string {
-  return formatInTimeZone(new Date(timestamp), timeZone, DATE_FORMAT);
+  return format(toZonedTime(new Date(timestamp), timeZone), DATE_FORMAT);
 }
 
 /** Returns the ISO timestamp of a date and an `HH:mm` time in `timeZone`. */
@@ -63,7 +66,7 @@ export function formatTime(
   timestamp: string | number,
   timeZone: string,
 ): string {
-  return formatInTimeZone(new Date(timestamp), timeZone, 'HH:mm');
+  return format(toZonedTime(new Date(timestamp), timeZone), 'HH:mm');
 }
 
 /** Returns "8 Jan 2027". */

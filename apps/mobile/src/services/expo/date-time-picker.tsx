@@ -1,7 +1,8 @@
 import NativeDateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import {
   Modal,
