@@ -1,18 +1,22 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/theme';
 
+interface SegmentProps {
+  completedCount: number;
+  totalCount: number;
+}
+
 interface SegmentedProgressProps {
   label: string;
-  segments: { completedCount: number; totalCount: number }[];
+  segments: SegmentProps[];
 }
 
 export function SegmentedProgress({
   label,
   segments,
 }: SegmentedProgressProps): ReactNode {
-  const palette = usePalette();
   return (
     <View
       accessible
@@ -29,23 +33,30 @@ export function SegmentedProgress({
       )}
       style={styles.bar}
     >
-      {segments.map(({ completedCount, totalCount }, index) => (
-        <View
-          key={index}
-          style={[
-            styles.segment,
-            { flex: totalCount, backgroundColor: palette.divider },
-          ]}
-        >
-          <View
-            style={{ flex: completedCount, backgroundColor: palette.accent }}
-          />
-          <View style={{ flex: totalCount - completedCount }} />
-        </View>
+      {segments.map((segment, index) => (
+        <Segment key={index} {...segment} />
       ))}
     </View>
   );
 }
+
+const Segment = memo(function Segment({
+  completedCount,
+  totalCount,
+}: SegmentProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <View
+      style={[
+        styles.segment,
+        { flex: totalCount, backgroundColor: palette.divider },
+      ]}
+    >
+      <View style={{ flex: completedCount, backgroundColor: palette.accent }} />
+      <View style={{ flex: totalCount - completedCount }} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 3, alignSelf: 'stretch' },
