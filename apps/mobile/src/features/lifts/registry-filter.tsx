@@ -9,15 +9,17 @@ import {
   SearchField,
   Toolbar,
 } from '@/components/ui';
-import { getComplianceStatus } from '@/domain/compliance';
-import { hasLiftFlag } from '@/domain/lift-flags';
 import { useCalendar } from '@/features/session/clock';
 import { useRefresh } from '@/features/session/use-refresh';
 
 import { COMPLIANCE_APPEARANCES, FLAG_APPEARANCES } from './compliance-display';
 import { FlagBanner } from './lift-flag-banners';
 import { NoLiftsState } from './no-lifts-state';
-import { searchRegistry, type RegistryBuilding } from './registry';
+import {
+  createFilterMatcher,
+  searchRegistry,
+  type RegistryBuilding,
+} from './registry';
 
 const FILTER_OPTIONS = [
   { value: 'all', label: 'All' },
@@ -55,6 +57,7 @@ export function RegistryFilter({
 }: RegistryFilterProps): ReactNode {
   const [search, setSearch] = useState('');
   const deferredSearch = useDeferredValue(search);
+  const deferredFilter = useDeferredValue(filter);
   return (
     <>
       <Toolbar>
@@ -72,7 +75,7 @@ export function RegistryFilter({
       </Toolbar>
       <MatchingLifts
         registry={registry}
-        filter={filter}
+        filter={deferredFilter}
         search={deferredSearch}
       >
         {children}
@@ -81,7 +84,7 @@ export function RegistryFilter({
   );
 }
 
-/** A component of its own, so that a keystroke is shown before the search runs. */
+/** A component of its own, so that a keystroke or a chip is shown before the list. */
 function MatchingLifts({
   registry,
   filter,
@@ -93,10 +96,10 @@ function MatchingLifts({
   const { today } = useCalendar();
   const refreshData = useRefresh();
   const flag = zLiftFlag.safeParse(filter).data;
-  const groups = searchRegistry(registry, search, (lift) =>
-    flag
-      ? hasLiftFlag(lift, flag, today)
-      : filter === 'all' || getComplianceStatus(lift, today) === filter,
+  const groups = searchRegistry(
+    registry,
+    search,
+    createFilterMatcher(filter, today),
   );
   const hasLifts = registry.some(({ lifts }) => lifts.length > 0);
 

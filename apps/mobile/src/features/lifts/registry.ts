@@ -1,6 +1,8 @@
 import type { BuildingResponse, LiftResponse } from '@/api/generated';
-import type { ListGroup } from '@/components/list/grouped-list';
+import { zLiftFlag } from '@/api/generated/zod.gen';
 import { groupBy } from '@/domain/collections';
+import { getComplianceStatus } from '@/domain/compliance';
+import { hasLiftFlag } from '@/domain/lift-flags';
 import {
   createSearchMatcher,
   formatCount,
@@ -11,6 +13,14 @@ export interface RegistryBuilding {
   building: BuildingResponse;
   searchText: string;
   lifts: { lift: LiftResponse; searchText: string }[];
+}
+
+/** The matching lifts of one building, as a group of a `GroupedList`. */
+interface LiftGroup {
+  key: string;
+  title: string;
+  detail: string;
+  items: LiftResponse[];
 }
 
 /** Sorts "Lift 2" before "Lift 10". Hermes's Intl.Collator is too slow for thousands of names. */
@@ -71,11 +81,22 @@ export function replaceLifts(
   }));
 }
 
+/** `filter` is a compliance status, a lift flag, or `all`. */
+export function createFilterMatcher(
+  filter: string,
+  today: string,
+): (lift: LiftResponse) => boolean {
+  const flag = zLiftFlag.safeParse(filter).data;
+  if (flag) return (lift) => hasLiftFlag(lift, flag, today);
+  return (lift) =>
+    filter === 'all' || getComplianceStatus(lift, today) === filter;
+}
+
 export function searchRegistry(
   registry: RegistryBuilding[],
   search: string,
   matchesFilter: (lift: LiftResponse) => boolean,
-): ListGroup<LiftResponse>[] {
+): LiftGroup[] {
   const matchesSearch = createSearchMatcher(search);
   return registry.flatMap(({ building, lifts }) => {
     const items = lifts
