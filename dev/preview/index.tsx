@@ -6,6 +6,7 @@ import { Suspense, use, type ReactNode } from 'react';
 
 import { AppRoot } from '@/app-root';
 
+import './covered-screens.css';
 import { createPreviewServices } from './stand-ins';
 
 const servicesPromise = createPreviewServices();
