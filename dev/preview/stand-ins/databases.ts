@@ -6,11 +6,15 @@ import type { DatabaseService } from '@/services/types';
 
 const PERSIST_DELAY_MS = 30;
 
-/** sql.js in memory, copied to IndexedDB after writes, so a reload acts as a restart. */
+/**
+ * sql.js in memory, copied to IndexedDB after writes, so a reload acts as a restart.
+ * Benchmarks skip those copies by setting `localStorage.database` to `memory`.
+ */
 export const databases: DatabaseService = {
   async openDatabase(name) {
     const { Database } = await initSqlJs();
     const connection = new Database(await get<Uint8Array>(name));
+    const isPersistent = localStorage.getItem('database') !== 'memory';
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function persistDatabase(): Promise<void> {
@@ -18,7 +22,7 @@ export const databases: DatabaseService = {
     }
 
     function logQuery(query: string): void {
-      if (query.startsWith('select')) return;
+      if (!isPersistent || query.startsWith('select')) return;
       clearTimeout(timer);
       timer = setTimeout(persistDatabase, PERSIST_DELAY_MS);
     }

@@ -30,7 +30,8 @@ export async function createPreviewServices(): Promise<AppServices> {
     createWebSocket: (url) => new WebSocket(url),
     createId: () => crypto.randomUUID(),
     getDeviceTimeMs: () => Date.now(),
-    playHaptic: () => undefined,
+    playHaptic: (detail) =>
+      void dispatchEvent(new CustomEvent('haptic', { detail })),
     acquireWakeLock: () => () => undefined,
     setNativeColorScheme: () => undefined,
     databases,
