@@ -2,7 +2,6 @@ import { getLocalDate } from '@/domain/dates';
 import { waitForMail } from '@dev/testing/mail';
 import { createEmptyFirm } from '@dev/testing/test-firm';
 
-import { signOnDevice, signUp } from './support/app-steps';
 import { expect, test } from './support/fixtures';
 
 const TECHNICIAN_EMAIL = 'first.technician@example.com';
@@ -56,15 +55,15 @@ async function completeVisit(app) {
   for (let index = 0; index < 5; index += 1) {
     await app.page.getByRole('radio', { name: /^Pass/ }).nth(index).click();
   }
-  await signOnDevice(app);
+  await app.signOnDevice();
 }
 
 test('an empty firm reaches a closed job through the screens alone', async ({
   app: adminApp,
   secondApp: technicianApp,
 }) => {
-  await signUp(adminApp, await createEmptyFirm(adminApp.apiUrl));
-  await signUp(technicianApp, await inviteTechnician(adminApp));
+  await adminApp.signUp(await createEmptyFirm(adminApp.apiUrl));
+  await technicianApp.signUp(await inviteTechnician(adminApp));
   await registerLift(adminApp);
   await scheduleJob(adminApp);
   await completeVisit(technicianApp);

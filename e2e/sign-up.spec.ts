@@ -1,7 +1,6 @@
 import { listUsers } from '@/api/generated';
 import { createFirm, inviteUser } from '@dev/testing/test-firm';
 
-import { signUp } from './support/app-steps';
 import { expect, test } from './support/fixtures';
 
 test('Acceptance 1: an invitation creates one account with the invited role', async ({
@@ -10,7 +9,7 @@ test('Acceptance 1: an invitation creates one account with the invited role', as
   const firm = await createFirm(app.apiUrl);
   const code = await inviteUser(firm, 'Maya Brooks', 'admin');
 
-  await signUp(app, code);
+  await app.signUp(code);
 
   await expect(app.getText('No jobs today.')).toBeVisible();
   const users = await listUsers({
@@ -22,7 +21,7 @@ test('Acceptance 1: an invitation creates one account with the invited role', as
   await app.openTab('More');
   await app.tapButton('Sign out');
   await app.confirmDialog('Sign out');
-  await signUp(app, code);
+  await app.signUp(code);
 
   await expect(
     app.getText('Invitation invalid – ask your company.'),

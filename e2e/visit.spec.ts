@@ -9,7 +9,6 @@ import {
 } from '@dev/testing/test-firm';
 import { gradeVisit, startVisit } from '@dev/testing/visit-steps';
 
-import { signOnDevice } from './support/app-steps';
 import { expect, test } from './support/fixtures';
 
 async function failFirstItemAndPassOthers(app) {
@@ -85,7 +84,7 @@ test("Acceptance 7: an on-device signature signs the job and shows the signer's 
   await app.signIn(visit.technician.user.email);
   await app.tapButton('Continue');
 
-  await signOnDevice(app);
+  await app.signOnDevice();
   await app.getSyncBadge('Synced').waitFor();
 
   const { status, signedAt } = await fetchJob(visit);
@@ -110,7 +109,7 @@ test('a visit made offline survives a restart and reaches the server whole', asy
   await app.tapButton(/^Start$/);
   await failFirstItemAndPassOthers(app);
   await addCameraAndLibraryPhotos(app);
-  await signOnDevice(app);
+  await app.signOnDevice();
 
   await app.restartApp();
   await app.getSyncBadge('8 waiting').waitFor();
@@ -141,7 +140,7 @@ test('an all-pass job of N items takes N + 4 taps from Today to signed', async (
 
   await app.tapButton(/^Start/);
   for (const itemText of ITEM_TEXTS) await app.tapRadio(`Pass: ${itemText}`);
-  await signOnDevice(app);
+  await app.signOnDevice();
 
   expect(app.tapCount).toBe(ITEM_TEXTS.length + 4);
 });

@@ -35,11 +35,22 @@ export class AppDriver {
     await this.page.goto('/');
   }
 
-  async signIn(email: string, password = TEST_PASSWORD): Promise<void> {
+  async submitSignIn(email: string, password = TEST_PASSWORD): Promise<void> {
     await this.fillField('E-mail', email);
     await this.fillField('Password', password);
     await this.tapButton('Sign in');
+  }
+
+  async signIn(email: string, password = TEST_PASSWORD): Promise<void> {
+    await this.submitSignIn(email, password);
     await this.getSyncBadge('Synced').waitFor();
+  }
+
+  async signUp(code: string): Promise<void> {
+    await this.tapButton('I have an invite code');
+    await this.fillField('Invite code', code);
+    await this.fillField('Choose a password', TEST_PASSWORD);
+    await this.tapButton('Create account');
   }
 
   /** Finds text on the current screen, ignoring the screens under it. */
@@ -115,6 +126,22 @@ export class AppDriver {
 
   async drawSignature(): Promise<void> {
     await drawSignature(this.page.getByRole('img', { name: 'Signature pad' }));
+  }
+
+  /** Goes from a finished checklist to "Job signed". */
+  async signOnDevice(): Promise<void> {
+    await this.tapButton('Submit for sign-off');
+    await this.tapButton('Sign here');
+    await this.drawSignature();
+    await this.tapButton('Confirm');
+    await this.getHeading('Job signed').waitFor();
+  }
+
+  async setCameraAllowed(isAllowed: boolean): Promise<void> {
+    await this.page.evaluate(
+      (status) => localStorage.setItem('cameraPermission', status),
+      isAllowed ? 'granted' : 'denied',
+    );
   }
 
   async setOffline(isOffline: boolean): Promise<void> {

@@ -34,7 +34,7 @@ export interface TestVisit extends TestFirm {
   job: api.JobDetailResponse;
 }
 
-function createClient(apiUrl: string, token?: string): ApiClient {
+export function createClient(apiUrl: string, token?: string): ApiClient {
   return createApiClient({
     apiUrl,
     token,
