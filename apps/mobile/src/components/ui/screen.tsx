@@ -97,18 +97,24 @@ export function KeyboardScrollView(
 
 interface ScrollContentProps {
   children: ReactNode;
+  isCentered?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
 
 export function ScrollContent({
   children,
+  isCentered,
   onRefresh,
 }: ScrollContentProps): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardScrollView
       refreshControl={refreshControl}
-      contentContainerStyle={[contentColumn, styles.content]}
+      contentContainerStyle={[
+        contentColumn,
+        styles.content,
+        isCentered && styles.centered,
+      ]}
     >
       {children}
     </KeyboardScrollView>
@@ -129,5 +135,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.xxl,
   },
+  centered: { justifyContent: 'center' },
   toolbar: { gap: space.sm, paddingBottom: space.sm },
 });

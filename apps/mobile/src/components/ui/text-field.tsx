@@ -46,7 +46,7 @@ export function TextField({
     inputProps.maxLength ??
     (inputProps.multiline ? MAX_NOTE_LENGTH : MAX_NAME_LENGTH);
   const isAtLimit = inputProps.value.length >= maxLength;
-  const restingBorderColor = error ? palette.danger : palette.control;
+  const validBorderColor = isFocused ? palette.accent : palette.control;
 
   return (
     <FieldFrame
@@ -60,7 +60,7 @@ export function TextField({
           styles.box,
           {
             backgroundColor: palette.control,
-            borderColor: isFocused ? palette.accent : restingBorderColor,
+            borderColor: error ? palette.danger : validBorderColor,
           },
         ]}
       >

@@ -6,6 +6,7 @@ import {
   EmptyState,
   Logo,
   Screen,
+  ScrollContent,
   SegmentedProgress,
   Text,
 } from '@/components/ui';
@@ -35,7 +36,7 @@ export function FirstPullScreen(): ReactNode {
         />
       }
     >
-      <View style={styles.content}>
+      <ScrollContent isCentered>
         {hasFailed ? (
           <EmptyState
             icon="cloud-offline"
@@ -61,12 +62,16 @@ export function FirstPullScreen(): ReactNode {
             />
           </View>
         )}
-      </View>
+      </ScrollContent>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  progress: { width: 280, alignItems: 'center', gap: space.xl },
+  progress: {
+    width: 280,
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: space.xl,
+  },
 });

@@ -15,7 +15,7 @@ export function StorageUnavailableScreen(): ReactNode {
         />
       }
     >
-      <ScrollContent>
+      <ScrollContent isCentered>
         <EmptyState
           icon="lock-closed"
           colorRole="warning"
