@@ -7,10 +7,14 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const TRUNCATED_LINE_COUNT = 3;
+
 interface RowContentProps {
   title: string;
   subtitle?: string | null;
   titleColor?: ColorName;
+  /** Limits the lines of `title` and `subtitle`, which another screen must show in full. */
+  isTruncated?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   /** Shown under the subtitle. */
@@ -21,19 +25,25 @@ function RowContent({
   title,
   subtitle,
   titleColor,
+  isTruncated,
   leading,
   trailing,
   children,
 }: RowContentProps): ReactNode {
+  const numberOfLines = isTruncated ? TRUNCATED_LINE_COUNT : undefined;
   return (
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <Text variant="rowTitle" color={titleColor}>
+        <Text
+          variant="rowTitle"
+          color={titleColor}
+          numberOfLines={numberOfLines}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         ) : null}

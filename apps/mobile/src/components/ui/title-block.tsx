@@ -5,6 +5,9 @@ import { space } from '@/theme';
 
 import { Text } from './text';
 
+// A longer title would fill a small screen in large type.
+const MAX_LARGE_TITLE_LENGTH = 60;
+
 interface TitleBlockProps {
   label?: string;
   title: string;
@@ -19,14 +22,16 @@ export function TitleBlock({
   subtitle,
   children,
 }: TitleBlockProps): ReactNode {
+  const largeVariant = label ? 'title' : 'heading';
+  const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.block}>
       {label ? (
-        <Text variant="label" color="accent">
+        <Text variant="label" color="accent" numberOfLines={2}>
           {label}
         </Text>
       ) : null}
-      <Text role="heading" variant={label ? 'title' : 'heading'}>
+      <Text role="heading" variant={isLong ? 'header' : largeVariant}>
         {title}
       </Text>
       {subtitle ? <Text color="neutral">{subtitle}</Text> : null}

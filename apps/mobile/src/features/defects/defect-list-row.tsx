@@ -54,6 +54,7 @@ export function DefectListRow({
       leading={<IconTile name={icon} colorRole={colorRole} />}
       title={getDefectTitles(defect).title}
       subtitle={joinDetails(defect.liftName, defect.buildingName)}
+      isTruncated
       onPress={() => router.navigate(`/defects/${defect.id}`)}
     >
       <Text variant="caption" color="neutral">

@@ -59,6 +59,7 @@ export function DefectRow({
   const appearance = isFixed
     ? FIXED_APPEARANCE
     : SEVERITY_APPEARANCES[defect.severity];
+  const isPressable = canOpen && !isUnsentDefect(defect);
   const photoId = defect.photoIds?.[0];
   return (
     <Row
@@ -74,10 +75,9 @@ export function DefectRow({
         )
       }
       {...getDefectTitles(defect)}
+      isTruncated={isPressable}
       onPress={
-        canOpen && !isUnsentDefect(defect)
-          ? () => router.navigate(`/defects/${defect.id}`)
-          : undefined
+        isPressable ? () => router.navigate(`/defects/${defect.id}`) : undefined
       }
     >
       <StatusLine

@@ -17,8 +17,10 @@ import {
   Screen,
   ScrollContent,
   Section,
+  TextSection,
   TitleBlock,
 } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
 import { useLiftDetail, useLiftState } from '@/features/lifts/queries';
 import { useIsAdmin } from '@/features/session/context';
@@ -57,6 +59,8 @@ interface DefectContentProps {
 function DefectContent({ defect, query }: DefectContentProps): ReactNode {
   const isAdmin = useIsAdmin();
   const refreshData = useRefresh();
+  const isNoteLong = defect.note.length > MAX_NAME_LENGTH;
+  const titles = getDefectTitles(isNoteLong ? { ...defect, note: '' } : defect);
   const isResolved = Boolean(query.data?.resolvedAt);
   return (
     <Screen
@@ -68,13 +72,14 @@ function DefectContent({ defect, query }: DefectContentProps): ReactNode {
     >
       <Header title="Defect" />
       <ScrollContent onRefresh={refreshData}>
-        <TitleBlock {...getDefectTitles(defect)}>
+        <TitleBlock {...titles}>
           <BadgeRow>
             {isResolved && <Badge {...RESOLVED_APPEARANCE} />}
             <Badge {...SEVERITY_APPEARANCES[defect.severity]} />
           </BadgeRow>
         </TitleBlock>
         <DefectPhotos jobId={defect.lastJobId} photoIds={defect.photoIds} />
+        {isNoteLong && <TextSection title="Note" text={defect.note} />}
         <LiftSection liftId={defect.liftId} />
         {!query.data && <Section title="History" />}
         <QueryContent query={query}>
@@ -96,6 +101,7 @@ function LiftSection({ liftId }: { liftId: string }): ReactNode {
           leading={<IconTile name="business" />}
           title={lift.name}
           subtitle={building?.name}
+          isTruncated
           onPress={() => router.navigate(`/lifts/${liftId}`)}
         >
           <LiftFlagBadges lift={lift} />

@@ -57,6 +57,7 @@ export function MoreScreen(): ReactNode {
             leading={<IconTile name="person" colorRole="accent" size={52} />}
             title={user.displayName}
             subtitle={joinDetails(ROLE_LABELS[user.role], firm.name)}
+            isTruncated
             onPress={() => router.navigate('/profile')}
           />
         </RowGroup>

@@ -61,8 +61,8 @@ export function PhotoScreen({ detail }: { detail: JobDetail }): ReactNode {
       source={source}
       footer={
         <>
-          <Text color="neutral">
-            {joinDetails(itemText, formatDateTime(photo.takenAt, calendar))}
+          <Text color="neutral" numberOfLines={2}>
+            {joinDetails(formatDateTime(photo.takenAt, calendar), itemText)}
           </Text>
           <BadgeRow>
             <Badge {...UPLOAD_APPEARANCES[photo.uploadState]} />
