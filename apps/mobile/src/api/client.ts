@@ -7,7 +7,7 @@ export type ApiClient = Client;
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const TRANSFER_TIMEOUT_MS = 120_000;
 
-export interface ApiClientOptions {
+interface ApiClientOptions {
   apiUrl: string;
   fetch: typeof fetch;
   /** How long to wait for a response's headers. Its body gets TRANSFER_TIMEOUT_MS. */

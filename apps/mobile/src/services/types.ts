@@ -6,7 +6,7 @@ import type { ColorScheme } from '@/theme';
 
 export type Database = BaseSQLiteDatabase<'sync', unknown>;
 
-export interface DatabaseConnection {
+interface DatabaseConnection {
   database: Database;
   close: () => Promise<void>;
 }
@@ -41,7 +41,7 @@ export interface FileStorage {
   deleteTemporaryFile: (uri: string) => void;
 }
 
-export interface ResizedPhoto {
+interface ResizedPhoto {
   uri: string;
   width: number;
   height: number;

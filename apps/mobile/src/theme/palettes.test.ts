@@ -2,17 +2,17 @@ import { getTint, palettes } from './palettes';
 
 const ROLES = ['accent', 'success', 'danger', 'warning', 'info', 'neutral'];
 
-function parseColor(color) {
+function parseHexChannels(color) {
   return color.match(/\w\w/g).map((channel) => parseInt(channel, 16) / 255);
 }
 
 /** Returns the WCAG relative luminance of `color` painted over `baseColor`. */
 function getLuminance(color, baseColor = color) {
-  const [red, green, blue, alpha = 1] = parseColor(color);
+  const [red, green, blue, alpha = 1] = parseHexChannels(color);
   const [linearRed, linearGreen, linearBlue] = [red, green, blue]
     .map(
       (channel, index) =>
-        channel * alpha + parseColor(baseColor)[index] * (1 - alpha),
+        channel * alpha + parseHexChannels(baseColor)[index] * (1 - alpha),
     )
     .map((channel) =>
       channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4,

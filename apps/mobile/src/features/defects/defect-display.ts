@@ -30,7 +30,7 @@ export const RESOLVED_APPEARANCE: StatusAppearance = {
 export const FIXED_APPEARANCE = { ...RESOLVED_APPEARANCE, label: 'Fixed' };
 
 /** Returns "today" or "on 9 Dec". */
-export function describeDay(
+export function formatDayPhrase(
   timestamp: string,
   { timeZone, today }: FirmCalendar,
 ): string {
@@ -38,7 +38,11 @@ export function describeDay(
   return date === today ? 'today' : `on ${formatShortDate(date, today)}`;
 }
 
-/** An item's text describes a working lift, so it never stands alone as a title. */
+/** An item's text describes a working lift, so it never names a defect by itself. */
+export function describeFailedItem(itemText: string): string {
+  return `Failed: ${itemText}`;
+}
+
 export function getDefectTitles({
   itemText,
   note,
@@ -49,7 +53,7 @@ export function getDefectTitles({
   title: string;
   subtitle?: string;
 } {
-  const failure = `Failed: ${itemText}`;
+  const failure = describeFailedItem(itemText);
   return note.trim()
     ? { title: note.trim(), subtitle: failure }
     : { title: failure };

@@ -9,7 +9,7 @@ import { JOB_STATUS_APPEARANCES } from '@/features/jobs/job-status';
 import { useCalendar } from '@/features/session/clock';
 import { useCurrentUser } from '@/features/session/context';
 
-import { describeDay, SEVERITY_APPEARANCES } from './defect-display';
+import { formatDayPhrase, SEVERITY_APPEARANCES } from './defect-display';
 
 /** A defect's repair job, its resolution and each visit that found it. */
 export function DefectHistory({
@@ -53,7 +53,7 @@ export function DefectHistory({
           {resolvedAt !== null && (
             <Row
               leading={<IconTile name="checkmark-circle" colorRole="success" />}
-              title={`${resolvedJobNumber ? 'Fixed' : 'Resolved'} ${describeDay(resolvedAt, calendar)}`}
+              title={`${resolvedJobNumber ? 'Fixed' : 'Resolved'} ${formatDayPhrase(resolvedAt, calendar)}`}
               subtitle={joinDetails(
                 defect.resolvedByName,
                 resolvedJobNumber !== null && `Job ${resolvedJobNumber}`,
@@ -73,7 +73,7 @@ export function DefectHistory({
               <Row
                 key={finding.id}
                 leading={<IconTile name={icon} colorRole={colorRole} />}
-                title={`Failed ${describeDay(finding.foundAt, calendar)}`}
+                title={`Failed ${formatDayPhrase(finding.foundAt, calendar)}`}
                 subtitle={joinDetails(
                   finding.authorName,
                   `Job ${finding.jobNumber}`,

@@ -13,7 +13,7 @@ import { FLAG_APPEARANCES } from '@/features/lifts/compliance-display';
 import { useCalendar } from '@/features/session/clock';
 
 import {
-  describeDay,
+  formatDayPhrase,
   getDefectTitles,
   RESOLVED_APPEARANCE,
   SEVERITY_APPEARANCES,
@@ -27,7 +27,7 @@ function describeProgress(
 ): string {
   if (resolvedAt)
     return joinDetails(
-      `Resolved ${describeDay(resolvedAt, calendar)}`,
+      `Resolved ${formatDayPhrase(resolvedAt, calendar)}`,
       resolvedByName,
     );
   const dayCount = countDaysBetween(

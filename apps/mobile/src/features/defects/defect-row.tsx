@@ -18,7 +18,7 @@ import { useCalendar } from '@/features/session/clock';
 import { space } from '@/theme';
 
 import {
-  describeDay,
+  formatDayPhrase,
   FIXED_APPEARANCE,
   getDefectTitles,
   SEVERITY_APPEARANCES,
@@ -82,7 +82,7 @@ export function DefectRow({
     >
       <StatusLine
         appearance={appearance}
-        caption={`Found ${describeDay(defect.firstFoundAt, calendar)}`}
+        caption={`Found ${formatDayPhrase(defect.firstFoundAt, calendar)}`}
       />
     </Row>
   );

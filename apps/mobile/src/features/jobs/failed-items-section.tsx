@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { IconTile, Row, RowGroup, Section } from '@/components/ui';
 import type { JobDetail } from '@/domain/job-detail';
 import { SEVERITIES } from '@/domain/severity';
-import { SEVERITY_APPEARANCES } from '@/features/defects/defect-display';
+import {
+  describeFailedItem,
+  SEVERITY_APPEARANCES,
+} from '@/features/defects/defect-display';
 import { StatusLine } from '@/features/defects/defect-row';
 import {
   PhotoThumbnail,
@@ -41,7 +44,7 @@ export function FailedItemsSection({
                 note.trim() ||
                 (photo ? 'See the photo' : 'No note or photo yet')
               }
-              subtitle={`Failed: ${text}`}
+              subtitle={describeFailedItem(text)}
             >
               {severity && (
                 <StatusLine appearance={SEVERITY_APPEARANCES[severity]} />

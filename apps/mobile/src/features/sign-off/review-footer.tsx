@@ -38,7 +38,7 @@ export function ReviewFooter({
 
   function submitWithoutLink(): void {
     if (!attemptLocalWrite(() => submitSheet(engine, sheet))) return;
-    showSuccessToast('Saved. Send the link when you have signal.');
+    showSuccessToast('Saved. Send the link when you have a signal.');
     router.dismissTo('/');
   }
 

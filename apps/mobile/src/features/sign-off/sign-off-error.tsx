@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { RequestError } from '@/components/form/request-error';
 import { Banner } from '@/components/ui';
 import {
-  describeFailure,
+  getUnsentReason,
   describeRows,
 } from '@/features/sync-status/mutation-labels';
 import { UnsentWorkError } from '@/sync/remote-sign-off';
@@ -19,7 +19,7 @@ export function SignOffError({ error }: { error: Error | null }): ReactNode {
     <Banner
       icon="alert-circle"
       colorRole="danger"
-      title={describeFailure(blockingRow)}
+      title={getUnsentReason(blockingRow)}
       detail={`Not sent: ${describeRows(error.rows)}`}
       onPress={() => router.navigate('/sync-status')}
     />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui';
 
-import { describeFailure, describeRows } from './mutation-labels';
+import { getUnsentReason, describeRows } from './mutation-labels';
 import { useOutboxSummary } from './queries';
 
 /** Shows why changes to one record were not sent, and leads to Retry and Discard. */
@@ -14,7 +14,7 @@ export function AttentionBanner({ queueKey }: { queueKey: string }): ReactNode {
       key={rows[0].id}
       icon="alert-circle"
       colorRole="danger"
-      title={describeFailure(rows[0])}
+      title={getUnsentReason(rows[0])}
       detail={`Kept on this phone: ${describeRows(rows)}`}
       onPress={() => router.navigate('/sync-status')}
     />

@@ -12,7 +12,7 @@ import { space } from '@/theme';
 
 import {
   describeDiscard,
-  describeFailure,
+  getUnsentReason,
   describeRows,
 } from './mutation-labels';
 import type { OutboxGroup } from './repository';
@@ -45,7 +45,7 @@ export function AttentionEntry({
             <IconTile name="alert-circle" colorRole="danger" />
           )
         }
-        title={describeFailure(rows[0])}
+        title={getUnsentReason(rows[0])}
         subtitle={`${subject}\nKept on this phone: ${describeRows(rows)}`}
       />
       <View style={styles.actions}>

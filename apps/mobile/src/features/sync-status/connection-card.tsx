@@ -14,7 +14,7 @@ import { useSession, useSyncStatus } from '@/features/session/context';
 import type { SyncStatus } from '@/sync/sync-engine';
 import { space } from '@/theme';
 
-function describeStatus({
+function getConnectionAppearance({
   connection,
   pendingCount,
   attentionCount,
@@ -65,7 +65,9 @@ function describeStatus({
 export function ConnectionCard(): ReactNode {
   const { engine } = useSession();
   const calendar = useCalendar();
-  const { label, icon, colorRole, message } = useSyncStatus(describeStatus);
+  const { label, icon, colorRole, message } = useSyncStatus(
+    getConnectionAppearance,
+  );
   const { pulledAt, isSyncing } = useSyncStatus((status) => ({
     pulledAt: status.pullState?.pulledAt,
     isSyncing: status.isSyncing,

@@ -31,7 +31,7 @@ export function describeRows(rows: OutboxRow[]): string {
 }
 
 /** Returns the server's reason for a refused row, or says that an upload failed. */
-export function describeFailure({ refusal, mutation }: OutboxRow): string {
+export function getUnsentReason({ refusal, mutation }: OutboxRow): string {
   return (
     refusal?.message ??
     `A ${MUTATION_LABELS[mutation.type].noun} failed to upload.`
