@@ -11,6 +11,7 @@ import {
 } from '@/components/ui';
 import { formatSchedule } from '@/domain/dates';
 import { canEditJob, type JobDetail } from '@/domain/job-detail';
+import { isUnstarted } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { EarlierDefectSections } from '@/features/defects/earlier-defect-sections';
@@ -42,6 +43,8 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
   const isAdmin = useIsAdmin();
   const lift = useLiftState(job.liftId)?.lift;
   const outcome = useOutcome(detail);
+  // Before Start, the technician needs the access notes and the contacts first.
+  const isSiteFirst = isAssigned && isUnstarted(job);
 
   function renderFooter(): ReactNode {
     if (isAssigned && !job.signature) return <JobFooter detail={detail} />;
@@ -76,6 +79,7 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
           />
         )}
         <TextSection title="From the office" text={job.instructions} />
+        {isSiteFirst && <SiteSection job={job} />}
         <SignOffSections detail={detail} />
         <ChecklistSection detail={detail} />
         <FailedItemsSection detail={detail} />
@@ -86,7 +90,7 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
           excludedDefectId={job.defectId}
         />
         <TextSection title="Technician's notes" text={job.technicianNotes} />
-        <SiteSection job={job} />
+        {!isSiteFirst && <SiteSection job={job} />}
         {isAdmin && !job.signature && <DeleteJobButton job={job} />}
       </ScrollContent>
     </Screen>

@@ -41,7 +41,7 @@ export function useSheet(detail: JobDetail): SheetState {
       labourMinutes: edits?.labourMinutes ?? getLabourMinutes(job, nowMs),
       outcome,
     },
-    isLabourEdited: draft.labourMinutes !== null,
+    isLabourEdited: draft.labourMinutes !== null || job.labourMinutes > 0,
     contacts,
     signer:
       contacts.find((contact) => contact.id === signerId) ??
