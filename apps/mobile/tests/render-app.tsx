@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
   configure,
@@ -23,6 +24,13 @@ import { hideToast } from '@/store/toast';
 import { createTestPhone, type TestPhone } from './test-phone';
 
 configure({ asyncUtilTimeout: 10_000 });
+// react-query cannot cancel a retry's delay, which would keep Jest's worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
 
 const openSessionSpy = jest.spyOn(sessionModule, 'openSession');
 let app: ReturnType<typeof render> | undefined;
