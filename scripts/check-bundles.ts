@@ -12,7 +12,9 @@ const platformOptions = PLATFORMS.flatMap((platform) => [
   '--platform',
   platform,
 ]);
-execFileSync('npx', ['expo', 'export', '--source-maps', ...platformOptions], {
+// By default Metro uses only one of two cores.
+const exportOptions = ['--source-maps', '--max-workers', '4'];
+execFileSync('npx', ['expo', 'export', ...exportOptions, ...platformOptions], {
   cwd: MOBILE_DIRECTORY,
   env: { ...process.env, EXPO_PUBLIC_API_URL: 'https://sheave.example.com' },
   stdio: 'inherit',
