@@ -8,10 +8,9 @@ import {
 } from '@/api/generated';
 import { formatTime, getTimestamp } from '@/domain/dates';
 import type { JobSummary } from '@/domain/job-view';
+import { MAX_BULK_JOBS } from '@/domain/limits';
 
 import { DEFAULT_JOB_TIME } from './job-values';
-
-export const MAX_BULK_JOBS = 50;
 
 export type BulkChange =
   | { action: 'close' }

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import * as api from '@/api/generated';
+import { MAX_BULK_JOBS } from '@/domain/limits';
 import {
   assignJob,
   createJob,
@@ -27,8 +28,6 @@ import {
 } from '@tests/render-app';
 import { loseRequest, loseResponse } from '@tests/test-network';
 import { API_URL } from '@tests/test-phone';
-
-import { MAX_BULK_JOBS } from './bulk-requests';
 
 let visit: TestVisit;
 

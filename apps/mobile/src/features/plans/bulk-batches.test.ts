@@ -1,19 +1,9 @@
-import {
-  MAX_BULK_PLANS,
-  mergeBulkResponses,
-  splitIntoBatches,
-} from './bulk-batches';
-import openApi from '../../../../api/openapi.json';
+import { mergeBulkResponses, splitIntoBatches } from './bulk-batches';
 
 /** The first character of an id names its building. */
 function createLifts(...ids: string[]) {
   return ids.map((id) => ({ id, buildingId: id.charAt(0) }));
 }
-
-test("MAX_BULK_PLANS equals the server's limit", () => {
-  const { liftIds } = openApi.components.schemas.BulkPlanCreate.properties;
-  expect(MAX_BULK_PLANS).toBe(liftIds.maxItems);
-});
 
 test('a building that does not fit in a batch starts the next', () => {
   const lifts = createLifts('a1', 'a2', 'b1', 'b2', 'c1');

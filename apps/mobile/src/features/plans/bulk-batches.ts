@@ -1,8 +1,6 @@
 import type { BulkPlanResponse, LiftResponse } from '@/api/generated';
 import { groupBy } from '@/domain/collections';
-
-// bulk-batches.test.ts compares this with the server's OpenAPI file.
-export const MAX_BULK_PLANS = 5000;
+import { MAX_BULK_PLANS } from '@/domain/limits';
 
 /**
  * Returns the lift ids of each request. The server gives a building's lifts one day only

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 
 import { FormScreen } from '@/components/form/form-screen';
 import { FormTextField } from '@/components/form/form-text-field';
+import { MAX_TICKET_SUBJECT_LENGTH } from '@/domain/limits';
 import { LiftPickerField } from '@/features/lifts/lift-picker-field';
 import { useLiftDetail } from '@/features/lifts/queries';
 import { useCurrentUser, useSession } from '@/features/session/context';
@@ -13,11 +14,7 @@ import { useNewRecordId } from '@/hooks/use-new-record-id';
 import { createTicket } from '@/sync/ticket-actions';
 
 import { ScreenshotField } from './screenshot-field';
-import {
-  MAX_TICKET_SUBJECT_LENGTH,
-  ticketSchema,
-  type TicketValues,
-} from './ticket-schema';
+import { ticketSchema, type TicketValues } from './ticket-schema';
 import { useScreenshotDraft } from './use-screenshot-draft';
 
 export function NewTicketScreen(): ReactNode {

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NOTE_LENGTH } from '@/domain/limits';
-
-export const MAX_TICKET_SUBJECT_LENGTH = 120;
+import { MAX_NOTE_LENGTH, MAX_TICKET_SUBJECT_LENGTH } from '@/domain/limits';
 
 export const ticketSchema = z.object({
   subject: z
