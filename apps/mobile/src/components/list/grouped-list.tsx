@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { contentColumn, space } from '@/theme';
 
-import { GroupCell, SectionLabel, useRefreshControl } from '../ui';
+import {
+  GroupCell,
+  KeyboardScrollView,
+  SectionLabel,
+  useRefreshControl,
+} from '../ui';
 
 export interface ListGroup<Item> {
   key: string;
@@ -105,7 +110,8 @@ export function GroupedList<Item>({
       ListEmptyComponent={<View style={contentColumn}>{emptyState}</View>}
       // Anchoring would scroll away from rows that a filter or a save adds at the top.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
+      // Lets the last rows scroll clear of the keyboard during a search.
+      renderScrollComponent={KeyboardScrollView}
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
       onEndReached={onEndReached}

@@ -1,24 +1,15 @@
-import type {
-  InfiniteData,
-  UseInfiniteQueryResult,
-} from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import type { Page } from '@/hooks/use-server-query';
+import type { Page, PagedQueryResult } from '@/hooks/use-server-query';
 
-import { QueryPlaceholder, StaleDataBanner } from '../query-content';
-import { RowSkeleton } from '../ui';
-import {
-  GroupedList,
-  type GroupedListProps,
-  type ListGroup,
-} from './grouped-list';
+import type { GroupedListProps, ListGroup } from './grouped-list';
+import { InfiniteQueryList } from './infinite-query-list';
 
 interface PagedListProps<Item> extends Pick<
   GroupedListProps<Item>,
   'getItemKey' | 'renderItem' | 'header' | 'emptyState' | 'scrollResetKey'
 > {
-  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+  query: PagedQueryResult<Page<Item>>;
   groupItems?: (items: Item[]) => ListGroup<Item>[];
 }
 
@@ -26,8 +17,6 @@ interface PagedListProps<Item> extends Pick<
 export function PagedList<Item>({
   query,
   groupItems,
-  header,
-  emptyState,
   getItemKey,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
@@ -37,24 +26,11 @@ export function PagedList<Item>({
     ...new Map(pagedItems.map((item) => [getItemKey(item), item])).values(),
   ];
   return (
-    <GroupedList
+    <InfiniteQueryList
       {...listProps}
+      query={query}
       groups={groupItems ? groupItems(items) : [{ key: 'items', items }]}
       getItemKey={getItemKey}
-      header={
-        (header || query.isError) && (
-          <>
-            {header}
-            <StaleDataBanner query={query} />
-          </>
-        )
-      }
-      footer={query.isFetchingNextPage && <RowSkeleton rowCount={2} />}
-      emptyState={query.data ? emptyState : <QueryPlaceholder query={query} />}
-      onRefresh={query.refetch}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-      }}
     />
   );
 }
