@@ -5,7 +5,7 @@ import { useServices } from '@/services/context';
 
 import { SelectField, type FieldFrameProps } from '../ui';
 
-interface DateTimeFieldProps extends FieldFrameProps {
+export interface DateTimeFieldProps extends FieldFrameProps {
   mode: 'date' | 'time';
   /** `yyyy-MM-dd` for a date and `HH:mm` for a time. */
   value: string | null;

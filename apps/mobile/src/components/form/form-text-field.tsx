@@ -1,22 +1,17 @@
 import { useState, type ReactNode } from 'react';
-import {
-  Controller,
-  type Control,
-  type FieldPathByValue,
-  type FieldValues,
-} from 'react-hook-form';
+import { Controller, type FieldValues } from 'react-hook-form';
 
 import { MAX_PASSWORD_LENGTH } from '@/domain/limits';
 
 import { IconButton, TextField, type TextFieldProps } from '../ui';
+import type { FormBinding } from './form-state';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
-  TextFieldProps,
-  'value' | 'onChangeText'
-> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPathByValue<Values, string>;
-}
+type FormTextFieldProps<Values extends FieldValues, Output> = FormBinding<
+  Values,
+  Output,
+  string
+> &
+  Omit<TextFieldProps, 'value' | 'onChangeText'>;
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,

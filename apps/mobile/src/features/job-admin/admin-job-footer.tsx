@@ -3,12 +3,11 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui';
 import { isUnstarted, type JobSummary } from '@/domain/job-view';
-
-import { useAssignee } from './queries';
+import { useUser } from '@/features/users/queries';
 
 /** An admin's main action on an unclosed job that they are not working on. */
 export function AdminJobFooter({ job }: { job: JobSummary }): ReactNode {
-  const assignee = useAssignee(job.assigneeUid).data;
+  const assignee = useUser(job.assigneeUid).data;
   const openEditor = (): void => router.navigate(`/admin/jobs/${job.id}/edit`);
 
   if (job.status === 'signed')

@@ -13,10 +13,11 @@ import { formatSchedule } from '@/domain/dates';
 import type { JobDetail } from '@/domain/job-detail';
 import { describePlan } from '@/domain/plans';
 import { useCalendar } from '@/features/session/clock';
+import { useUser } from '@/features/users/queries';
 
 import { UNCLOSED_STATUSES } from './job-filters';
 import { formatAssignee } from './job-text';
-import { useAssignee, useJobs } from './queries';
+import { useJobs } from './queries';
 import { useActivePlan } from './use-active-plan';
 
 /** Shows an admin who has the job, and the plan that it belongs to. */
@@ -27,7 +28,7 @@ export function AssignmentSection({
 }): ReactNode {
   const calendar = useCalendar();
   const plan = useActivePlan(job);
-  const isDeactivated = useAssignee(job.assigneeUid).data?.active === false;
+  const isDeactivated = useUser(job.assigneeUid).data?.active === false;
   return (
     <Section title="Assignment">
       <RowGroup>

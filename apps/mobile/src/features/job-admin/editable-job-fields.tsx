@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 
-import { DateTimeField } from '@/components/form/date-time-field';
+import { FormDateTimeField } from '@/components/form/form-date-time-field';
 import { FormTextField } from '@/components/form/form-text-field';
 import { useCalendar } from '@/features/session/clock';
 
+import { FormTechnicianField } from './job-form-fields';
 import { DEFAULT_JOB_TIME, type JobValues } from './job-values';
-import { TechnicianPickerField } from './technician-picker-field';
 
 export function EditableJobFields({
   control,
@@ -17,51 +17,31 @@ export function EditableJobFields({
   const date = useWatch({ control, name: 'date' });
   return (
     <>
-      <Controller
+      <FormDateTimeField
         control={control}
         name="date"
-        render={({ field }) => (
-          <DateTimeField
-            mode="date"
-            label="Date"
-            placeholder="No date yet"
-            hint={date && date < today ? 'This date has passed.' : undefined}
-            value={field.value}
-            initialValue={today}
-            onChange={field.onChange}
-            onClear={() => field.onChange(null)}
-          />
-        )}
+        mode="date"
+        label="Date"
+        placeholder="No date yet"
+        hint={date && date < today ? 'This date has passed.' : undefined}
+        initialValue={today}
+        isClearable
       />
       {date !== null && (
-        <Controller
+        <FormDateTimeField
           control={control}
           name="time"
-          render={({ field }) => (
-            <DateTimeField
-              mode="time"
-              label="Time"
-              hint={`In the firm's time zone, ${timeZone}.`}
-              value={field.value}
-              initialValue={DEFAULT_JOB_TIME}
-              onChange={field.onChange}
-            />
-          )}
+          mode="time"
+          label="Time"
+          hint={`In the firm's time zone, ${timeZone}.`}
+          initialValue={DEFAULT_JOB_TIME}
         />
       )}
-      <Controller
+      <FormTechnicianField
         control={control}
         name="assigneeUid"
-        render={({ field }) => (
-          <TechnicianPickerField
-            label="Technician"
-            placeholder="Nobody yet"
-            assigneeUid={field.value}
-            date={date}
-            onChange={field.onChange}
-            onClear={() => field.onChange(null)}
-          />
-        )}
+        placeholder="Nobody yet"
+        date={date}
       />
       <FormTextField
         control={control}

@@ -246,6 +246,19 @@ describe('a new job', () => {
     expect(screen.getByText('Choose a checklist.')).toBeVisible();
   });
 
+  test('counts its remaining errors above the button', async () => {
+    await launchSignedIn(visit.admin, '/admin/jobs/new');
+    await pressButton('Create job');
+    await screen.findByText('Check the 2 highlighted fields.');
+
+    await pressButton(/^Checklist:/);
+    await pressRadio(/Short visit/);
+
+    expect(
+      await screen.findByText('Check the highlighted field.'),
+    ).toBeVisible();
+  });
+
   test("is saved with its time in the firm's zone", async () => {
     await api.updateFirm({
       client: visit.admin.client,

@@ -1,13 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 
 import { FormScreen } from '@/components/form/form-screen';
-import { LiftPickerField } from '@/features/lifts/lift-picker-field';
+import { summarizeErrors } from '@/components/form/form-state';
 import { useCalendar } from '@/features/session/clock';
 
 import { EditableJobFields } from './editable-job-fields';
-import { JobTypeField } from './job-type-field';
+import {
+  FormJobTypeField,
+  FormLiftField,
+  FormTemplateField,
+} from './job-form-fields';
 import {
   EMPTY_JOB_VALUES,
   getEditableFields,
@@ -15,7 +19,6 @@ import {
   type JobValues,
 } from './job-values';
 import { useCreateJob } from './queries';
-import { TemplatePickerField } from './template-picker-field';
 
 export function NewJobScreen({ liftId = '' }: { liftId?: string }): ReactNode {
   const { timeZone } = useCalendar();
@@ -39,40 +42,13 @@ export function NewJobScreen({ liftId = '' }: { liftId?: string }): ReactNode {
       title="New job"
       submitLabel="Create job"
       isDirty={formState.isDirty}
+      validationError={summarizeErrors(formState)}
       request={creation}
       onSubmit={handleSubmit(saveJob)}
     >
-      <Controller
-        control={control}
-        name="liftId"
-        render={({ field, fieldState }) => (
-          <LiftPickerField
-            label="Lift"
-            liftId={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="type"
-        render={({ field }) => (
-          <JobTypeField value={field.value} onChange={field.onChange} />
-        )}
-      />
-      <Controller
-        control={control}
-        name="templateId"
-        render={({ field, fieldState }) => (
-          <TemplatePickerField
-            label="Checklist"
-            templateId={field.value}
-            error={fieldState.error?.message}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormLiftField control={control} name="liftId" />
+      <FormJobTypeField control={control} name="type" />
+      <FormTemplateField control={control} name="templateId" />
       <EditableJobFields control={control} />
     </FormScreen>
   );

@@ -5,11 +5,7 @@ import {
   closeJob,
   createJob,
   deleteJob,
-  getTemplate,
-  getUser,
   listJobs,
-  listTemplates,
-  listUsers,
   updateJob,
   type ClosedJobResponse,
   type DeletionResponse,
@@ -18,11 +14,8 @@ import {
   type JobListItem,
   type JobResponse,
   type JobUpdate,
-  type TemplateDetailResponse,
-  type UserSummary,
 } from '@/api/generated';
 import { reconcileCreation } from '@/api/retried-creation';
-import type { QueryState } from '@/components/query-content';
 import { formatDate, getLocalDate } from '@/domain/dates';
 import type { JobSummary } from '@/domain/job-view';
 import { useCalendar } from '@/features/session/clock';
@@ -34,7 +27,6 @@ import {
 import { useNewRecordId } from '@/hooks/use-new-record-id';
 import {
   usePagedQuery,
-  useServerQuery,
   type Page,
   type PagedQueryResult,
 } from '@/hooks/use-server-query';
@@ -80,50 +72,6 @@ export function useFetchAllJobs(): UseMutationResult<
     },
     onError: (error) => showErrorToast(getErrorMessage(error)),
   });
-}
-
-export function useTechnicianChoices(query: {
-  search: string;
-  date?: string;
-  active?: boolean;
-}): PagedQueryResult<Page<UserSummary>> {
-  const { client } = useSession();
-  return usePagedQuery({
-    key: ['technician-choices', query],
-    fetchPage: (cursor) => listUsers({ client, query: { ...query, cursor } }),
-  });
-}
-
-/** Fetches nothing while `uid` is null. */
-export function useAssignee(uid: string | null): QueryState<UserSummary> {
-  const { client } = useSession();
-  return useServerQuery(
-    ['assignee', uid],
-    () => getUser({ client, path: { id: uid ?? '' } }),
-    { isEnabled: uid !== null },
-  );
-}
-
-export function useTemplateChoices(
-  search: string,
-): PagedQueryResult<Page<TemplateDetailResponse>> {
-  const { client } = useSession();
-  return usePagedQuery({
-    key: ['template-choices', search],
-    fetchPage: (cursor) => listTemplates({ client, query: { search, cursor } }),
-  });
-}
-
-/** Fetches nothing while `id` is null. */
-export function useSelectedTemplate(
-  id: string | null,
-): QueryState<TemplateDetailResponse> {
-  const { client } = useSession();
-  return useServerQuery(
-    ['selected-template', id],
-    () => getTemplate({ client, path: { id: id ?? '' } }),
-    { isEnabled: id !== null },
-  );
 }
 
 export function useCreateJob(): ServerMutation<

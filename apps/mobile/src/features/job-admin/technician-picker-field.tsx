@@ -13,9 +13,9 @@ import {
 import { formatLongDate } from '@/domain/dates';
 import { ROLE_LABELS } from '@/domain/labels';
 import { formatCount, joinDetails } from '@/domain/text';
+import { useUser, useUsers } from '@/features/users/queries';
 
 import { formatAssignee } from './job-text';
-import { useAssignee, useTechnicianChoices } from './queries';
 
 interface TechnicianOptions {
   assigneeUid: string | null;
@@ -43,7 +43,7 @@ export function TechnicianPickerField({
   const [isOpen, setIsOpen] = useState(false);
   const [pickedUser, setPickedUser] = useState<UserSummary>();
   const isPicked = pickedUser?.uid === assigneeUid;
-  const query = useAssignee(isPicked ? null : assigneeUid);
+  const query = useUser(isPicked ? null : assigneeUid);
   const user = isPicked ? pickedUser : query.data;
 
   function getValueText(): string | null {
@@ -103,7 +103,7 @@ function TechnicianChoices({
   shouldListDeactivated,
   onPick,
 }: TechnicianChoicesProps): ReactNode {
-  const query = useTechnicianChoices({
+  const query = useUsers({
     search,
     date: date ?? undefined,
     active: shouldListDeactivated ? undefined : true,

@@ -1,44 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import {
-  Controller,
-  useForm,
-  type Control,
-  type FieldErrors,
-} from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 
-import { zLiftType } from '@/api/generated/zod.gen';
-import { DateTimeField } from '@/components/form/date-time-field';
+import { FormDateTimeField } from '@/components/form/form-date-time-field';
 import { FormScreen } from '@/components/form/form-screen';
+import { summarizeErrors } from '@/components/form/form-state';
 import { FormTextField } from '@/components/form/form-text-field';
 import { ChipGroup, FieldFrame, Section } from '@/components/ui';
-import { LIFT_TYPE_LABELS } from '@/domain/labels';
 import { BuildingPickerField } from '@/features/buildings/building-picker-field';
 import { useCalendar } from '@/features/session/clock';
-import { showErrorToast } from '@/store/toast';
 
-import {
-  buildLiftInput,
-  liftSchema,
-  type LiftInput,
-  type LiftValues,
-} from './lift-schema';
+import { buildLiftInput, liftSchema, type LiftValues } from './lift-schema';
+import { LIFT_TYPE_OPTIONS } from './lift-type-options';
 import type { LiftMutation } from './queries';
 
-const TYPE_OPTIONS = zLiftType.options.map((value) => ({
-  value,
-  label: LIFT_TYPE_LABELS[value],
-}));
-
-/** A picked field cannot take focus, so its error may be scrolled out of view. */
-function showPickerError({
-  buildingId,
-  type,
-  ...textErrors
-}: FieldErrors<LiftInput>): void {
-  const message = buildingId?.message ?? type?.message;
-  if (message && Object.keys(textErrors).length === 0) showErrorToast(message);
-}
+const DATE_FIELDS = [
+  { name: 'lastInspectionAt', label: 'Last inspection' },
+  {
+    name: 'nextDueAt',
+    label: 'Next due',
+    hint: 'A maintenance plan keeps this up to date.',
+  },
+  { name: 'certificateExpiresAt', label: 'Certificate expiry' },
+] as const;
 
 interface LiftFormProps {
   title: string;
@@ -52,6 +36,7 @@ export function LiftForm({
   request,
   ...screenProps
 }: LiftFormProps): ReactNode {
+  const { today } = useCalendar();
   const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(liftSchema),
     defaultValues: buildLiftInput(initialValues),
@@ -61,11 +46,9 @@ export function LiftForm({
       {...screenProps}
       submitLabel="Save lift"
       isDirty={formState.isDirty}
+      validationError={summarizeErrors(formState)}
       request={request}
-      onSubmit={handleSubmit(
-        (values) => request.mutate(values),
-        showPickerError,
-      )}
+      onSubmit={handleSubmit((values) => request.mutate(values))}
     >
       <Controller
         control={control}
@@ -93,7 +76,7 @@ export function LiftForm({
           <FieldFrame label="Type" error={fieldState.error?.message}>
             <ChipGroup
               label="Type"
-              options={TYPE_OPTIONS}
+              options={LIFT_TYPE_OPTIONS}
               value={field.value}
               onChange={field.onChange}
               shouldWrap
@@ -130,53 +113,16 @@ export function LiftForm({
       />
 
       <Section title="Compliance" detail="Optional" />
-      <LiftDateField
-        control={control}
-        name="lastInspectionAt"
-        label="Last inspection"
-      />
-      <LiftDateField
-        control={control}
-        name="nextDueAt"
-        label="Next due"
-        hint="A maintenance plan keeps this up to date."
-      />
-      <LiftDateField
-        control={control}
-        name="certificateExpiresAt"
-        label="Certificate expiry"
-      />
-    </FormScreen>
-  );
-}
-
-interface LiftDateFieldProps {
-  control: Control<LiftInput, unknown, LiftValues>;
-  name: 'lastInspectionAt' | 'nextDueAt' | 'certificateExpiresAt';
-  label: string;
-  hint?: string;
-}
-
-function LiftDateField({
-  control,
-  name,
-  ...frame
-}: LiftDateFieldProps): ReactNode {
-  const { today } = useCalendar();
-  return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field }) => (
-        <DateTimeField
-          {...frame}
+      {DATE_FIELDS.map((field) => (
+        <FormDateTimeField
+          key={field.name}
+          {...field}
+          control={control}
           mode="date"
-          value={field.value}
           initialValue={today}
-          onChange={field.onChange}
-          onClear={() => field.onChange(null)}
+          isClearable
         />
-      )}
-    />
+      ))}
+    </FormScreen>
   );
 }

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ImportLiftType } from '@/api/generated';
-import { zLiftType } from '@/api/generated/zod.gen';
 import { PickerModal } from '@/components/form/picker-modal';
 import {
   Button,
@@ -14,17 +13,14 @@ import {
   Text,
   type Option,
 } from '@/components/ui';
-import { LIFT_TYPE_LABELS } from '@/domain/labels';
 import { formatCount, joinDetails } from '@/domain/text';
+import { LIFT_TYPE_OPTIONS } from '@/features/lift-admin/lift-type-options';
 import { space } from '@/theme';
 
 export type Mapping = NonNullable<ImportLiftType['mapping']>;
 
 const MAPPING_OPTIONS: Option<Mapping>[] = [
-  ...zLiftType.options.map((value) => ({
-    value,
-    label: LIFT_TYPE_LABELS[value],
-  })),
+  ...LIFT_TYPE_OPTIONS,
   { value: 'skip', label: 'Skip these rows' },
 ];
 

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
 import type { LiftType } from '@/api/generated';
-import { zLiftType } from '@/api/generated/zod.gen';
 import { ChipGroup, Toolbar } from '@/components/ui';
-import { LIFT_TYPE_LABELS } from '@/domain/labels';
+import { LIFT_TYPE_OPTIONS } from '@/features/lift-admin/lift-type-options';
 import { LiftSelectionList } from '@/features/lifts/lift-selection-list';
 import type { LiftSelection } from '@/features/lifts/use-lift-selection';
 
@@ -19,9 +18,9 @@ export function BulkPlanSelection({
       lifts.map(({ lift }) => lift.type),
     ),
   );
-  const options = zLiftType.options
-    .filter((value) => presentTypes.has(value) || value === liftType)
-    .map((value) => ({ value, label: LIFT_TYPE_LABELS[value] }));
+  const options = LIFT_TYPE_OPTIONS.filter(
+    ({ value }) => presentTypes.has(value) || value === liftType,
+  );
   const registry = selection.registry.map((entry) => ({
     ...entry,
     lifts: entry.lifts.filter(

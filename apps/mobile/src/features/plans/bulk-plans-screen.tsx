@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { FormScreen } from '@/components/form/form-screen';
+import { summarizeErrors } from '@/components/form/form-state';
 import { Button, Header, Screen, TitleBlock } from '@/components/ui';
 import { addCalendarDays } from '@/domain/dates';
 import { formatCount } from '@/domain/text';
@@ -25,7 +26,7 @@ export function BulkPlansScreen(): ReactNode {
   const selection = useLiftSelection();
   const creation = useCreatePlans();
   const [step, setStep] = useState<'lifts' | 'settings' | 'result'>('lifts');
-  const { control, handleSubmit, resetField } = useForm({
+  const { control, formState, handleSubmit, resetField } = useForm({
     resolver: zodResolver(
       bulkPlanSchema.refine((values) => values.earliestVisitDate >= today, {
         path: ['earliestVisitDate'],
@@ -73,6 +74,7 @@ export function BulkPlansScreen(): ReactNode {
         title={TITLE}
         submitLabel={`${creation.isPending ? 'Creating' : 'Create'} ${formatCount(lifts.length, 'plan')}`}
         isDirty={false}
+        validationError={summarizeErrors(formState)}
         request={creation}
         onSubmit={handleSubmit((values) => creation.mutate({ lifts, values }))}
         onSaved={() => setStep('result')}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Controller, useWatch, type Control } from 'react-hook-form';
+import { useWatch, type Control } from 'react-hook-form';
 
 import type { PlanSummary } from '@/api/generated';
-import { DateTimeField } from '@/components/form/date-time-field';
+import { FormDateTimeField } from '@/components/form/form-date-time-field';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Banner } from '@/components/ui';
 import { useCalendar } from '@/features/session/clock';
@@ -40,23 +40,17 @@ export function PlanScheduleFields({
   return (
     <>
       <FormTextField control={control} {...INTERVAL_FIELD_PROPS} />
-      <Controller
+      <FormDateTimeField
         control={control}
         name="startDate"
-        render={({ field }) => (
-          <DateTimeField
-            mode="date"
-            label="Start date"
-            hint={
-              plan
-                ? undefined
-                : 'The first interval counts from here, such as the last visit.'
-            }
-            value={field.value}
-            initialValue={calendar.today}
-            onChange={field.onChange}
-          />
-        )}
+        mode="date"
+        label="Start date"
+        hint={
+          plan
+            ? undefined
+            : 'The first interval counts from here, such as the last visit.'
+        }
+        initialValue={calendar.today}
       />
       {preview && (
         <Banner

@@ -27,12 +27,15 @@ export function useTemplates(
   });
 }
 
+/** Fetches nothing while `id` is null. */
 export function useTemplate(
-  id: string,
+  id: string | null,
 ): UseQueryResult<api.TemplateDetailResponse> {
   const { client } = useSession();
-  return useServerQuery([TEMPLATE_KEY, id], () =>
-    api.getTemplate({ client, path: { id } }),
+  return useServerQuery(
+    [TEMPLATE_KEY, id],
+    () => api.getTemplate({ client, path: { id: id ?? '' } }),
+    { isEnabled: id !== null },
   );
 }
 

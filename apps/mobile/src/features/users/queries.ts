@@ -23,19 +23,23 @@ const INVITATION_KEY = 'invitation';
 const ISSUED_INVITATION_KEY = 'issued-invitation';
 
 export function useUsers(
-  search: string,
+  query: api.ListUsersData['query'],
 ): PagedQueryResult<Page<api.UserSummary>> {
   const { client } = useSession();
   return usePagedQuery({
-    key: ['user-list', search],
-    fetchPage: (cursor) => api.listUsers({ client, query: { search, cursor } }),
+    key: ['user-list', query],
+    fetchPage: (cursor) =>
+      api.listUsers({ client, query: { ...query, cursor } }),
   });
 }
 
-export function useUser(id: string): UseQueryResult<api.UserSummary> {
+/** Fetches nothing while `id` is null. */
+export function useUser(id: string | null): UseQueryResult<api.UserSummary> {
   const { client } = useSession();
-  return useServerQuery(['user', id], () =>
-    api.getUser({ client, path: { id } }),
+  return useServerQuery(
+    ['user', id],
+    () => api.getUser({ client, path: { id: id ?? '' } }),
+    { isEnabled: id !== null },
   );
 }
 

@@ -36,7 +36,7 @@ function groupUsers(users: UserSummary[]): ListGroup<UserSummary>[] {
 export function UserList(): ReactNode {
   const [search, setSearch] = useState('');
   const debouncedSearch = useDebouncedValue(search);
-  const query = useUsers(debouncedSearch);
+  const query = useUsers({ search: debouncedSearch });
   return (
     <>
       <Toolbar>

@@ -13,7 +13,7 @@ import {
 } from '@/components/ui';
 import { formatCount } from '@/domain/text';
 
-import { useSelectedTemplate, useTemplateChoices } from './queries';
+import { useTemplate, useTemplates } from './queries';
 
 interface TemplatePickerFieldProps extends FieldFrameProps {
   templateId: string | null;
@@ -28,9 +28,7 @@ export function TemplatePickerField({
   const [isOpen, setIsOpen] = useState(false);
   const [pickedTemplate, setPickedTemplate] = useState<TemplateResponse>();
   const isPicked = pickedTemplate?.id === templateId;
-  const query = useSelectedTemplate(
-    isPicked || !templateId ? null : templateId,
-  );
+  const query = useTemplate(isPicked || !templateId ? null : templateId);
   const template = isPicked ? pickedTemplate : query.data;
 
   function getValueText(): string | null {
@@ -84,7 +82,7 @@ function TemplateChoices({
   templateId,
   onPick,
 }: TemplateChoicesProps): ReactNode {
-  const query = useTemplateChoices(search);
+  const query = useTemplates(search);
   return (
     <PagedList
       query={query}
@@ -93,7 +91,7 @@ function TemplateChoices({
         <ChoiceRow
           kind="radio"
           title={template.name}
-          subtitle={formatCount(template.items.length, 'item')}
+          subtitle={formatCount(template.items.length, 'check')}
           isChecked={template.id === templateId}
           onPress={() => onPick(template)}
         />
