@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { BuildingResponse } from '@/api/generated';
+import { DeleteButton } from '@/components/form/delete-button';
 import { GroupedList } from '@/components/list/grouped-list';
 import {
   ActionRow,
-  Button,
   Header,
   IconButton,
   navigateBack,
@@ -19,7 +19,6 @@ import { formatCount } from '@/domain/text';
 import { ContactsSection } from '@/features/contacts/contacts-section';
 import { LiftRow } from '@/features/lifts/lift-row';
 import { useRefresh } from '@/features/session/use-refresh';
-import { requestConfirmation } from '@/store/dialog';
 
 import { MissingBuildingScreen } from './missing-building-screen';
 import { useBuildingDetail, useDeleteBuilding } from './queries';
@@ -99,24 +98,13 @@ function DeleteBuildingButton({
 }): ReactNode {
   const deletion = useDeleteBuilding(building);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${building.name}?`,
-      message:
-        'Its contacts and access notes go with it. Signed job sheets are kept.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: navigateBack });
-  }
-
   return (
-    <Button
+    <DeleteButton
       label="Delete building"
-      icon="trash"
-      variant="destructive"
+      recordName={building.name}
+      consequence="Its contacts and access notes go with it. Signed job sheets are kept."
       isBusy={deletion.isPending}
-      onPress={confirmDeletion}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: navigateBack })}
     />
   );
 }

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 
 import type { ContactResponse } from '@/api/generated';
+import { DeleteButton } from '@/components/form/delete-button';
 import { MissingRecordScreen } from '@/components/query-content';
-import { Button } from '@/components/ui';
 import { contacts } from '@/db/schema';
 import { useRecordSnapshot } from '@/features/lifts/record-mutations';
-import { requestConfirmation } from '@/store/dialog';
 
 import { ContactForm } from './contact-form';
 import {
@@ -43,29 +42,18 @@ function EditContactForm({ contact }: { contact: ContactResponse }): ReactNode {
   const update = useUpdateContact(contact);
   const deletion = useDeleteContact(contact);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${contact.name}?`,
-      message:
-        'Technicians can no longer call them or ask them to sign. Job sheets they signed are kept.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate();
-  }
-
   return (
     <ContactForm
       contact={contact}
       request={deletion.isSuccess ? deletion : update}
       onSubmit={update.mutate}
     >
-      <Button
+      <DeleteButton
         label="Delete contact"
-        icon="trash"
-        variant="destructive"
+        recordName={contact.name}
+        consequence="Technicians can no longer call them or ask them to sign. Job sheets they signed are kept."
         isBusy={deletion.isPending}
-        onPress={confirmDeletion}
+        onConfirm={() => deletion.mutate()}
       />
     </ContactForm>
   );

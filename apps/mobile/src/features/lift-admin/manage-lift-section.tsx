@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { LiftResponse } from '@/api/generated';
+import { DeleteButton } from '@/components/form/delete-button';
 import {
   Button,
   ButtonRow,
@@ -27,17 +28,6 @@ export function ManageLiftSection({ lift }: { lift: LiftResponse }): ReactNode {
       confirmLabel: 'Suspend',
     });
     if (isConfirmed) suspension.mutate(true);
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${lift.name}?`,
-      message:
-        'It leaves the registry with its maintenance plans, and its label stops working. Signed job sheets are kept.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: navigateBack });
   }
 
   return (
@@ -71,12 +61,14 @@ export function ManageLiftSection({ lift }: { lift: LiftResponse }): ReactNode {
             onPress={confirmSuspension}
           />
         )}
-        <Button
+        <DeleteButton
           label="Delete lift"
-          icon="trash"
-          variant="destructive"
+          recordName={lift.name}
+          consequence="It leaves the registry with its maintenance plans, and its label stops working. Signed job sheets are kept."
           isBusy={deletion.isPending}
-          onPress={confirmDeletion}
+          onConfirm={() =>
+            deletion.mutate(undefined, { onSuccess: navigateBack })
+          }
         />
       </ButtonRow>
     </Section>

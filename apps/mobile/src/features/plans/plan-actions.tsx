@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { PlanSummary } from '@/api/generated';
+import { DeleteButton } from '@/components/form/delete-button';
 import { Button, navigateBack } from '@/components/ui';
 import { useCalendar } from '@/features/session/clock';
 import { requestConfirmation } from '@/store/dialog';
@@ -51,23 +52,13 @@ export function PlanActivationButton({
 export function DeletePlanButton({ plan }: { plan: PlanSummary }): ReactNode {
   const deletion = useDeletePlan(plan.id);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete the plan for ${plan.liftName}?`,
-      message: `The plan cannot be restored. ${describeDeactivation(plan)}`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: navigateBack });
-  }
-
   return (
-    <Button
+    <DeleteButton
       label="Delete plan"
-      icon="trash"
-      variant="destructive"
+      recordName={`the plan for ${plan.liftName}`}
+      consequence={`The plan cannot be restored. ${describeDeactivation(plan)}`}
       isBusy={deletion.isPending}
-      onPress={confirmDeletion}
+      onConfirm={() => deletion.mutate(undefined, { onSuccess: navigateBack })}
     />
   );
 }

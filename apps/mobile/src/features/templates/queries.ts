@@ -95,5 +95,6 @@ export function useDeleteTemplate(
   return useServerMutation({
     send: (client) => api.deleteTemplate({ client, path: { id } }),
     getSuccessMessage: () => 'Template deleted',
+    shouldToastError: true,
   });
 }

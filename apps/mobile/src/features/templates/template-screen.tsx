@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { TemplateDetailResponse } from '@/api/generated';
-import { RequestError } from '@/components/form/request-error';
+import { DeleteButton } from '@/components/form/delete-button';
 import { QueryScreen, StaleDataBanner } from '@/components/query-content';
 import {
   Button,
@@ -16,7 +16,6 @@ import {
   TitleBlock,
 } from '@/components/ui';
 import { formatCount, joinDetails } from '@/domain/text';
-import { requestConfirmation } from '@/store/dialog';
 
 import { ItemList } from './item-list';
 import { useDeleteTemplate, useTemplate } from './queries';
@@ -37,7 +36,7 @@ export function TemplateScreen({
           footer={
             <Button
               label="Edit template"
-              icon="pencil"
+              icon="create"
               variant="primary"
               onPress={() =>
                 router.navigate(`/admin/templates/${templateId}/edit`)
@@ -70,17 +69,6 @@ function TemplateSummary({
   const { id, name, items, version, activePlanCount } = template;
   const deletion = useDeleteTemplate(id);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Delete ${name}?`,
-      message:
-        'It can no longer be chosen for jobs or plans. Existing jobs and signed sheets keep their checks.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(undefined, { onSuccess: navigateBack });
-  }
-
   return (
     <>
       <TitleBlock
@@ -94,20 +82,21 @@ function TemplateSummary({
       <ButtonRow>
         <Button
           label="Duplicate"
-          icon="copy-outline"
+          icon="copy"
           isCompact
           onPress={() => router.navigate(`/admin/templates/${id}/duplicate`)}
         />
-        <Button
+        <DeleteButton
           label="Delete"
-          icon="trash-outline"
-          variant="destructive"
+          recordName={name}
+          consequence="It can no longer be chosen for jobs or plans. Existing jobs and signed sheets keep their checks."
           isCompact
           isBusy={deletion.isPending}
-          onPress={confirmDeletion}
+          onConfirm={() =>
+            deletion.mutate(undefined, { onSuccess: navigateBack })
+          }
         />
       </ButtonRow>
-      <RequestError error={deletion.error} />
       {version > 1 && (
         <RowGroup>
           <Row
