@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormScreen } from '@/components/form/form-screen';
 import { FormTextField } from '@/components/form/form-text-field';
 import { Banner } from '@/components/ui';
+import { getChangedFields } from '@/domain/changed-fields';
 import { createNameSchema } from '@/domain/field-schemas';
 import { useFirm } from '@/features/session/context';
 
@@ -19,20 +20,28 @@ const firmSchema = z.object({
 });
 
 export function FirmScreen(): ReactNode {
-  const { name, phone, timeZone } = useFirm();
+  const firm = useFirm();
+  // Edits are compared with these, not with `firm`, which follows other people's changes.
+  const [defaultValues] = useState({
+    name: firm.name,
+    phone: firm.phone,
+    timeZone: firm.timeZone,
+  });
   const update = useUpdateFirm();
   const { control, formState, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(firmSchema),
-    defaultValues: { name, phone, timeZone },
+    defaultValues,
   });
 
   return (
     <FormScreen
       title="Firm settings"
-      submitLabel="Save"
+      submitLabel="Save settings"
       isDirty={formState.isDirty}
       request={update}
-      onSubmit={handleSubmit((values) => update.mutate(values))}
+      onSubmit={handleSubmit((values) =>
+        update.mutate(getChangedFields(defaultValues, values)),
+      )}
     >
       <FormTextField
         control={control}
@@ -58,7 +67,7 @@ export function FirmScreen(): ReactNode {
         render={({ field }) => (
           <>
             <TimeZoneField value={field.value} onChange={field.onChange} />
-            {field.value !== timeZone && (
+            {field.value !== defaultValues.timeZone && (
               <Banner
                 icon="time"
                 colorRole="warning"

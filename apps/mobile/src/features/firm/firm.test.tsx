@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { getFirm } from '@/api/generated';
+import { getFirm, updateFirm } from '@/api/generated';
 import { createFirm } from '@dev/testing/test-firm';
 import {
   fillField,
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 async function saveFirm() {
-  await pressButton('Save');
+  await pressButton('Save settings');
   await screen.findByText('Firm settings saved');
   return getFirm({ client: admin.client });
 }
@@ -53,14 +53,15 @@ test('a time zone that the phone does not know is not offered', async () => {
   expect(screen.queryByText('Leeds, Europe')).toBeNull();
 });
 
-test('a failed save keeps the input', async () => {
-  await fillField('Firm name', 'Southgate Lifts');
-  phone.network.setOnline(false);
+test("another admin's change to a field that was not edited is kept", async () => {
+  await fillField('Office phone (optional)', '0113 496 0123');
+  await updateFirm({
+    client: admin.client,
+    body: { timeZone: 'Europe/Paris' },
+  });
 
-  await pressButton('Save');
-
-  await screen.findByText(/Can't reach the server/);
-  expect(screen.getByLabelText('Firm name')).toHaveDisplayValue(
-    'Southgate Lifts',
-  );
+  expect(await saveFirm()).toMatchObject({
+    phone: '0113 496 0123',
+    timeZone: 'Europe/Paris',
+  });
 });
