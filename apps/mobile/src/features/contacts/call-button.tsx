@@ -6,6 +6,8 @@ import { useServices } from '@/services/context';
 import { showErrorToast } from '@/store/toast';
 import { space } from '@/theme';
 
+import { findDialableNumber } from './phone-number';
+
 export function CallButton({
   name,
   phone,
@@ -14,10 +16,10 @@ export function CallButton({
   phone: string;
 }): ReactNode {
   const { links } = useServices();
+  const dialableNumber = findDialableNumber(phone);
+  if (!dialableNumber) return null;
 
   function dialNumber(): void {
-    // "+44 (0)113 496 0123" is dialled without its bracketed zero.
-    const dialableNumber = phone.replace('(0)', '').replace(/[^\d+]/g, '');
     links
       .openUrl(`tel:${dialableNumber}`)
       .catch(() =>
