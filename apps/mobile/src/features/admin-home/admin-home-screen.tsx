@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { DashboardResponse } from '@/api/generated';
 import { QueryContent } from '@/components/query-content';
 import {
   Icon,
@@ -14,47 +15,25 @@ import {
   Touchable,
 } from '@/components/ui';
 import { useCalendar } from '@/features/session/clock';
+import { useFirm } from '@/features/session/context';
 import { minHeights, radii, space, usePalette } from '@/theme';
 
 import { listAttentionLinks } from './attention-links';
 import { ComplianceSummary } from './compliance-summary';
 import { LinkSection } from './link-section';
-import { listManagementLinks, listSetupLinks } from './management-links';
+import { listManagementLinks } from './management-links';
 import { useDashboard } from './queries';
+import { listSetupLinks } from './setup-links';
 
 export function AdminHomeScreen(): ReactNode {
   const dashboard = useDashboard();
-  const calendar = useCalendar();
+  const canCreateJob = dashboard.data?.counts.lifts !== 0;
   return (
     <Screen isTab>
-      <TabHeader title="Admin" action={<NewJobButton />} />
+      <TabHeader title="Admin" action={canCreateJob && <NewJobButton />} />
       <ScrollContent onRefresh={dashboard.refetch}>
         <QueryContent query={dashboard}>
-          {({ compliance, safety, attention, counts }) => (
-            <>
-              {counts.lifts > 0 && (
-                <ComplianceSummary
-                  counts={compliance}
-                  liftCount={counts.lifts}
-                />
-              )}
-              <LinkSection
-                title="Needs you"
-                links={listAttentionLinks(safety, attention, calendar)}
-                emptyRow={
-                  counts.lifts > 0 && (
-                    <Row
-                      leading={
-                        <IconTile name="checkmark-circle" colorRole="success" />
-                      }
-                      title="Nothing needs you right now"
-                    />
-                  )
-                }
-              />
-              <LinkSection title="Get started" links={listSetupLinks(counts)} />
-            </>
-          )}
+          {(data) => <Overview dashboard={data} />}
         </QueryContent>
         <LinkSection
           title="Manage"
@@ -62,6 +41,34 @@ export function AdminHomeScreen(): ReactNode {
         />
       </ScrollContent>
     </Screen>
+  );
+}
+
+function Overview({ dashboard }: { dashboard: DashboardResponse }): ReactNode {
+  const calendar = useCalendar();
+  const firm = useFirm();
+  const { compliance, safety, attention, counts } = dashboard;
+  const setupLinks = listSetupLinks(dashboard, firm.phone);
+
+  return (
+    <>
+      {counts.lifts > 0 && (
+        <ComplianceSummary counts={compliance} liftCount={counts.lifts} />
+      )}
+      <LinkSection
+        title="Needs you"
+        links={listAttentionLinks(safety, attention, calendar)}
+        emptyRow={
+          setupLinks.length === 0 && (
+            <Row
+              leading={<IconTile name="checkmark-circle" colorRole="success" />}
+              title="Nothing needs you right now"
+            />
+          )
+        }
+      />
+      <LinkSection title="Get started" links={setupLinks} />
+    </>
   );
 }
 

@@ -80,36 +80,3 @@ export function listManagementLinks(
     },
   ];
 }
-
-/** Returns the steps that remain before a firm with no work has its first job. */
-export function listSetupLinks(counts: RecordCounts): AdminLink[] {
-  if (counts.unclosedJobs > 0) return [];
-  const links: AdminLink[] = [];
-  if (counts.activeUsers + counts.pendingInvitations === 1) {
-    links.push({
-      title: 'Invite a technician',
-      subtitle: 'They get a code by e-mail',
-      icon: 'person-add',
-      colorRole: 'accent',
-      href: '/admin/invitations/new',
-    });
-  }
-  if (counts.lifts === 0) {
-    links.push({
-      title: 'Import your lifts',
-      subtitle: 'From an Excel or CSV spreadsheet',
-      icon: 'document-attach',
-      colorRole: 'accent',
-      href: '/admin/lifts/import',
-    });
-  } else {
-    links.push({
-      title: 'Plan the visits',
-      subtitle: 'A plan schedules each job by itself',
-      icon: 'calendar',
-      colorRole: 'accent',
-      href: '/admin/plans/bulk',
-    });
-  }
-  return links;
-}

@@ -1,14 +1,19 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Text } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useFirm } from '@/features/session/context';
 
 export function MissingPhoneHint(): ReactNode {
   const firm = useFirm();
   if (firm.phone) return null;
+
   return (
-    <Text variant="caption" color="muted" align="center">
-      To print your phone number, add it in Firm settings.
-    </Text>
+    <Banner
+      icon="call"
+      colorRole="info"
+      title="Add your phone to the labels"
+      onPress={() => router.navigate('/admin/firm')}
+    />
   );
 }
