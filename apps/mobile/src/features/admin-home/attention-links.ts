@@ -101,7 +101,7 @@ export function listAttentionLinks(
       subtitle: describeTime('Newest', openTickets.latestAt),
       icon: 'chatbubbles',
       colorRole: 'info',
-      href: '/admin/tickets?status=open',
+      href: '/admin/tickets',
     },
   ];
   return links.filter(({ count }) => count > 0);

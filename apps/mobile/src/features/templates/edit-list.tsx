@@ -117,7 +117,7 @@ export function EditList({
         emptyState={
           <EmptyState
             icon="list"
-            title="No checks yet"
+            title="No checks yet."
             message="Start with a section, such as Machine room, Car or Pit."
           />
         }

@@ -76,7 +76,7 @@ export function TemplatesScreen(): ReactNode {
           ) : (
             <EmptyState
               icon="list"
-              title="No templates"
+              title="No templates yet."
               message="Every job needs a checklist. Create a template to start."
             />
           )

@@ -18,7 +18,7 @@ export function CloseTicketButton({
   async function confirmClosing(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Close this ticket?',
-      message: `"${ticket.subject}" will be marked as dealt with. A new reply reopens it.`,
+      message: `“${ticket.subject}” will be marked as dealt with. A new reply reopens it.`,
       confirmLabel: 'Close ticket',
     });
     if (isConfirmed) closeRequest.mutate();

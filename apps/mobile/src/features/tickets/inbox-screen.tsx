@@ -1,7 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
 
+import type { TicketStatus } from '@/api/generated';
 import {
   ChipGroup,
   EmptyState,
@@ -17,11 +16,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { TicketList } from './ticket-list';
 
-const statusFilterSchema = z
-  .enum(['open', 'answered', 'closed', 'all'])
-  .catch('open');
-
-type StatusFilter = z.infer<typeof statusFilterSchema>;
+type StatusFilter = TicketStatus | 'all';
 
 const STATUS_OPTIONS: Option<StatusFilter>[] = [
   { value: 'open', label: 'To answer' },
@@ -50,13 +45,13 @@ const EMPTY_TEXTS: Record<StatusFilter, { title: string; message: string }> = {
 };
 
 export function InboxScreen(): ReactNode {
-  const status = statusFilterSchema.parse(useLocalSearchParams().status);
+  const [status, setStatus] = useState<StatusFilter>('open');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
 
   return (
     <Screen>
-      <Header title="Tickets" action={<SyncBadge />} />
+      <Header title="Tickets inbox" action={<SyncBadge />} />
       <Toolbar>
         <SearchField
           label="Search by subject, person or lift"
@@ -67,7 +62,7 @@ export function InboxScreen(): ReactNode {
           label="Status"
           options={STATUS_OPTIONS}
           value={status}
-          onChange={(value) => router.setParams({ status: value })}
+          onChange={setStatus}
         />
       </Toolbar>
       <TicketList

@@ -1,14 +1,18 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ImageViewer } from '@/features/photos/image-viewer';
 import { useScreenshotSource } from '@/features/photos/use-image-source';
 
-export function ScreenshotScreen(): ReactNode {
-  const { id, fileId } = useLocalSearchParams<{
-    id: string;
-    fileId?: string;
-  }>();
-  const source = useScreenshotSource(id, fileId ?? null);
+interface ScreenshotScreenProps {
+  ticketId: string;
+  /** Null once the server has the image. */
+  fileId: string | null;
+}
+
+export function ScreenshotScreen({
+  ticketId,
+  fileId,
+}: ScreenshotScreenProps): ReactNode {
+  const source = useScreenshotSource(ticketId, fileId);
   return <ImageViewer title="Screenshot" source={source} />;
 }

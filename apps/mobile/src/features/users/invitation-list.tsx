@@ -22,7 +22,7 @@ export function InvitationList(): ReactNode {
       emptyState={
         <EmptyState
           icon="mail"
-          title="No open invitations"
+          title="No open invitations."
           message="People you invite are listed here until they join."
         />
       }
