@@ -92,6 +92,10 @@ export async function pressRadio(name: string | RegExp) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
+export async function pressCheckbox(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('checkbox', { name }));
+}
+
 export async function openTab(name: string) {
   fireEvent.press(await screen.findByLabelText(name));
 }

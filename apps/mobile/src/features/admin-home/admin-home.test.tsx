@@ -1,24 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
 import { updateLift, updateUser } from '@/api/generated';
-import { createJob, createVisit } from '@dev/testing/test-firm';
+import { createFirm, createJob, createVisit } from '@dev/testing/test-firm';
 import { launchSignedIn, openTab, pressButton } from '@tests/render-app';
 import { API_URL } from '@tests/test-phone';
 
-let visit;
-
-beforeEach(async () => {
-  visit = await createVisit(API_URL);
-});
-
 test('a technician has no Admin tab', async () => {
+  const visit = await createVisit(API_URL);
   await launchSignedIn(visit.technician);
 
   expect(screen.queryByLabelText('Admin')).toBeNull();
 });
 
 test('the Admin tab appears when a technician is promoted', async () => {
-  const { admin, technician } = visit;
+  const { admin, technician } = await createVisit(API_URL);
   await launchSignedIn(technician);
 
   await updateUser({
@@ -31,7 +26,7 @@ test('the Admin tab appears when a technician is promoted', async () => {
 });
 
 test('a compliance figure opens the lifts with that status', async () => {
-  const { admin, lift } = visit;
+  const { admin, lift } = await createVisit(API_URL);
   await updateLift({
     client: admin.client,
     path: { id: lift.id },
@@ -45,6 +40,7 @@ test('a compliance figure opens the lifts with that status', async () => {
 });
 
 test('a row of Needs you opens its jobs', async () => {
+  const visit = await createVisit(API_URL);
   await createJob(visit, { type: 'repair', assigneeUid: null });
   await launchSignedIn(visit.admin, '/admin');
 
@@ -54,6 +50,7 @@ test('a row of Needs you opens its jobs', async () => {
 });
 
 test('with no connection the Manage list stays beside the error', async () => {
+  const visit = await createVisit(API_URL);
   const phone = await launchSignedIn(visit.admin);
   phone.network.setOnline(false);
 
@@ -62,3 +59,17 @@ test('with no connection the Manage list stays beside the error', async () => {
   expect(await screen.findByText("Couldn't load this")).toBeVisible();
   expect(screen.getByText('Buildings and contacts')).toBeVisible();
 });
+
+test.each(['/admin', '/lifts'])(
+  '%s leads a firm without lifts to the import',
+  async (route) => {
+    const { admin } = await createFirm(API_URL);
+    await launchSignedIn(admin, route);
+
+    await pressButton(/Import/);
+
+    expect(
+      await screen.findByText('Start from your spreadsheet'),
+    ).toBeVisible();
+  },
+);

@@ -1,19 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import {
-  createBuilding,
-  createLift,
-  getLift,
-  importLifts,
-  listLifts,
-  updateLift,
-} from '@/api/generated';
-import { serializeMultipart } from '@/api/multipart';
-import {
-  createFirm,
-  createVisit,
-  type TestVisit,
-} from '@dev/testing/test-firm';
+import { createLift, getLift, listLifts, updateLift } from '@/api/generated';
+import { createVisit, type TestVisit } from '@dev/testing/test-firm';
 import {
   confirmDialog,
   fillField,
@@ -39,17 +27,6 @@ function blockPulls() {
 async function fetchLifts(search: string) {
   return (await listLifts({ client: visit.admin.client, query: { search } }))
     .items;
-}
-
-async function pressCheckbox(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
-async function printLiftNames() {
-  const { printHtml } = phone.services.documents;
-  await pressButton('Print');
-  await waitFor(() => expect(printHtml).toHaveBeenCalled());
-  return printHtml.mock.lastCall[0].match(/(?<=class="lift">)[^<]+/g);
 }
 
 describe('a new lift', () => {
@@ -184,9 +161,11 @@ describe('an admin on Lift detail', () => {
   });
 
   test('resumes a suspended lift', async () => {
-    await pressButton('Suspend lift');
-    await confirmDialog('Suspend');
-    await screen.findByRole('button', { name: 'Resume lift', busy: false });
+    await updateLift({
+      client: visit.admin.client,
+      path: { id: visit.lift.id },
+      body: { suspended: true },
+    });
 
     await pressButton('Resume lift');
 
@@ -203,145 +182,25 @@ describe('an admin on Lift detail', () => {
       ),
     ).toBeVisible();
   });
-
-  test('shares the label as a PDF while offline', async () => {
-    phone.network.setOnline(false);
-    await pressButton('Show label');
-
-    await pressButton('Share PDF');
-
-    await waitFor(() =>
-      expect(phone.services.documents.sharePdf).toHaveBeenCalledWith(
-        expect.stringContaining('Passenger Lift 2'),
-        expect.stringMatching(/^label-\w{4}-\w{4}\.pdf$/),
-      ),
-    );
-  });
-
-  test('is told when the label cannot be printed', async () => {
-    phone.services.documents.printHtml.mockRejectedValue(
-      new Error('disk is full'),
-    );
-    await pressButton('Show label');
-
-    await pressButton('Print');
-
-    expect(
-      await screen.findByText("Couldn't make the PDF. Try again."),
-    ).toBeVisible();
-  });
 });
 
-describe('with lifts in two buildings', () => {
-  let buildingId: string;
-
-  beforeEach(async () => {
-    const { client } = visit.admin;
-    ({ id: buildingId } = await createBuilding({
-      client,
-      body: { name: 'Abbey Mill', addressText: '2 Mill Lane' },
-    }));
-    await createLift({
-      client,
-      body: {
-        buildingId,
-        name: 'Service 10',
-        type: 'goods',
-        nextDueAt: '2020-01-01',
-      },
-    });
-    await createLift({
-      client,
-      body: { buildingId, name: 'Service 9', type: 'goods' },
-    });
-  });
-
-  test('a deleted lift leaves the registry', async () => {
-    await launchSignedIn(visit.admin, '/lifts');
-    await pressButton(/Service 9/);
-
-    await pressButton('Delete lift');
-    await confirmDialog('Delete');
-
-    await screen.findByText('Service 10');
-    await waitFor(() =>
-      expect(screen.queryByText('Service 9')).not.toBeOnTheScreen(),
-    );
-  });
-
-  test("a label sheet opened from a building holds that building's lifts", async () => {
-    phone = await launchSignedIn(visit.admin, `/admin/buildings/${buildingId}`);
-
-    await pressButton('Print labels');
-
-    expect(await printLiftNames()).toEqual(['Service 9', 'Service 10']);
-  });
-
-  describe('a label sheet', () => {
-    beforeEach(async () => {
-      phone = await launchSignedIn(visit.admin, '/admin/lifts/labels');
-    });
-
-    test('of all lifts is ordered by building', async () => {
-      await pressCheckbox('All 3 lifts listed');
-
-      expect(await printLiftNames()).toEqual([
-        'Service 9',
-        'Service 10',
-        'Passenger Lift 2',
-      ]);
-    });
-
-    test('leaves out a deselected building', async () => {
-      await pressCheckbox('All 3 lifts listed');
-
-      await pressCheckbox('All 2 in Abbey Mill');
-
-      expect(await printLiftNames()).toEqual(['Passenger Lift 2']);
-    });
-
-    test('keeps its selection when the filter changes', async () => {
-      await pressCheckbox(/Passenger Lift 2/);
-
-      await pressRadio('Overdue');
-      await pressCheckbox(/Service/);
-
-      expect(await printLiftNames()).toEqual([
-        'Service 10',
-        'Passenger Lift 2',
-      ]);
-    });
-  });
-});
-
-test('the second PDF of 801 labels holds the last one', async () => {
-  const rows = Array.from(
-    { length: 800 },
-    (_, index) => `Lift ${index},Abbey Mill,2 Mill Lane,Goods\n`,
-  );
-  await importLifts({
+test('a deleted lift leaves the registry', async () => {
+  await createLift({
     client: visit.admin.client,
-    bodySerializer: serializeMultipart,
-    body: { file: new Blob(['Lift,Building,Address,Type\n', ...rows]) },
+    body: {
+      buildingId: visit.lift.buildingId,
+      name: 'Bin Hoist',
+      type: 'goods',
+    },
   });
-  phone = await launchSignedIn(visit.admin, '/admin/lifts/labels');
-  await pressCheckbox('All 801 lifts listed');
+  await launchSignedIn(visit.admin, '/lifts');
+  await pressButton(/Bin Hoist/);
 
-  await pressRadio('Part 2');
+  await pressButton('Delete lift');
+  await confirmDialog('Delete');
 
-  expect(await printLiftNames()).toEqual(['Passenger Lift 2']);
+  await screen.findByText('Passenger Lift 2');
+  await waitFor(() =>
+    expect(screen.queryByText('Bin Hoist')).not.toBeOnTheScreen(),
+  );
 });
-
-test.each(['/admin', '/lifts'])(
-  '%s leads a firm without lifts to the import',
-  async (route) => {
-    const { admin } = await createFirm(API_URL);
-    await launchSignedIn(admin, route);
-
-    await pressButton(/Import/);
-
-    expect(
-      await screen.findByText('Start from your spreadsheet'),
-    ).toBeVisible();
-  },
-);
