@@ -67,7 +67,7 @@ async function captureBulkPlans(driver: ScreenDriver): Promise<void> {
   await driver.tapButton(/^Create/);
   await driver.captureScreen('plans-settings-error');
   await driver.tapButton(/^Checklist:/);
-  await driver.tapRadio(/items/);
+  await driver.tapRadio(/checks/);
   await driver.tapButton(/^Create/);
   await driver.getButton('Done').waitFor();
   await driver.captureScreen('plans-result');
@@ -87,8 +87,6 @@ async function captureExport(driver: ScreenDriver): Promise<void> {
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.signIn(ADMIN_EMAIL);
   await driver.page.goto('/admin/lifts');
-  await driver.getButton('Import lifts').waitFor();
-  await driver.captureScreen('manage-lifts');
   await captureImport(driver);
   await captureBulkPlans(driver);
   await captureExport(driver);

@@ -3,7 +3,7 @@ import { formatCount, joinDetails } from '@/domain/text';
 
 import type { AdminLink } from './link-section';
 
-/** Returns the rows of "Manage". They work before `counts` has loaded. */
+/** Returns the rows of "Manage". A row with nothing to count describes itself. */
 export function listManagementLinks(
   counts: RecordCounts | undefined,
 ): AdminLink[] {
@@ -16,7 +16,9 @@ export function listManagementLinks(
     },
     {
       title: 'Defects',
-      subtitle: counts ? `${counts.openDefects} open` : 'Repair or resolve',
+      subtitle: counts?.openDefects
+        ? `${counts.openDefects} open`
+        : 'Repair or resolve',
       icon: 'build',
       href: '/admin/defects',
     },
@@ -28,7 +30,7 @@ export function listManagementLinks(
     },
     {
       title: 'Buildings and contacts',
-      subtitle: counts
+      subtitle: counts?.buildings
         ? formatCount(counts.buildings, 'building')
         : 'Addresses and access notes',
       icon: 'business',
@@ -36,13 +38,15 @@ export function listManagementLinks(
     },
     {
       title: 'Maintenance plans',
-      subtitle: counts ? `${counts.activePlans} active` : 'Visits that repeat',
+      subtitle: counts?.activePlans
+        ? `${counts.activePlans} active`
+        : 'Visits that repeat',
       icon: 'repeat',
       href: '/admin/plans',
     },
     {
       title: 'Checklist templates',
-      subtitle: counts
+      subtitle: counts?.templates
         ? formatCount(counts.templates, 'template')
         : 'What a visit checks',
       icon: 'list',
