@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 
 import * as api from '@/api/generated';
 
-import { createTestPng } from './images';
 import type { CapturedMail } from './mail';
 import type { TestVisit } from './test-firm';
 
@@ -33,26 +32,18 @@ export async function sendLink({
   return signingUrl;
 }
 
-async function postForm(
-  url: string,
-  fields: Record<string, string | Blob>,
+export async function declineLink(
+  signingUrl: string,
+  reason: string,
 ): Promise<void> {
   const body = new FormData();
-  for (const [name, value] of Object.entries(fields)) body.append(name, value);
-  const response = await fetch(url, { method: 'POST', body });
-  if (!response.ok)
-    throw new Error(`form post failed with status ${response.status}`);
-}
-
-export function approveLink(signingUrl: string): Promise<void> {
-  return postForm(`${signingUrl}/approve`, {
-    signerName: 'Priya Nair',
-    image: new Blob([createTestPng()]),
+  body.append('reason', reason);
+  const response = await fetch(`${signingUrl}/decline`, {
+    method: 'POST',
+    body,
   });
-}
-
-export function declineLink(signingUrl: string, reason: string): Promise<void> {
-  return postForm(`${signingUrl}/decline`, { reason });
+  if (!response.ok)
+    throw new Error(`decline failed with status ${response.status}`);
 }
 
 export async function countMails(

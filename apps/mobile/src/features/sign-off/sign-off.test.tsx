@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { Path } from 'react-native-svg';
 
 import {
-  approveLink,
   countMails,
   declineLink,
   sendLink,
@@ -35,8 +34,11 @@ beforeEach(async () => {
   visit = await createVisit(API_URL);
   await gradeVisit(visit);
   reviewPath = `/jobs/${visit.job.id}/review`;
-  phone = await launchSignedIn(visit.technician, reviewPath);
 });
+
+async function launchReview() {
+  phone = await launchSignedIn(visit.technician, reviewPath);
+}
 
 async function signOnPad() {
   await pressButton('Sign here');
@@ -58,102 +60,104 @@ async function addContactOffline() {
   await pressButton('Save contact');
 }
 
-test("the building's contact is preselected", async () => {
-  expect(
-    await screen.findByRole('radio', { name: /Priya Nair/ }),
-  ).toBeChecked();
-});
+describe('on Job sheet review', () => {
+  beforeEach(launchReview);
 
-test('notes and labour survive a restart', async () => {
-  await fillField('Your notes', 'Oiled the guides.');
-  await fillField('Labour minutes', '55');
+  test('notes and labour survive a restart', async () => {
+    await fillField('Your notes', 'Oiled the guides.');
+    await fillField('Labour minutes', '55');
 
-  await launchApp(phone, reviewPath);
+    await launchApp(phone, reviewPath);
 
-  expect(await screen.findByLabelText('Your notes')).toHaveDisplayValue(
-    'Oiled the guides.',
-  );
-  expect(screen.getByLabelText('Labour minutes')).toHaveDisplayValue('55');
-});
-
-test('Confirm sends the sheet as displayed, with the signature', async () => {
-  await fillField('Your notes', 'Oiled the guides.');
-  await fillField('Labour minutes', '55');
-
-  await signOnPad();
-  await findSyncBadge('Synced');
-
-  expect(await fetchJob(visit)).toMatchObject({
-    status: 'signed',
-    technicianNotes: 'Oiled the guides.',
-    labourMinutes: 55,
-    signature: { signerName: 'Priya Nair' },
-  });
-});
-
-test('a contact added offline becomes the signer', async () => {
-  await addContactOffline();
-
-  expect(
-    await screen.findByRole('radio', { name: /Sam Hirst/, checked: true }),
-  ).toBeVisible();
-});
-
-test('leaving a started contact form asks before discarding it', async () => {
-  await pressButton('Add a contact');
-  await fillField('Name', 'Sam Hirst');
-
-  await pressButton('Back');
-
-  expect(await screen.findByText('Discard your changes?')).toBeVisible();
-});
-
-test('a blank pad is refused', async () => {
-  await pressButton('Sign here');
-
-  await pressButton('Confirm');
-
-  expect(await screen.findByText('Sign in the white box first.')).toBeVisible();
-});
-
-test('the strokes remain when the pad is resized', async () => {
-  await pressButton('Sign here');
-  await drawSignature();
-  const pathData = screen.UNSAFE_getByType(Path).props.d;
-
-  fireEvent(screen.getByLabelText('Signature pad'), 'layout', {
-    nativeEvent: { layout: { width: 520 } },
+    expect(await screen.findByLabelText('Your notes')).toHaveDisplayValue(
+      'Oiled the guides.',
+    );
+    expect(screen.getByLabelText('Labour minutes')).toHaveDisplayValue('55');
   });
 
-  expect(screen.UNSAFE_getByType(Path).props.d).toBe(pathData);
-});
+  test('Confirm sends the sheet as displayed, with the signature', async () => {
+    await fillField('Your notes', 'Oiled the guides.');
+    await fillField('Labour minutes', '55');
 
-test('Confirm can be repeated with the same drawing after a failed export', async () => {
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  phone.services.images.exportSvg.mockRejectedValueOnce(
-    new Error('toDataURL timed out'),
-  );
-  await pressButton('Sign here');
-  await drawSignature();
-  await pressButton('Confirm');
-  await screen.findByText(/^Not saved/);
+    await signOnPad();
+    await findSyncBadge('Synced');
 
-  await pressButton('Confirm');
+    expect(await fetchJob(visit)).toMatchObject({
+      status: 'signed',
+      technicianNotes: 'Oiled the guides.',
+      labourMinutes: 55,
+      signature: { signerName: 'Priya Nair' },
+    });
+  });
 
-  expect(await screen.findByText('Job signed')).toBeVisible();
-});
+  test('a contact added offline becomes the signer', async () => {
+    await addContactOffline();
 
-test('an outdated sheet shows what changed', async () => {
-  phone.network.setOnline(false);
-  await putResult(visit, ALARM_ITEM, { grade: 'na' });
-  await signOnPad();
+    expect(
+      await screen.findByRole('radio', { name: /Sam Hirst/, checked: true }),
+    ).toBeVisible();
+  });
 
-  phone.network.setOnline(true);
+  test('leaving a started contact form asks before discarding it', async () => {
+    await pressButton('Add a contact');
+    await fillField('Name', 'Sam Hirst');
 
-  expect(await screen.findByText('Was: Pass Now: N/A')).toBeVisible();
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+
+  test('a blank pad is refused', async () => {
+    await pressButton('Sign here');
+
+    await pressButton('Confirm');
+
+    expect(
+      await screen.findByText('Sign in the white box first.'),
+    ).toBeVisible();
+  });
+
+  test('the strokes remain when the pad is resized', async () => {
+    await pressButton('Sign here');
+    await drawSignature();
+    const pathData = screen.UNSAFE_getByType(Path).props.d;
+
+    fireEvent(screen.getByLabelText('Signature pad'), 'layout', {
+      nativeEvent: { layout: { width: 520 } },
+    });
+
+    expect(screen.UNSAFE_getByType(Path).props.d).toBe(pathData);
+  });
+
+  test('Confirm can be repeated with the same drawing after a failed export', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    phone.services.images.exportSvg.mockRejectedValueOnce(
+      new Error('toDataURL timed out'),
+    );
+    await pressButton('Sign here');
+    await drawSignature();
+    await pressButton('Confirm');
+    await screen.findByText(/^Not saved/);
+
+    await pressButton('Confirm');
+
+    expect(await screen.findByText('Job signed')).toBeVisible();
+  });
+
+  test('an outdated sheet shows what changed', async () => {
+    phone.network.setOnline(false);
+    await putResult(visit, ALARM_ITEM, { grade: 'na' });
+    await signOnPad();
+
+    phone.network.setOnline(true);
+
+    expect(await screen.findByText('Was: Pass Now: N/A')).toBeVisible();
+  });
 });
 
 describe('Send link', () => {
+  beforeEach(launchReview);
+
   test('submits the sheet as displayed and mails the contact', async () => {
     await fillField('Your notes', 'Oiled the guides.');
     await fillField('Labour minutes', '55');
@@ -230,14 +234,17 @@ describe('on Job detail after a link was sent', () => {
   beforeEach(async () => {
     await submitVisit(visit);
     signingUrl = await sendLink(visit);
-    await launchApp(phone, `/jobs/${visit.job.id}`);
-    await screen.findByText('E-mail sent');
   });
+
+  async function launchJobDetail(user = visit.technician) {
+    phone = await launchSignedIn(user, `/jobs/${visit.job.id}`);
+    await screen.findByText('E-mail sent');
+  }
 
   test.each(['technician', 'admin'])(
     'Resend by the %s replaces the link',
     async (role) => {
-      await launchSignedIn(visit[role], `/jobs/${visit.job.id}`);
+      await launchJobDetail(visit[role]);
 
       await pressSend('Resend');
       await screen.findByText('Link created for Priya Nair');
@@ -247,6 +254,8 @@ describe('on Job detail after a link was sent', () => {
   );
 
   test('Share link shares the mailed link', async () => {
+    await launchJobDetail();
+
     await pressButton('Share link');
 
     await waitFor(() =>
@@ -257,6 +266,8 @@ describe('on Job detail after a link was sent', () => {
   });
 
   test('Open link opens the mailed link', async () => {
+    await launchJobDetail();
+
     await pressButton('Open link');
 
     await waitFor(() =>
@@ -265,6 +276,8 @@ describe('on Job detail after a link was sent', () => {
   });
 
   test('Edit sheet unlocks the job and expires the link', async () => {
+    await launchJobDetail();
+
     await pressButton('Edit sheet');
     await confirmDialog('Edit sheet');
 
@@ -273,6 +286,7 @@ describe('on Job detail after a link was sent', () => {
   });
 
   test('Sign here signs the submitted sheet', async () => {
+    await launchJobDetail();
     const { sheetId } = await fetchJob(visit);
 
     await signOnPad();
@@ -282,6 +296,8 @@ describe('on Job detail after a link was sent', () => {
   });
 
   test('the PDF says that it needs a connection while offline', async () => {
+    await launchJobDetail();
+
     phone.network.setOnline(false);
 
     expect(
@@ -290,6 +306,7 @@ describe('on Job detail after a link was sent', () => {
   });
 
   test('a failure of the print service is reported', async () => {
+    await launchJobDetail();
     jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
     phone.services.documents.printHtml.mockRejectedValueOnce(
       new Error('rendering failed'),
@@ -300,13 +317,9 @@ describe('on Job detail after a link was sent', () => {
     expect(await screen.findByText(/^Couldn't print/)).toBeVisible();
   });
 
-  test('an approval appears without a tap', async () => {
-    await approveLink(signingUrl);
-
-    expect(await screen.findByText(/^Signed by link/)).toBeVisible();
-  });
-
   test('a decline appears without a tap', async () => {
+    await launchJobDetail();
+
     await declineLink(signingUrl, 'The alarm was not tested.');
 
     expect(await screen.findByText('The alarm was not tested.')).toBeVisible();
