@@ -61,6 +61,16 @@ describe('with two jobs today', () => {
     );
   });
 
+  test('nextJob skips a job whose sheet was declined', () => {
+    const declinedJob = {
+      ...earlyJob,
+      status: 'in_progress',
+      signRequest: { state: 'declined' },
+    };
+
+    expect(buildAgenda([declinedJob, lateJob], CALENDAR).nextJob).toBe(lateJob);
+  });
+
   test('nextJob skips a job that awaits sign-off', () => {
     const submittedJob = {
       ...earlyJob,

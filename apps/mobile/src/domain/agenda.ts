@@ -1,5 +1,6 @@
 import { addCalendarDays, getTimestamp, type FirmCalendar } from './dates';
 import { isEditable, isUnstarted, type JobSummary } from './job-view';
+import { findDecline } from './signing-link';
 
 /** A technician's jobs by when they are due. Each list is in time order. */
 export interface Agenda {
@@ -8,7 +9,7 @@ export interface Agenda {
   undatedJobs: JobSummary[];
   missedJobs: JobSummary[];
   upcomingJobs: JobSummary[];
-  /** The job to continue, or else today's first unstarted job. */
+  /** The job to continue, or else today's first unstarted job. Never a declined job. */
   nextJob: JobSummary | null;
 }
 
@@ -66,7 +67,9 @@ export function buildAgenda(
       (job) => getPeriod(job.scheduledAt) === 'future',
     ),
     nextJob:
-      findLastStartedJob(todayJobs.filter(isEditable)) ??
+      findLastStartedJob(
+        todayJobs.filter((job) => isEditable(job) && !findDecline(job)),
+      ) ??
       todayJobs.find(isUnstarted) ??
       null,
   };

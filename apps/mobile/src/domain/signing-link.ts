@@ -1,6 +1,11 @@
 import type { SignRequestResponse } from '@/api/generated';
 
-import { isEditable, type JobSummary, type JobView } from './job-view';
+import {
+  isAwaitingSignOff,
+  isEditable,
+  type JobSummary,
+  type JobView,
+} from './job-view';
 
 export type LinkStatus = 'sending' | 'sent' | 'failed' | 'expired';
 
@@ -17,6 +22,10 @@ export function getLinkStatus(
   return state === 'expired' || Date.parse(expiresAt) <= nowMs
     ? 'expired'
     : mailState;
+}
+
+export function isLinkUnsent(job: JobWithSignRequest): boolean {
+  return isAwaitingSignOff(job) && job.signRequest === null;
 }
 
 /** Returns the declined request that reopened `job`, until a new sheet is submitted. */

@@ -19,7 +19,7 @@ import {
   pressButton,
   pressRadio,
 } from '@tests/render-app';
-import { API_URL } from '@tests/test-phone';
+import { API_URL, createTestPhone } from '@tests/test-phone';
 
 async function signIn(email, password = TEST_PASSWORD) {
   await fillField('E-mail', email);
@@ -126,6 +126,30 @@ test('deactivation forces a sign-out', async () => {
   expect(
     await screen.findByText('Your account is deactivated. Ask your company.'),
   ).toBeVisible();
+});
+
+test('a revoked session leads to sign-in without a tap', async () => {
+  const { admin } = await createFirm(API_URL);
+  await launchSignedIn(admin);
+
+  await logOut({ client: admin.client });
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+});
+
+test('sign-out closes the live connection', async () => {
+  const phone = createTestPhone();
+  const createWebSocket = jest.spyOn(phone.services, 'createWebSocket');
+  await launchSignedIn((await createFirm(API_URL)).admin, '/', phone);
+  const closeSocket = jest.spyOn(
+    createWebSocket.mock.results.at(-1).value,
+    'close',
+  );
+
+  await signOut();
+
+  // `ws` passes a close code when it is the server that closes the socket.
+  await waitFor(() => expect(closeSocket).toHaveBeenCalledWith());
 });
 
 test('sign-out deletes the local data when nothing is unsent', async () => {
@@ -235,8 +259,8 @@ describe('changing the password', () => {
 });
 
 test("choosing a theme applies it to the system's dialogs", async () => {
-  const { technician } = await createVisit(API_URL);
-  const { services } = await launchSignedIn(technician, '/more');
+  const { admin } = await createFirm(API_URL);
+  const { services } = await launchSignedIn(admin, '/more');
 
   await pressRadio('Dark');
 

@@ -4,6 +4,7 @@ import { Button, ButtonRow } from '@/components/ui';
 import { canSubmit } from '@/domain/checklist';
 import type { JobDetail } from '@/domain/job-detail';
 import { isAwaitingSignOff, isUnstarted } from '@/domain/job-view';
+import { findDecline } from '@/domain/signing-link';
 import { SubmittedJobActions } from '@/features/sign-off/submitted-job-actions';
 
 import { useJobNavigation } from './use-job-navigation';
@@ -17,7 +18,7 @@ export function JobFooter({ detail }: { detail: JobDetail }): ReactNode {
       <Button label="Start" icon="play" variant="primary" onPress={beginWork} />
     );
   if (isAwaitingSignOff(job)) return <SubmittedJobActions detail={detail} />;
-  const isComplete = canSubmit(entries);
+  const isComplete = canSubmit(entries) && !findDecline(job);
   return (
     <ButtonRow>
       <Button

@@ -19,7 +19,12 @@ import {
 } from '@/hooks/use-server-query';
 
 import { replaceLifts, type RegistryBuilding } from './registry';
-import { findLiftDetail, readRegistry, type LiftDetail } from './repository';
+import {
+  findLiftDetail,
+  hasLifts,
+  readRegistry,
+  type LiftDetail,
+} from './repository';
 
 const HISTORY_PAGE_SIZE = 20;
 const HOUR_MS = 60 * 60 * 1000;
@@ -40,6 +45,15 @@ export function useRegistry(): RegistryBuilding[] {
     read: () => readRegistry(database),
   });
   return replaceLifts(registry, changedLifts);
+}
+
+export function useHasLifts(): boolean {
+  const { database } = useSession();
+  return useLocalQuery({
+    key: ['has-lifts'],
+    topics: ['registry'],
+    read: () => hasLifts(database),
+  });
 }
 
 export function useLiftDetail(liftId: string): LiftDetail | null {

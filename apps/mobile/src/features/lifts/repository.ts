@@ -38,6 +38,12 @@ export function readRegistry(database: Database): RegistryBuilding[] {
   );
 }
 
+export function hasLifts(database: Database): boolean {
+  return (
+    database.select({ id: lifts.id }).from(lifts).limit(1).all().length > 0
+  );
+}
+
 export function findLiftDetail(
   database: Database,
   liftId: string,

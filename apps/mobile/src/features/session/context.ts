@@ -35,6 +35,10 @@ export function useSyncStatus<Selection>(
   return useStore(useSession().engine.status, useShallow(select));
 }
 
+export function useIsOffline(): boolean {
+  return useSyncStatus((status) => status.connection === 'offline');
+}
+
 function requirePullState({ pullState }: SyncStatus): PullState {
   if (!pullState)
     throw new Error('pullState is null until the first pull is stored');

@@ -2,12 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
-import { useSyncStatus } from '@/features/session/context';
+import { useIsOffline } from '@/features/session/context';
 import { space } from '@/theme';
-
-export function useIsOffline(): boolean {
-  return useSyncStatus((status) => status.connection === 'offline');
-}
 
 /** Shows `text` while the phone is offline. */
 export function OfflineNotice({ text }: { text: string }): ReactNode {

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import type { ContactResponse } from '@/api/generated';
 import { Button, ButtonRow } from '@/components/ui';
 import type { JobView } from '@/domain/job-view';
+import { useIsOffline } from '@/features/session/context';
 import { requestConfirmation } from '@/store/dialog';
 import type { DisplayedSheet } from '@/sync/sign-off-actions';
 
-import { OfflineNotice, useIsOffline } from './offline-notice';
+import { OfflineNotice } from './offline-notice';
 import { useLinkSender } from './queries';
 import { SendProgress } from './send-progress';
 import { SignOffError } from './sign-off-error';

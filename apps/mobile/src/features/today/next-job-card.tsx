@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,9 +6,11 @@ import {
   Badge,
   Button,
   Card,
+  Icon,
   SegmentedProgress,
   Text,
   TitleBlock,
+  Touchable,
 } from '@/components/ui';
 import { formatProgress, getSectionProgress } from '@/domain/checklist';
 import { formatDateTime, formatTimeOrDate } from '@/domain/dates';
@@ -20,7 +23,7 @@ import { useJobNavigation } from '@/features/jobs/use-job-navigation';
 import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
 import { useLiftState } from '@/features/lifts/queries';
 import { useCalendar } from '@/features/session/clock';
-import { space } from '@/theme';
+import { minHeights, space } from '@/theme';
 
 /** Starts or continues a job in one tap. */
 export function NextJobCard({ jobId }: { jobId: string }): ReactNode {
@@ -67,13 +70,41 @@ function NextJobContent({ detail }: { detail: JobDetail }): ReactNode {
           label="Checklist progress"
           segments={getSectionProgress(entries)}
         />
-      ) : null}
+      ) : (
+        <AddressLink job={job} />
+      )}
       <Button label={buttonLabel} variant="primary" onPress={beginWork} />
     </Card>
   );
 }
 
+/** Opens Job detail, which has the access notes, without starting the job. */
+function AddressLink({ job }: Pick<JobDetail, 'job'>): ReactNode {
+  return (
+    <Touchable
+      aria-label={`Job details: ${job.addressText}`}
+      onPress={() => router.navigate(`/jobs/${job.id}`)}
+      style={styles.addressLink}
+    >
+      <Icon name="location" size={18} color="muted" />
+      <Text color="neutral" numberOfLines={2} style={styles.address}>
+        {job.addressText}
+      </Text>
+      <Icon name="chevron-forward" size={18} color="muted" />
+    </Touchable>
+  );
+}
+
 const styles = StyleSheet.create({
+  // The touch target overlaps the gap above it instead of making the card taller.
+  addressLink: {
+    minHeight: minHeights.target,
+    marginTop: -space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  address: { flex: 1 },
   statusLine: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,6 +27,8 @@ import { SyncBadge } from '@/features/sync-status/sync-badge';
 import { DeclinedJobs } from './declined-jobs';
 import { JobRow } from './job-row';
 import { NextJobCard } from './next-job-card';
+import { NoJobsState } from './no-jobs-state';
+import { UnsentLinksBanner } from './unsent-links-banner';
 import { useAgenda } from './use-agenda';
 
 type Filter = 'all' | Exclude<JobStatus, 'closed'>;
@@ -77,6 +79,7 @@ export function TodayScreen(): ReactNode {
             />
             <DeclinedJobs jobs={todayJobs} />
             {nextJob && <NextJobCard jobId={nextJob.id} />}
+            <UnsentLinksBanner jobs={todayJobs} />
             {missedJobs.length > 0 && (
               <Banner
                 icon="alert-circle"
@@ -98,11 +101,7 @@ export function TodayScreen(): ReactNode {
         renderItem={(job) => <JobRow job={job} />}
         emptyState={
           filter === 'all' ? (
-            <EmptyState
-              icon="today"
-              title="No jobs today."
-              message="Jobs appear here when the office assigns them to you."
-            />
+            <NoJobsState undatedJobCount={agenda.undatedJobs.length} />
           ) : (
             <EmptyState
               icon="funnel"
