@@ -36,3 +36,9 @@ export function useJobNavigation({ job, entries }: JobDetail): JobNavigation {
 
   return { beginWork, beginSignOff };
 }
+
+/** Closes the screens of a finished visit first, so that Back leads to Today. */
+export function openJobFromToday(jobId: string): void {
+  router.dismissTo('/');
+  router.push(`/jobs/${jobId}`);
+}

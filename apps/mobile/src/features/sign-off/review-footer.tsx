@@ -4,7 +4,10 @@ import type { ReactNode } from 'react';
 import { Banner, Button } from '@/components/ui';
 import { canSubmit } from '@/domain/checklist';
 import type { JobDetail } from '@/domain/job-detail';
-import { useJobNavigation } from '@/features/jobs/use-job-navigation';
+import {
+  openJobFromToday,
+  useJobNavigation,
+} from '@/features/jobs/use-job-navigation';
 import { useSession } from '@/features/session/context';
 import { attemptLocalWrite } from '@/features/session/local-write';
 import { AttentionBanner } from '@/features/sync-status/attention-banner';
@@ -30,10 +33,8 @@ export function ReviewFooter({
   const hasLink = job.sheetId !== null && job.signRequest !== null;
 
   function showJobDetail(): void {
-    if (!isAssigned) return router.dismissTo(`/jobs/${job.id}`);
-    // The visit is over, so Back leads to Today and not to the locked checklist.
-    router.dismissTo('/');
-    router.push(`/jobs/${job.id}`);
+    if (isAssigned) openJobFromToday(job.id);
+    else router.dismissTo(`/jobs/${job.id}`);
   }
 
   function submitWithoutLink(): void {

@@ -8,7 +8,12 @@ import {
   sendLink,
   setContactEmail,
 } from '@dev/testing/link-steps';
-import { ALARM_ITEM, createVisit, fetchJob } from '@dev/testing/test-firm';
+import {
+  ALARM_ITEM,
+  createJob,
+  createVisit,
+  fetchJob,
+} from '@dev/testing/test-firm';
 import {
   closeVisit,
   gradeVisit,
@@ -88,6 +93,17 @@ describe('on Job sheet review', () => {
       labourMinutes: 55,
       signature: { signerName: 'Priya Nair' },
     });
+  });
+
+  test('Back from the next job leads to Today', async () => {
+    await createJob(visit, { type: 'repair' });
+    await signOnPad();
+    await pressButton(/Calder House · Repair/);
+    await screen.findByRole('heading', { name: 'Job 1002' });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
   });
 
   test('a contact added offline becomes the signer', async () => {

@@ -11,6 +11,7 @@ import {
   Section,
 } from '@/components/ui';
 import type { JobView } from '@/domain/job-view';
+import { openJobFromToday } from '@/features/jobs/use-job-navigation';
 import { SyncBadge } from '@/features/sync-status/sync-badge';
 import { JobRow } from '@/features/today/job-row';
 import { useAgenda } from '@/features/today/use-agenda';
@@ -46,17 +47,20 @@ export function SignedScreen({ job }: { job: JobView }): ReactNode {
           title="Job signed"
           message={`${job.liftName}, ${job.buildingName}`}
         />
+        {nextJob && (
+          <Section title="Next job">
+            <RowGroup>
+              <JobRow
+                job={nextJob}
+                onPress={() => openJobFromToday(nextJob.id)}
+              />
+            </RowGroup>
+          </Section>
+        )}
         <SignatureSection job={job} />
         <Section title="Job sheet">
           <SheetPdfButtons jobId={job.id} />
         </Section>
-        {nextJob && (
-          <Section title="Next job">
-            <RowGroup>
-              <JobRow job={nextJob} />
-            </RowGroup>
-          </Section>
-        )}
       </ScrollContent>
     </Screen>
   );

@@ -17,9 +17,14 @@ interface JobRowProps {
   job: JobSummary;
   /** Shows the time even if the job is not today's, because the list names the day. */
   isGroupedByDay?: boolean;
+  onPress?: () => void;
 }
 
-export function JobRow({ job, isGroupedByDay }: JobRowProps): ReactNode {
+export function JobRow({
+  job,
+  isGroupedByDay,
+  onPress = () => router.navigate(`/jobs/${job.id}`),
+}: JobRowProps): ReactNode {
   const calendar = useCalendar();
   const { fontScale } = useWindowDimensions();
   const timestamp = getJobTimestamp(job);
@@ -49,7 +54,8 @@ export function JobRow({ job, isGroupedByDay }: JobRowProps): ReactNode {
       title={job.liftName}
       subtitle={joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type])}
       trailing={isBadgeBelow ? null : badge}
-      onPress={() => router.navigate(`/jobs/${job.id}`)}
+      isTruncated
+      onPress={onPress}
     >
       {isBadgeBelow && <BadgeRow>{badge}</BadgeRow>}
     </Row>
