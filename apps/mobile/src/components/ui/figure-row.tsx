@@ -43,5 +43,5 @@ export function FigureRow({ children }: { children: ReactNode }): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  figure: { flexGrow: 1, minWidth: '30%', maxWidth: '100%', gap: 2 },
+  figure: { minWidth: '31%', maxWidth: '100%', gap: 2 },
 });

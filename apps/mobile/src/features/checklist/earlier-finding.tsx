@@ -33,7 +33,7 @@ export function EarlierFinding({
         {joinDetails(`${verb} on ${formatShortDate(date, today)}`, label)}
       </Text>
       {note ? (
-        <Text variant="caption" color="neutral">
+        <Text variant="caption" color="neutral" numberOfLines={3}>
           {note}
         </Text>
       ) : null}

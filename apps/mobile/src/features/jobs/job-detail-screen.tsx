@@ -21,7 +21,7 @@ import { AssignmentSection } from '@/features/job-admin/assignment-section';
 import { DeleteJobButton } from '@/features/job-admin/delete-job-button';
 import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
 import { useLiftState } from '@/features/lifts/queries';
-import { useCalendar } from '@/features/session/clock';
+import { useCalendar, useNowMs } from '@/features/session/clock';
 import { useIsAdmin } from '@/features/session/context';
 import { useRefresh } from '@/features/session/use-refresh';
 import { SignOffSections } from '@/features/sign-off/sign-off-sections';
@@ -39,6 +39,7 @@ import { SiteSection } from './site-section';
 export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
   const { job, isAssigned } = detail;
   const calendar = useCalendar();
+  const nowMs = useNowMs();
   const refreshData = useRefresh();
   const isAdmin = useIsAdmin();
   const lift = useLiftState(job.liftId)?.lift;
@@ -64,7 +65,7 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
           subtitle={`${job.buildingName}, ${job.addressText}`}
         >
           <BadgeRow>
-            <Badge {...getJobAppearance(job)} />
+            <Badge {...getJobAppearance(job, nowMs)} />
           </BadgeRow>
           {lift && job.status !== 'closed' && <LiftFlagBadges lift={lift} />}
         </TitleBlock>

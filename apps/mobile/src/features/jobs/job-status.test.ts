@@ -30,3 +30,12 @@ describe.each([
     });
   },
 );
+
+test('a pending link past its expiry time reads "Link expired"', () => {
+  const signRequest = { state: 'pending', expiresAt: '2027-01-11T10:00:00Z' };
+  const nowMs = Date.parse('2027-01-11T10:01:00Z');
+
+  expect(getJobAppearance({ ...SUBMITTED_JOB, signRequest }, nowMs).label).toBe(
+    'Link expired',
+  );
+});

@@ -1,7 +1,7 @@
 import type { JobListItem, JobStatus } from '@/api/generated';
 import type { StatusAppearance } from '@/components/ui';
 import { isAwaitingSignOff } from '@/domain/job-view';
-import type { JobWithSignRequest } from '@/domain/signing-link';
+import { getLinkStatus, type JobWithSignRequest } from '@/domain/signing-link';
 
 export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
   open: { label: 'Open', icon: 'ellipse-outline', colorRole: 'neutral' },
@@ -15,14 +15,22 @@ export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
 type JobState = JobWithSignRequest &
   Partial<Pick<JobListItem, 'signRequestState' | 'signRequestMailState'>>;
 
-export function getJobAppearance(job: JobState): StatusAppearance {
+/** With `nowMs`, a link also reads as expired before the server has marked it so. */
+export function getJobAppearance(
+  job: JobState,
+  nowMs?: number,
+): StatusAppearance {
   if (!isAwaitingSignOff(job)) return JOB_STATUS_APPEARANCES[job.status];
 
   const linkState = job.signRequest?.state ?? job.signRequestState;
   const mailState = job.signRequest?.mailState ?? job.signRequestMailState;
   if (!linkState)
     return { label: 'Link not sent', icon: 'mail', colorRole: 'warning' };
-  if (linkState === 'expired')
+  const isExpired =
+    job.signRequest && nowMs
+      ? getLinkStatus(job.signRequest, nowMs) === 'expired'
+      : linkState === 'expired';
+  if (isExpired)
     return { label: 'Link expired', icon: 'time', colorRole: 'danger' };
   if (mailState === 'failed')
     return {

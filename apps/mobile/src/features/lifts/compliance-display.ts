@@ -59,8 +59,9 @@ export function describeDueDate(
     return `Due ${formatShortDate(lift.nextDueAt, today)}`;
   const dayCount = countDaysBetween(today, lift.nextDueAt);
   if (dayCount < 0) return `${formatCount(-dayCount, 'day')} late`;
-  return dayCount === 0
-    ? 'Due today'
+  if (dayCount === 0) return 'Due today';
+  return dayCount === 1
+    ? 'Due tomorrow'
     : `Due in ${formatCount(dayCount, 'day')}`;
 }
 

@@ -6,6 +6,7 @@ import { Badge, Row, Text } from '@/components/ui';
 import { formatDate, getLocalDate } from '@/domain/dates';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { formatCount, joinDetails } from '@/domain/text';
+import { describeFailedItem } from '@/features/defects/defect-display';
 import { useCalendar } from '@/features/session/clock';
 import { useCurrentUser } from '@/features/session/context';
 
@@ -33,13 +34,19 @@ export function HistoryRow({ entry }: { entry: HistoryEntry }): ReactNode {
           />
         )
       }
+      isTruncated={canOpenJob}
       onPress={
         canOpenJob ? () => router.navigate(`/jobs/${entry.id}`) : undefined
       }
     >
       {failedItems.map(({ itemId, text, note }) => (
-        <Text key={itemId} variant="caption" color="neutral">
-          {joinDetails(`Failed: ${text}`, note)}
+        <Text
+          key={itemId}
+          variant="caption"
+          color="neutral"
+          numberOfLines={canOpenJob ? 4 : undefined}
+        >
+          {joinDetails(describeFailedItem(text), note)}
         </Text>
       ))}
     </Row>

@@ -20,6 +20,7 @@ export function LiftRow({ lift }: { lift: LiftResponse }): ReactNode {
           {...COMPLIANCE_APPEARANCES[getComplianceStatus(lift, calendar.today)]}
         />
       }
+      isTruncated
       onPress={() => router.navigate(`/lifts/${lift.id}`)}
     >
       <LiftFlagBadges lift={lift} />

@@ -5,6 +5,9 @@ import { Path, Svg } from 'react-native-svg';
 import { fixedColors, palettes } from '@/theme';
 
 const FRAME_SIZE = 240;
+// The square minus the rounded frame inside it.
+const SCRIM_PATH =
+  'M0 0H240V240H0Z M2 22A20 20 0 0 1 22 2H218A20 20 0 0 1 238 22V218A20 20 0 0 1 218 238H22A20 20 0 0 1 2 218Z';
 const CORNER_PATHS = [
   'M2 46V22A20 20 0 0 1 22 2H46',
   'M194 2H218A20 20 0 0 1 238 22V46',
@@ -18,6 +21,7 @@ export function ViewfinderFrame(): ReactNode {
     <View style={styles.row}>
       <View style={styles.side} />
       <Svg aria-hidden width={FRAME_SIZE} height={FRAME_SIZE}>
+        <Path d={SCRIM_PATH} fill={fixedColors.scrim} fillRule="evenodd" />
         <Path
           d={CORNER_PATHS.join('')}
           fill="none"

@@ -18,6 +18,7 @@ export function DeclinedJobs({ jobs }: { jobs: JobSummary[] }): ReactNode {
           title={`Declined by ${decline.recipientName}`}
           titleColor="danger"
           subtitle={joinDetails(job.liftName, job.buildingName)}
+          isTruncated
           onPress={() => router.navigate(`/jobs/${job.id}`)}
         >
           <Text numberOfLines={3}>{decline.declineReason}</Text>
