@@ -18,9 +18,7 @@ test('Acceptance 1: an invitation creates one account with the invited role', as
   });
   expect(users.items).toMatchObject([{ role: 'admin' }]);
 
-  await app.openTab('More');
-  await app.tapButton('Sign out');
-  await app.confirmDialog('Sign out');
+  await app.signOut();
   await app.signUp(code);
 
   await expect(

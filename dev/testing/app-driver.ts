@@ -46,6 +46,13 @@ export class AppDriver {
     await this.getSyncBadge('Synced').waitFor();
   }
 
+  async signOut(): Promise<void> {
+    await this.openTab('More');
+    await this.tapButton('Sign out');
+    await this.confirmDialog('Sign out');
+    await this.getButton('Sign in').waitFor();
+  }
+
   async signUp(code: string): Promise<void> {
     await this.tapButton('I have an invite code');
     await this.fillField('Invite code', code);

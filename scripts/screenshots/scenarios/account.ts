@@ -1,7 +1,9 @@
+import { createEmptyFirm } from '@dev/testing/test-firm';
+
 import type { ScreenDriver } from '../screen-driver';
 
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
-  await driver.page.getByRole('button', { name: 'Sign in' }).waitFor();
+  await driver.getButton('Sign in').waitFor();
   await driver.captureScreen('sign-in');
   await driver.setOffline(true);
   await driver.fillField('E-mail', 'maya.brooks@example.com');
@@ -22,7 +24,7 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.captureScreen('sign-up-invalid');
   await driver.fillField('Invite code', 'DEMO-2027');
   await driver.tapButton('Create account');
-  await driver.page.getByText('No jobs today.').waitFor();
+  await driver.getText('No jobs today.').waitFor();
   await driver.captureScreen('today-empty');
   await driver.openTab('More');
   await driver.captureScreen('more');
@@ -39,4 +41,12 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.tapButton('Save password');
   await driver.getText('Your current password is not right.').waitFor();
   await driver.captureScreen('change-password');
+
+  await driver.page.goto('/more');
+  await driver.signOut();
+  await driver.signUp(await createEmptyFirm(driver.apiUrl));
+  await driver.getButton('Set up your firm').waitFor();
+  await driver.captureScreen('today-new-firm');
+  await driver.openTab('Lifts');
+  await driver.captureScreen('lifts-empty');
 }

@@ -7,7 +7,7 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.tapButton(/Bed Lift B/);
   await driver.captureScreen('job-scheduled');
   await driver.page.goto('/agenda/upcoming');
-  await driver.page.getByRole('heading', { name: 'Upcoming' }).waitFor();
+  await driver.getHeading('Upcoming').waitFor();
   await driver.captureScreen('upcoming-jobs');
   await driver.goBack();
 
@@ -33,10 +33,8 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.scrollDown(600);
   await driver.captureScreen('lift-history');
 
-  await driver.page.evaluate(() =>
-    localStorage.setItem('cameraPermission', 'denied'),
-  );
+  await driver.setCameraAllowed(false);
   await driver.page.goto('/scan');
-  await driver.page.getByText('Camera access is off').waitFor();
+  await driver.getText('Camera access is off').waitFor();
   await driver.captureScreen('scan-without-camera');
 }

@@ -108,10 +108,7 @@ async function captureExpiry(
   await sendFromApp(driver);
   const signingUrl = await getMailedLink(driver);
   await driver.goBack();
-  await driver.openTab('More');
-  await driver.tapButton('Sign out');
-  await driver.confirmDialog('Sign out');
-  await driver.getButton('Sign in').waitFor();
+  await driver.signOut();
   await setClockOffset(driver.apiUrl, 73);
   await driver.page.goto(signingUrl);
   await driver.captureScreen('page-expired');
