@@ -37,8 +37,10 @@ export function prepareOnce<Statement>(
   name: string,
   buildQuery: () => { prepare: () => Statement },
 ): Statement {
-  const statements = statementCaches.get(database) ?? new Map();
+  const statements =
+    statementCaches.get(database) ?? new Map<string, unknown>();
   statementCaches.set(database, statements);
   if (!statements.has(name)) statements.set(name, buildQuery().prepare());
-  return statements.get(name);
+  // Each name belongs to one query, so the stored statement has that query's type.
+  return statements.get(name) as Statement;
 }

@@ -8,7 +8,7 @@ import { prepareOnce, type Database } from './database';
 import { listItemOutboxRows, listQueuedMutations } from './outbox';
 import { jobs, outbox } from './schema';
 
-export interface LocalJob {
+interface LocalJob {
   job: JobView;
   isRemoved: boolean;
 }

@@ -1,9 +1,9 @@
 // Access to the tables that hold pulled records as `id` and `data`.
-import { inArray, sql } from 'drizzle-orm';
+import { eq, getTableName, inArray, sql } from 'drizzle-orm';
 
 import type { TemplateResponse } from '@/api/generated';
 
-import type { Database } from './database';
+import { prepareOnce, type Database } from './database';
 import {
   templates,
   type buildings,
@@ -62,6 +62,20 @@ export function deleteRecords(
   database.delete(table).where(inArray(table.id, ids)).run();
 }
 
+export function findRecord<Table extends RecordTable>(
+  database: Database,
+  table: Table,
+  id: string,
+): RecordData<Table> | null {
+  const [row] = prepareOnce(database, `findRecord:${getTableName(table)}`, () =>
+    database
+      .select({ data: table.data })
+      .from<RecordTable>(table)
+      .where(eq(table.id, sql.placeholder('id'))),
+  ).all({ id });
+  return row?.data ?? null;
+}
+
 export function listRecords<Table extends RecordTable>(
   database: Database,
   table: Table,
@@ -69,7 +83,7 @@ export function listRecords<Table extends RecordTable>(
   // One value crosses from SQLite much faster than thousands of rows.
   const [row] = database
     .select({ records: sql<string | null>`group_concat(${table.data})` })
-    .from(table as RecordTable)
+    .from<RecordTable>(table)
     .all();
   return JSON.parse(`[${row?.records ?? ''}]`);
 }

@@ -1,5 +1,6 @@
 // A date is a `yyyy-MM-dd` string in the firm's time zone. Dates compare as strings.
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 // Unlike @date-fns/tz, this package needs no Intl polyfill on Hermes.
@@ -7,7 +8,6 @@ import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 const DATE_FORMAT = 'yyyy-MM-dd';
-const DAY_MS = 24 * 60 * 60 * 1000;
 const RELATIVE_DAY_NAMES: Record<number, string> = {
   [-1]: 'Yesterday',
   0: 'Today',
@@ -58,7 +58,7 @@ export function addCalendarDays(date: string, dayCount: number): string {
 
 export function countDaysBetween(startDate: string, endDate: string): number {
   // Date.parse reads a date as midnight UTC, so every day here has 24 hours.
-  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Returns "10:04". */

@@ -24,7 +24,7 @@ export type PhotoDetails = Pick<
   'id' | 'itemId' | 'width' | 'height' | 'takenAt'
 >;
 
-export interface SignatureDetails {
+interface SignatureDetails {
   id: string;
   sheetId: string;
   contactId: string;
@@ -33,7 +33,7 @@ export interface SignatureDetails {
 }
 
 /** The fields about defects and service stay optional, since a stored row may lack them. */
-export interface Submission extends JobSubmission {
+interface Submission extends JobSubmission {
   sheetId: string;
   submittedAt: string;
   labourMinutes: number;

@@ -5,7 +5,7 @@ import { GRADE_LABELS, SEVERITY_LABELS } from './labels';
 import { getSeverity } from './severity';
 import { formatCount, joinDetails } from './text';
 
-export interface SheetChange {
+interface SheetChange {
   itemId: string;
   text: string;
   before: string;

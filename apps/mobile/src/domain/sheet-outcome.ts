@@ -20,7 +20,7 @@ export interface ServiceAnswer {
 }
 
 /** A null field has not been edited. */
-export interface OutcomeDraft {
+interface OutcomeDraft {
   fixedDefects: SheetDefect[] | null;
   serviceAnswer: ServiceAnswer | null;
 }

@@ -1,12 +1,10 @@
 // The request that sends each change to a job, and what its response stores.
-import { eq } from 'drizzle-orm';
 
 import { hasErrorCode } from '@/api/errors';
 import * as api from '@/api/generated';
 import { serializeMultipart } from '@/api/multipart';
-import type { Database } from '@/db/database';
 import { findLocalJob, updateStoredJob } from '@/db/jobs';
-import { replaceRecords } from '@/db/records';
+import { findRecord, replaceRecords } from '@/db/records';
 import { contacts } from '@/db/schema';
 import { clearSheetEdits } from '@/db/sheet-drafts';
 import type { JobMutation } from '@/domain/mutations';
@@ -125,7 +123,7 @@ async function sendRequest(
         ...mutation.signature,
         jobId,
         // A contact that the server refused must not cost the signature.
-        contactId: isStoredContact(database, contactId) ? contactId : null,
+        contactId: findRecord(database, contacts, contactId)?.id ?? null,
         image: files.getFileBlob(mutation.filePath),
       };
       const signature = await api.uploadSignature({ ...uploadOptions, body });
@@ -143,11 +141,4 @@ function excludeRecord<Item extends { id: string }>(
   id: string,
 ): Item[] {
   return records.filter((record) => record.id !== id);
-}
-
-function isStoredContact(database: Database, contactId: string): boolean {
-  return (
-    database.select().from(contacts).where(eq(contacts.id, contactId)).all()
-      .length > 0
-  );
 }

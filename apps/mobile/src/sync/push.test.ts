@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { logOut } from '@/api/generated';
 import { enqueueMutation, listOutboxRows } from '@/db/outbox';
 import {
@@ -18,8 +20,6 @@ import { loseRequest, loseResponse, respondWith } from '@tests/test-network';
 
 import { saveResult, startJob } from './job-actions';
 import { discardRows, retryQueue } from './outbox-actions';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 function waitUntilQueueIsEmpty(engine) {
   return new Promise((resolve) =>
@@ -68,7 +68,9 @@ test('an edit wins after the device clock is set back 24 hours', async () => {
   saveResult(engine, jobId, itemId, { grade: 'pass' });
   await engine.runSync();
 
-  phone.services.getDeviceTimeMs.mockImplementation(() => Date.now() - DAY_MS);
+  phone.services.getDeviceTimeMs.mockImplementation(
+    () => Date.now() - millisecondsInDay,
+  );
   saveResult(engine, jobId, itemId, { grade: 'fail' });
   await engine.runSync();
 

@@ -7,7 +7,7 @@ import type { TicketDetails } from '@/domain/mutations';
 import { getScreenshotPath } from './file-paths';
 import type { SyncEngine } from './sync-engine';
 
-export interface NewTicket extends Omit<
+interface NewTicket extends Omit<
   TicketDetails,
   'authorUid' | 'authorName' | 'createdAt'
 > {
@@ -16,7 +16,7 @@ export interface NewTicket extends Omit<
   screenshotFileId: string | null;
 }
 
-export interface NewReply {
+interface NewReply {
   ticketId: string;
   author: UserResponse;
   text: string;

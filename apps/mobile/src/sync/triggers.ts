@@ -5,7 +5,7 @@ import type { AppServices } from '@/services/types';
 import { LiveConnection } from './live-connection';
 import type { SyncEngine } from './sync-engine';
 
-const SYNC_INTERVAL_MS = 60_000;
+const POLL_INTERVAL_MS = 60_000;
 
 interface TriggerOptions {
   services: AppServices;
@@ -41,7 +41,7 @@ export function startSyncTriggers({
   const appStateSubscription = AppState.addEventListener('change', (state) => {
     if (state === 'active') resumeSync();
   });
-  const interval = setInterval(() => void engine.runSync(), SYNC_INTERVAL_MS);
+  const interval = setInterval(() => void engine.runSync(), POLL_INTERVAL_MS);
   resumeSync();
 
   return () => {

@@ -6,9 +6,9 @@ import type {
   LiftResponse,
 } from '@/api/generated';
 import type { Database } from '@/db/database';
+import { findRecord } from '@/db/records';
 import { buildings, contacts, lifts } from '@/db/schema';
 import { sortByName } from '@/features/lifts/registry';
-import { findRecord } from '@/features/lifts/repository';
 
 export interface BuildingDetail {
   building: BuildingResponse;

@@ -10,8 +10,8 @@ import {
   type ListDefectsData,
 } from '@/api/generated';
 import type { QueryState } from '@/components/query-content';
+import { findRecord } from '@/db/records';
 import { defects } from '@/db/schema';
-import { findRecord } from '@/features/lifts/repository';
 import { useSession } from '@/features/session/context';
 import {
   useServerMutation,

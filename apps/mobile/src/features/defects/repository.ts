@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { LiftResponse } from '@/api/generated';
 import { prepareOnce, type Database } from '@/db/database';
+import { findRecord } from '@/db/records';
 import { defects, jobs, lifts, unpulledSheets } from '@/db/schema';
 import {
   buildLiftState,
@@ -9,7 +10,6 @@ import {
   type SubmittedSheet,
 } from '@/domain/lift-state';
 import { findJobDetail } from '@/features/jobs/repository';
-import { findRecord } from '@/features/lifts/repository';
 
 const jobLiftId = sql<string>`${jobs.data} ->> 'liftId'`;
 

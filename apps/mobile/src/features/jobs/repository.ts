@@ -4,6 +4,7 @@ import type { BuildingResponse, ContactResponse } from '@/api/generated';
 import { prepareOnce, type Database } from '@/db/database';
 import { findLocalJob } from '@/db/jobs';
 import { listOutboxRows, listOutboxRowsOfType } from '@/db/outbox';
+import { findRecord } from '@/db/records';
 import { buildings, contacts, jobs, templates } from '@/db/schema';
 import { groupBy } from '@/domain/collections';
 import { buildJobDetail, type JobDetail } from '@/domain/job-detail';
@@ -48,11 +49,6 @@ export function listAssignedJobs(database: Database): JobSummary[] {
 }
 
 export function getSite(database: Database, buildingId: string): Site {
-  const [building] = database
-    .select()
-    .from(buildings)
-    .where(eq(buildings.id, buildingId))
-    .all();
   const queuedContacts = listOutboxRowsOfType(database, 'addContact')
     .filter(
       (row) =>
@@ -74,7 +70,7 @@ export function getSite(database: Database, buildingId: string): Site {
     ]),
   );
   return {
-    building: building?.data ?? null,
+    building: findRecord(database, buildings, buildingId),
     contacts: [...contactsById.values()].sort(compareContacts),
   };
 }

@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { useEffect } from 'react';
 
 import type { ApiClient } from '@/api/client';
@@ -27,9 +28,8 @@ import {
 } from './repository';
 
 const HISTORY_PAGE_SIZE = 20;
-const HOUR_MS = 60 * 60 * 1000;
-const PREFETCH_WINDOW_MS = 7 * 24 * HOUR_MS;
-const PREFETCH_STALE_TIME_MS = 6 * HOUR_MS;
+const PREFETCH_WINDOW_MS = 7 * millisecondsInDay;
+const PREFETCH_STALE_TIME_MS = 6 * millisecondsInHour;
 
 export function useRegistry(): RegistryBuilding[] {
   const { database } = useSession();

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import type { ApiClient } from '@/api/client';
 import {
   deleteRecords,
+  findRecord,
   replaceRecords,
   type RecordData,
   type RecordTable,
@@ -16,8 +17,6 @@ import {
   useServerMutation,
   type ServerMutation,
 } from '@/features/session/use-server-mutation';
-
-import { findRecord } from './repository';
 
 type NamedTable = typeof buildings | typeof contacts | typeof lifts;
 type Fields<Table extends NamedTable> = Partial<RecordData<Table>>;

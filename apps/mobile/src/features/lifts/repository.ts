@@ -1,12 +1,12 @@
-import { eq, getTableName, or, sql } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 
 import type {
   BuildingResponse,
   LiftResponse,
   PlanResponse,
 } from '@/api/generated';
-import { prepareOnce, type Database } from '@/db/database';
-import { listRecords, type RecordData, type RecordTable } from '@/db/records';
+import { type Database } from '@/db/database';
+import { findRecord, listRecords } from '@/db/records';
 import { buildings, lifts, plans } from '@/db/schema';
 
 import { buildRegistry, type RegistryBuilding } from './registry';
@@ -15,20 +15,6 @@ export interface LiftDetail {
   lift: LiftResponse;
   building: BuildingResponse | null;
   plans: PlanResponse[];
-}
-
-export function findRecord<Table extends RecordTable>(
-  database: Database,
-  table: Table,
-  id: string,
-): RecordData<Table> | null {
-  const [row] = prepareOnce(database, `findRecord:${getTableName(table)}`, () =>
-    database
-      .select({ data: table.data })
-      .from(table as RecordTable)
-      .where(eq(table.id, sql.placeholder('id'))),
-  ).all({ id });
-  return row?.data ?? null;
 }
 
 export function readRegistry(database: Database): RegistryBuilding[] {

@@ -19,7 +19,7 @@ import {
 } from './session';
 
 /** Why the server ended the last session, for the sign-in screen to show. */
-export interface SignOutNotice {
+interface SignOutNotice {
   message: string;
   email: string;
 }

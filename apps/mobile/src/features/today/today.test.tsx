@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { updateJob } from '@/api/generated';
 import * as jobRepository from '@/features/jobs/repository';
@@ -17,8 +18,6 @@ import {
 } from '@tests/render-app';
 import { hangRequest } from '@tests/test-network';
 import { API_URL, createTestPhone } from '@tests/test-phone';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 let visit;
 
@@ -110,7 +109,9 @@ test.each([
   async (linkName, dayOffset) => {
     await createJob(visit, {
       type: 'repair',
-      scheduledAt: new Date(Date.now() + dayOffset * DAY_MS).toISOString(),
+      scheduledAt: new Date(
+        Date.now() + dayOffset * millisecondsInDay,
+      ).toISOString(),
     });
     await launchSignedIn(visit.technician);
 
@@ -161,7 +162,9 @@ test('a reschedule appears without a tap', async () => {
   await updateJob({
     client: visit.admin.client,
     path: { id: visit.job.id },
-    body: { scheduledAt: new Date(Date.now() + 2 * DAY_MS).toISOString() },
+    body: {
+      scheduledAt: new Date(Date.now() + 2 * millisecondsInDay).toISOString(),
+    },
   });
 
   expect(await screen.findByText('No jobs today.')).toBeVisible();
