@@ -9,6 +9,7 @@ import { createTestPng } from '@dev/testing/images';
 import { createVisit, type TestVisit } from '@dev/testing/test-firm';
 
 import { API_URL, createTestPhone, type TestPhone } from './test-phone';
+import { readSheet } from './test-sheets';
 
 const openedUserData: UserData[] = [];
 
@@ -65,20 +66,21 @@ export function signCurrentSheet(
   visit: TestVisit,
   signer = visit.contact,
 ) {
-  const { job, entries } = readJobDetail(engine, visit.job.id);
-  const sheet = {
-    jobId: job.id,
-    sheetId: job.sheetId,
-    entries,
-    technicianNotes: '',
-    labourMinutes: 55,
-  };
+  const sheet = readSheet(engine, visit.job.id);
   return signSheet(engine, sheet, signer, createTestPng().toString('base64'));
 }
 
 export function getCounts(engine: SyncEngine) {
   const { pendingCount, attentionCount } = engine.status.getState();
   return { pendingCount, attentionCount };
+}
+
+export function waitUntilOutboxIsEmpty(engine: SyncEngine) {
+  return new Promise<void>((resolve) => {
+    engine.status.subscribe(({ pendingCount, attentionCount }) => {
+      if (pendingCount + attentionCount === 0) resolve();
+    });
+  });
 }
 
 export function listRefusalCodes(engine: SyncEngine) {

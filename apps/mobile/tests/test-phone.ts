@@ -7,10 +7,11 @@ import { TestNetwork } from './test-network';
 import { TestDatabases, TestFiles } from './test-storage';
 
 export const API_URL = process.env.TEST_API_URL;
+export const PHOTO_URI = 'file:///cache/camera.jpg';
 
 function CaptureView({ ref, onReady }) {
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => 'file:///cache/camera.jpg',
+    takePhoto: async () => PHOTO_URI,
   }));
   useEffect(onReady, [onReady]);
   return null;

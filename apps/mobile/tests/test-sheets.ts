@@ -18,6 +18,19 @@ export function readOutcome(
   );
 }
 
+/** Returns the sheet that Job sheet review would show, with 55 minutes of labour. */
+export function readSheet(engine: SyncEngine, jobId: string) {
+  const { job, entries } = findJobDetail(engine.context.database, jobId);
+  return {
+    jobId,
+    sheetId: job.sheetId,
+    entries,
+    technicianNotes: '',
+    labourMinutes: 55,
+    outcome: readOutcome(engine, jobId),
+  };
+}
+
 export function saveServiceAnswer(
   engine: SyncEngine,
   jobId: string,

@@ -13,11 +13,10 @@ import {
   signCurrentSheet,
 } from '@tests/test-engine';
 import { loseRequest, loseResponse } from '@tests/test-network';
+import { PHOTO_URI } from '@tests/test-phone';
 
 import { addContact, addPhoto } from './job-actions';
 import { discardRows, retryQueue } from './outbox-actions';
-
-const PHOTO_URI = 'file:///cache/camera.jpg';
 
 let visit, phone, engine, jobId, itemId, database;
 

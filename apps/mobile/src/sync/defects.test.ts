@@ -12,16 +12,19 @@ import {
   createStartedPhone,
   getCounts,
   passAllItems,
-  readJobDetail,
 } from '@tests/test-engine';
 import { loseRequest } from '@tests/test-network';
-import { readOutcome, saveServiceAnswer } from '@tests/test-sheets';
+import { readOutcome, readSheet, saveServiceAnswer } from '@tests/test-sheets';
 
 import { saveResult, setDefectFixed } from './job-actions';
 import { withdrawSheet } from './remote-sign-off';
 import { submitSheet } from './sign-off-actions';
 
-const SOUND_LIFT = { isInService: true, hasUnsafeDefect: false, defects: [] };
+const DEFECT_FREE_LIFT = {
+  isInService: true,
+  hasUnsafeDefect: false,
+  defects: [],
+};
 const UNSAFE_LIFT = {
   isInService: false,
   hasUnsafeDefect: true,
@@ -38,14 +41,7 @@ beforeEach(async () => {
 
 function submitCurrentSheet({ leftInService }) {
   saveServiceAnswer(engine, jobId, leftInService);
-  submitSheet(engine, {
-    jobId,
-    sheetId: null,
-    entries: readJobDetail(engine, jobId).entries,
-    technicianNotes: '',
-    labourMinutes: 55,
-    outcome: readOutcome(engine, jobId),
-  });
+  submitSheet(engine, readSheet(engine, jobId));
 }
 
 function readLiftSummary() {
@@ -102,7 +98,7 @@ describe('a sheet with an unsafe Fail', () => {
   test('stops changing the lift when it is refused', async () => {
     await assignJob(visit, visit.admin);
 
-    expect(await readLiftAroundSync()).toEqual([UNSAFE_LIFT, SOUND_LIFT]);
+    expect(await readLiftAroundSync()).toEqual([UNSAFE_LIFT, DEFECT_FREE_LIFT]);
   });
 
   test("does not override an admin's later changes", async () => {
@@ -114,7 +110,7 @@ describe('a sheet with an unsafe Fail', () => {
 
     await engine.runSync();
 
-    expect(readLiftSummary()).toEqual(SOUND_LIFT);
+    expect(readLiftSummary()).toEqual(DEFECT_FREE_LIFT);
   });
 
   test('is undone by a correction that passes the item', async () => {
@@ -123,7 +119,10 @@ describe('a sheet with an unsafe Fail', () => {
     saveResult(engine, jobId, itemId, { grade: 'pass' });
     submitCurrentSheet({ leftInService: true });
 
-    expect(await readLiftAroundSync()).toEqual([SOUND_LIFT, SOUND_LIFT]);
+    expect(await readLiftAroundSync()).toEqual([
+      DEFECT_FREE_LIFT,
+      DEFECT_FREE_LIFT,
+    ]);
   });
 });
 
@@ -165,7 +164,10 @@ describe("with another job's unsafe defect and outage", () => {
       setAlarmFixed(true);
       submitCurrentSheet({ leftInService: true });
 
-      expect(await readLiftAroundSync()).toEqual([SOUND_LIFT, SOUND_LIFT]);
+      expect(await readLiftAroundSync()).toEqual([
+        DEFECT_FREE_LIFT,
+        DEFECT_FREE_LIFT,
+      ]);
     });
 
     test('a correction that removes the fix mark reopens the defect', async () => {

@@ -8,10 +8,9 @@ import {
   signCurrentSheet,
 } from '@tests/test-engine';
 import { loseRequest, loseResponse } from '@tests/test-network';
+import { PHOTO_URI } from '@tests/test-phone';
 
 import { addPhoto, removePhoto } from './job-actions';
-
-const PHOTO_URI = 'file:///cache/camera.jpg';
 
 async function repeatSync(engine, count) {
   for (let index = 0; index < count; index += 1) await engine.forceSync();

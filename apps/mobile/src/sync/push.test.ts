@@ -15,19 +15,12 @@ import {
   openEngine,
   passAllItems,
   readJobDetail,
+  waitUntilOutboxIsEmpty,
 } from '@tests/test-engine';
 import { loseRequest, loseResponse, respondWith } from '@tests/test-network';
 
 import { saveResult, startJob } from './job-actions';
 import { discardRows, retryQueue } from './outbox-actions';
-
-function waitUntilQueueIsEmpty(engine) {
-  return new Promise((resolve) =>
-    engine.status.subscribe(
-      ({ pendingCount }) => pendingCount === 0 && resolve(),
-    ),
-  );
-}
 
 test('consecutive edits of one item merge into one row', async () => {
   const { engine, jobId, itemId } = await createStartedPhone();
@@ -85,7 +78,7 @@ test.each([
   phone.network.injectFault('PUT /results', fault);
 
   saveResult(engine, jobId, itemId, { grade: 'pass' });
-  await waitUntilQueueIsEmpty(engine);
+  await waitUntilOutboxIsEmpty(engine);
 
   expect((await fetchJob(visit)).results).toHaveLength(1);
 });
@@ -95,7 +88,7 @@ test('the queue drains while the phone wrongly reports no connection', async () 
   phone.network.isReportedConnected = false;
 
   saveResult(engine, jobId, itemId, { grade: 'pass' });
-  await waitUntilQueueIsEmpty(engine);
+  await waitUntilOutboxIsEmpty(engine);
 
   expect((await fetchJob(visit)).results).toHaveLength(1);
 });
@@ -107,7 +100,7 @@ test('the queue drains when the connection returns without an event', async () =
   await engine.runSync();
 
   phone.network.isReachable = true;
-  await waitUntilQueueIsEmpty(engine);
+  await waitUntilOutboxIsEmpty(engine);
 
   expect((await fetchJob(visit)).results).toHaveLength(1);
 });

@@ -10,6 +10,8 @@ import {
   signCurrentSheet,
 } from '@tests/test-engine';
 import { loseRequest, loseResponse } from '@tests/test-network';
+import { PHOTO_URI } from '@tests/test-phone';
+import { readSheet } from '@tests/test-sheets';
 
 import { addContact, addPhoto, saveSheetDraft } from './job-actions';
 import {
@@ -28,14 +30,7 @@ beforeEach(async () => {
 });
 
 function submitCurrentSheet() {
-  const { entries } = readJobDetail(engine, jobId);
-  return submitSheet(engine, {
-    jobId,
-    sheetId: null,
-    entries,
-    technicianNotes: '',
-    labourMinutes: 55,
-  });
+  return submitSheet(engine, readSheet(engine, jobId));
 }
 
 function submitAndSendLink(contactId = visit.contact.id) {
@@ -58,14 +53,15 @@ function addInvalidContact() {
 }
 
 test('submitting the same displayed sheet twice queues one submission', () => {
-  const firstSheetId = submitCurrentSheet();
+  const sheet = readSheet(engine, jobId);
+  const firstSheetId = submitSheet(engine, sheet);
 
-  expect(submitCurrentSheet()).toBe(firstSheetId);
+  expect(submitSheet(engine, sheet)).toBe(firstSheetId);
 });
 
 test('no link is created while a photo fails to upload', async () => {
   phone.network.injectFault('POST /photos', loseRequest, Infinity);
-  await addPhoto(engine, jobId, itemId, 'file:///cache/camera.jpg');
+  await addPhoto(engine, jobId, itemId, PHOTO_URI);
 
   await expect(submitAndSendLink()).rejects.toThrow(UnsentWorkError);
 

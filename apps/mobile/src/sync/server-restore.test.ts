@@ -13,11 +13,10 @@ import {
   readJobDetail,
   signCurrentSheet,
 } from '@tests/test-engine';
-import { API_URL, createTestPhone } from '@tests/test-phone';
+import { API_URL, createTestPhone, PHOTO_URI } from '@tests/test-phone';
 
 import { addPhoto } from './job-actions';
 
-const PHOTO_URI = 'file:///cache/camera.jpg';
 const LOST_START = { status: 'in_progress', startedAt: '2026-01-05T09:00:00Z' };
 
 let visit, phone, engine, database, itemId;

@@ -10,6 +10,7 @@ import {
   signCurrentSheet,
 } from '@tests/test-engine';
 import { loseResponse } from '@tests/test-network';
+import { PHOTO_URI } from '@tests/test-phone';
 
 import { addContact, addPhoto } from './job-actions';
 
@@ -91,7 +92,7 @@ describe('on the in-memory server', () => {
       server.url,
     );
     passAllItems(engine, visit);
-    await addPhoto(engine, jobId, itemId, 'file:///cache/camera.jpg');
+    await addPhoto(engine, jobId, itemId, PHOTO_URI);
     await signCurrentSheet(engine, visit);
 
     await engine.runSync();

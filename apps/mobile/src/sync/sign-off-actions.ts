@@ -25,8 +25,7 @@ export interface DisplayedSheet {
   entries: ChecklistEntry[];
   technicianNotes: string;
   labourMinutes: number;
-  /** Without it, the server lists the open defects and keeps the service state. */
-  outcome?: DisplayedOutcome;
+  outcome: DisplayedOutcome;
 }
 
 export interface Signer {
@@ -101,14 +100,14 @@ function enqueueSubmission(
     labourMinutes: sheet.labourMinutes,
     technicianNotes: sheet.technicianNotes,
     results: sheet.entries.map(getDisplayedResult),
-    ...(sheet.outcome && getOutcomeFields(sheet.outcome)),
+    ...getOutcomeFields(sheet.outcome),
   };
   const { database } = engine.context;
   enqueueMutation(database, sheet.jobId, { type: 'submitJob', submission });
   insertUnpulledSheet(database, {
     sheetId,
     jobId: sheet.jobId,
-    wasInService: sheet.outcome?.wasInService,
+    wasInService: sheet.outcome.wasInService,
   });
   // If the sheet is refused hours later, its labour must not have kept running.
   writeSheetDraft(database, sheet.jobId, {

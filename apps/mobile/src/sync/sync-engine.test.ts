@@ -1,23 +1,20 @@
 import { listOutboxRows, updateOutboxRows } from '@/db/outbox';
 import { fetchJob } from '@dev/testing/test-firm';
-import { createStartedPhone, getCounts } from '@tests/test-engine';
+import {
+  createStartedPhone,
+  getCounts,
+  waitUntilOutboxIsEmpty,
+} from '@tests/test-engine';
+import { PHOTO_URI } from '@tests/test-phone';
 
 import { addPhoto } from './job-actions';
 
 let visit, phone, engine;
 
-function waitUntilOutboxEmpty() {
-  return new Promise<void>((resolve) => {
-    engine.status.subscribe(({ pendingCount, attentionCount }) => {
-      if (pendingCount + attentionCount === 0) resolve();
-    });
-  });
-}
-
 beforeEach(async () => {
   const { jobId, itemId, ...startedPhone } = await createStartedPhone();
   ({ visit, phone, engine } = startedPhone);
-  await addPhoto(engine, jobId, itemId, 'file:///cache/camera.jpg');
+  await addPhoto(engine, jobId, itemId, PHOTO_URI);
 });
 
 afterEach(() => {
@@ -32,7 +29,7 @@ test('a failed upload is retried after five minutes without any event', async ()
   await engine.runSync();
 
   jest.advanceTimersByTime(5 * 60_000);
-  await waitUntilOutboxEmpty();
+  await waitUntilOutboxIsEmpty(engine);
   // The pull that follows must not outlive the fake timers.
   await engine.stopSync();
 
@@ -62,7 +59,7 @@ describe('when the disk fills before a response is stored', () => {
   test('the loop recovers by itself once space returns', async () => {
     phone.services.databases.setReadOnly(false);
 
-    await waitUntilOutboxEmpty();
+    await waitUntilOutboxIsEmpty(engine);
 
     expect((await fetchJob(visit)).photos).toHaveLength(1);
   });

@@ -30,7 +30,7 @@ export function Banner({
   const style = [styles.banner, { backgroundColor: useTint(colorRole) }];
   const content = (
     <>
-      <Icon name={icon} size={detail ? 24 : 20} color={colorRole} />
+      <Icon name={icon} size={22} color={colorRole} />
       <View style={styles.text}>
         <Text variant={detail ? 'rowTitle' : 'bodyStrong'} color={colorRole}>
           {title}

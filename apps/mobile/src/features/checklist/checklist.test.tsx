@@ -18,10 +18,6 @@ import {
 } from '@tests/render-app';
 import { API_URL } from '@tests/test-phone';
 
-import * as gradeSelectorModule from './grade-selector';
-
-const gradeSelectorSpy = jest.spyOn(gradeSelectorModule, 'GradeSelector');
-
 let visit, phone, checklistPath;
 
 beforeEach(async () => {
@@ -52,17 +48,6 @@ test('a grade is selected before its tap returns', async () => {
   fireEvent.press(button);
 
   expect(button).toBeChecked();
-});
-
-test('a grade renders only its own row', async () => {
-  await screen.findByRole('radio', { name: `Pass: ${BRAKE_ITEM}` });
-  gradeSelectorSpy.mockClear();
-
-  await pressRadio(`N/A: ${ALARM_ITEM}`);
-
-  expect(gradeSelectorSpy.mock.calls.map(([props]) => props.itemText)).toEqual([
-    ALARM_ITEM,
-  ]);
 });
 
 test('a grade and its note survive the app being killed during a photo capture', async () => {

@@ -4,7 +4,7 @@ import { listUnsafeItemIds } from '@/domain/sheet-outcome';
 import { formatCount, joinDetails } from '@/domain/text';
 import type { DisplayedSheet } from '@/sync/sign-off-actions';
 
-type SheetContent = Pick<Required<DisplayedSheet>, 'entries' | 'outcome'>;
+type SheetContent = Pick<DisplayedSheet, 'entries' | 'outcome'>;
 
 function describeFoundDefects(count: number): string {
   return count > 0

@@ -77,7 +77,7 @@ export function SignatureScreen({ detail }: { detail: JobDetail }): ReactNode {
 
 interface SignatureFormProps {
   job: JobView;
-  sheet: Required<DisplayedSheet>;
+  sheet: DisplayedSheet;
   signer: Signer;
 }
 

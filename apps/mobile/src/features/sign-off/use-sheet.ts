@@ -12,7 +12,7 @@ import type { DisplayedSheet } from '@/sync/sign-off-actions';
 import { useOutcome, useSheetDraft } from './use-outcome';
 
 export interface SheetState {
-  sheet: Required<DisplayedSheet>;
+  sheet: DisplayedSheet;
   isLabourEdited: boolean;
   contacts: ContactResponse[];
   /** The chosen contact, or else the link's recipient, or else the one who signed last. */
@@ -52,6 +52,6 @@ export function useSheet(detail: JobDetail): SheetState {
   };
 }
 
-export function needsServiceAnswer(sheet: SheetState['sheet']): boolean {
+export function needsServiceAnswer(sheet: DisplayedSheet): boolean {
   return sheet.sheetId === null && sheet.outcome.leftInService === null;
 }
