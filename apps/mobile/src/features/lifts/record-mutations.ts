@@ -3,6 +3,7 @@
 import { useState } from 'react';
 
 import type { ApiClient } from '@/api/client';
+import { reconcileCreation } from '@/api/retried-creation';
 import {
   deleteRecords,
   findRecord,
@@ -98,10 +99,12 @@ export function useCreateRecord<
     id,
     async send(client, values: Values) {
       const record = await sendCreation(client, values);
-      // A retry returns the first attempt's record, which lacks any input edited since.
-      const body = getChangedFields<Fields<Table>>(record, values);
-      if (Object.keys(body).length === 0) return record;
-      return sendUpdate({ client, path: { id }, body });
+      return reconcileCreation({
+        record,
+        values,
+        recordLabel: record.name,
+        sendUpdate: (body) => sendUpdate({ client, path: { id }, body }),
+      });
     },
     getSuccessMessage: ({ name }) => `${name} added`,
   });
