@@ -12,6 +12,8 @@ interface TitleBlockProps {
   label?: string;
   title: string;
   subtitle?: string;
+  /** Limits the lines of `title` and `subtitle`, which another screen must show in full. */
+  isTruncated?: boolean;
   /** Badges to show under the subtitle. */
   children?: ReactNode;
 }
@@ -20,9 +22,11 @@ export function TitleBlock({
   label,
   title,
   subtitle,
+  isTruncated,
   children,
 }: TitleBlockProps): ReactNode {
   const largeVariant = label ? 'title' : 'heading';
+  const numberOfLines = isTruncated ? 2 : undefined;
   const isLong = title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <View style={styles.block}>
@@ -31,10 +35,18 @@ export function TitleBlock({
           {label}
         </Text>
       ) : null}
-      <Text role="heading" variant={isLong ? 'header' : largeVariant}>
+      <Text
+        role="heading"
+        variant={isLong ? 'header' : largeVariant}
+        numberOfLines={numberOfLines}
+      >
         {title}
       </Text>
-      {subtitle ? <Text color="neutral">{subtitle}</Text> : null}
+      {subtitle ? (
+        <Text color="neutral" numberOfLines={numberOfLines}>
+          {subtitle}
+        </Text>
+      ) : null}
       {children ? <View style={styles.badges}>{children}</View> : null}
     </View>
   );

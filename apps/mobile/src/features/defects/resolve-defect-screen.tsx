@@ -56,6 +56,7 @@ function ResolutionForm({
       <TitleBlock
         title={getDefectTitles(defect).title}
         subtitle={joinDetails(defect.liftName, defect.buildingName)}
+        isTruncated
       />
       <FormTextField
         control={control}

@@ -58,7 +58,9 @@ function NextJobContent({ detail }: { detail: JobDetail }): ReactNode {
           JOB_TYPE_LABELS[job.type],
           defectCount > 0 && formatCount(defectCount, 'open defect'),
         )}
+        isTruncated
       />
+      {!job.startedAt && <AddressLink job={job} />}
       {liftState && <LiftFlagBadges lift={liftState.lift} />}
       {job.instructions ? (
         <Text variant="caption" color="neutral" numberOfLines={3}>
@@ -70,9 +72,7 @@ function NextJobContent({ detail }: { detail: JobDetail }): ReactNode {
           label="Checklist progress"
           segments={getSectionProgress(entries)}
         />
-      ) : (
-        <AddressLink job={job} />
-      )}
+      ) : null}
       <Button label={buttonLabel} variant="primary" onPress={beginWork} />
     </Card>
   );
