@@ -6,12 +6,13 @@ from sheave.models import LiftType, Role, Severity
 
 PASSWORD = "sheave-demo"
 INVITATION_CODE = "DEM02027"
+ADMIN_EMAIL = "ruth.adeyemi@example.com"
 
 STAFF = [
     ("Tom Okafor", "tom.okafor@example.com", Role.TECHNICIAN),
     ("Ewa Zielińska", "ewa.zielinska@example.com", Role.TECHNICIAN),
     ("Callum Reid", "callum.reid@example.com", Role.TECHNICIAN),
-    ("Ruth Adeyemi", "ruth.adeyemi@example.com", Role.ADMIN),
+    ("Ruth Adeyemi", ADMIN_EMAIL, Role.ADMIN),
 ]
 
 
@@ -25,7 +26,7 @@ class Site(NamedTuple):
     access_notes: str = ""
 
 
-def name_passenger_lifts(lift_count: int) -> list[str]:
+def list_passenger_lift_names(lift_count: int) -> list[str]:
     return [f"Passenger Lift {number}" for number in range(1, lift_count + 1)]
 
 
@@ -36,7 +37,7 @@ SITES = [
         "Priya Nair",
         "Kone",
         9,
-        [*name_passenger_lifts(2), "Entrance Platform"],
+        [*list_passenger_lift_names(2), "Entrance Platform"],
         "Motor room key at reception. Roof hatch.",
     ),
     Site(
@@ -63,7 +64,7 @@ SITES = [
         "Imran Qureshi",
         "Schindler",
         14,
-        [*name_passenger_lifts(4), "Firefighting Lift"],
+        [*list_passenger_lift_names(4), "Firefighting Lift"],
     ),
     Site(
         "Corn Mill Apartments",
@@ -80,7 +81,7 @@ SITES = [
         "Luca Bianchi",
         "Otis",
         11,
-        [*name_passenger_lifts(3), "Goods Lift"],
+        [*list_passenger_lift_names(3), "Goods Lift"],
         "No noisy work before 09:00.",
     ),
     Site(
@@ -97,7 +98,7 @@ SITES = [
         "Owen Pryce",
         "Kone",
         4,
-        [*name_passenger_lifts(2), "Car Park Lift", "Goods Lift"],
+        [*list_passenger_lift_names(2), "Car Park Lift", "Goods Lift"],
         "Report to the security office.",
     ),
     Site(
@@ -114,7 +115,7 @@ SITES = [
         "Chen Wei",
         "Mitsubishi",
         22,
-        [*name_passenger_lifts(4), "Firefighting Lift", "Goods Lift"],
+        [*list_passenger_lift_names(4), "Firefighting Lift", "Goods Lift"],
         "Permit to work from the concierge.",
     ),
     Site(
@@ -131,7 +132,7 @@ SITES = [
         "David Stein",
         "Schindler",
         8,
-        [*name_passenger_lifts(3), "Car Park Lift"],
+        [*list_passenger_lift_names(3), "Car Park Lift"],
     ),
 ]
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 from itertools import cycle
 from random import Random
 
+import sqlalchemy as sa
 from pydantic import SecretStr
 from sqlmodel import select
 
@@ -20,18 +21,23 @@ from sheave.media.staging import StagedFiles
 from sheave.models import (
     Building,
     Firm,
+    Invitation,
     Lift,
     LiftType,
+    MailState,
     ManagerContact,
     Role,
+    SafetyAlert,
+    SignedCopy,
     TemplateVersion,
     User,
 )
+from sheave.record_queries import list_records
 from sheave.services import Services
 
 DEMO_FIRM = FirmCreate(
     name="Northgate Lifts Ltd",
-    admin_email="office@example.com",
+    admin_email=content.ADMIN_EMAIL,
     time_zone="Europe/London",
 )
 FOREIGN_FIRM = FirmCreate(
@@ -68,8 +74,8 @@ async def seed_demo_data(services: Services, secret: SecretStr) -> None:
     async with begin_write(services, firm.id) as context:
         firm = await context.session.get_one(Firm, firm.id)
         firm.phone = "0113 496 0123"
-        await create_invitation(context, secret)
         staff = await create_staff(context)
+        await create_invitation(context, secret)
         technicians = [user for user in staff if user.role == Role.TECHNICIAN]
         lifts = {}
         for site, technician in zip(content.SITES, cycle(technicians)):
@@ -83,10 +89,17 @@ async def seed_demo_data(services: Services, secret: SecretStr) -> None:
             context, media, template_ids, technicians, lifts, Random(1)
         ).create_schedule()
         await create_tickets(context, staff, lifts)
+        await discard_queued_mail(context)
 
     foreign_firm, _ = await create_firm(services, secret, FOREIGN_FIRM)
     async with begin_write(services, foreign_firm.id) as context:
         await create_site(context, FOREIGN_SITE)
+
+
+async def discard_queued_mail(context: WriteContext) -> None:
+    """Otherwise the server would mail every sheet of the seeded history."""
+    for model in (SafetyAlert, SignedCopy):
+        await context.session.exec(sa.delete(model).where(context.match_firm(model)))
 
 
 async def add_certificates(context: WriteContext, lifts: dict[str, DemoLift]) -> None:
@@ -110,6 +123,7 @@ async def create_invitation(context: WriteContext, secret: SecretStr) -> None:
         display_name="Maya Brooks",
     )
     invitation.code_hash = hash_invitation_code(secret, content.INVITATION_CODE)
+    invitation.mail_state = MailState.SENT
     await context.save(invitation)
 
 
@@ -125,7 +139,9 @@ async def create_staff(context: WriteContext) -> list[User]:
         )
         for name, email, role in content.STAFF
     ]
-    await context.save(*users)
+    [admin_invitation] = await list_records(context, Invitation)
+    admin_invitation.used_at = context.now
+    await context.save(admin_invitation, *users)
     return users
 
 
