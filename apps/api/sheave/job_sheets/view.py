@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from typing import Literal
 from uuid import UUID
 
+from sheave.defects.severity import get_severity_rank
 from sheave.job_sheets.schemas import JobSheetContent, SheetItem
 from sheave.models import Grade, JobType, LiftType, Severity, Signature, SignatureMethod
 from sheave.pluralization import format_count
@@ -58,7 +59,11 @@ class SheetView:
 
     @property
     def failed_items(self) -> list[SheetItem]:
-        return self.filter_items(Grade.FAIL)
+        """The most severe first. An item of an older sheet has no severity."""
+        return sorted(
+            self.filter_items(Grade.FAIL),
+            key=lambda item: -get_severity_rank(item.severity) if item.severity else 0,
+        )
 
     @property
     def items_by_section(self) -> dict[str, list[SheetItem]]:
@@ -70,7 +75,8 @@ class SheetView:
     @property
     def photo_ids(self) -> list[UUID]:
         """Every photo on the sheet, starting with those of failed items."""
-        items = sorted(self.content.items, key=lambda item: item.grade != Grade.FAIL)
+        other_items = [item for item in self.content.items if item.grade != Grade.FAIL]
+        items = self.failed_items + other_items
         item_photo_ids = [photo_id for item in items for photo_id in item.photo_ids]
         return item_photo_ids + self.content.general_photo_ids
 

@@ -24,6 +24,11 @@ h1 {
   letter-spacing: -0.4px;
 }
 
+/* A name moves to the next line whole, before it is broken. */
+h1 span {
+  display: inline-block;
+}
+
 h2 {
   margin: 24px 0 0;
   font-size: 18px;

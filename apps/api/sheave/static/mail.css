@@ -6,8 +6,11 @@
 }
 
 .message {
+  padding: 16px 16px 1px;
+}
+
+h1 + .message {
   margin-top: 16px;
-  padding: 20px 20px 4px;
 }
 
 .message p {

@@ -87,11 +87,10 @@ summary::after {
   transform: translateY(2px) rotate(225deg);
 }
 
-/* One or two photos fit before the description; more wrap below it. */
+/* Photos that do not fit beside the description wrap below it. */
 .defect {
   display: flex;
-  flex-flow: row-reverse wrap;
-  justify-content: flex-end;
+  flex-wrap: wrap;
   align-items: center;
   gap: 8px 12px;
 }

@@ -24,7 +24,7 @@ h2 {
   font-size: 16px;
 }
 
-h2.defects-heading {
+h2.card-heading {
   color: inherit;
   font-size: 16px;
   font-weight: 700;

@@ -34,7 +34,7 @@
   background: #b3242c;
 }
 
-h2.defects-heading {
+h2.card-heading {
   margin: 0;
   padding-top: 14px;
 }

@@ -1,15 +1,17 @@
 import re
+from functools import partial
 
 import pytest
 
 from sheave.job_sheets import images
-from tests.support.firm_factory import FirmFactory
+from tests.support.firm_factory import ALARM_ITEM_ID, BRAKE_ITEM_ID, FirmFactory
 from tests.support.responses import get_error
 from tests.support.visit_steps import (
     complete_visit,
     post_photo,
     post_signature,
     post_submission,
+    put_result,
 )
 
 
@@ -107,3 +109,28 @@ def test_other_technician_gets_404(factory, signed_job):
     response = factory.create_client().get(f"/jobs/{signed_job.id}/sheet")
 
     assert response.status_code == 404
+
+
+@pytest.fixture
+def failure_titles(technician_client, graded_job, sign_and_fetch_document):
+    """The titles of a minor failure with a note, and a later unsafe one without."""
+    put_failure = partial(
+        put_result,
+        technician_client,
+        graded_job.id,
+        grade="fail",
+        updatedAt="2027-01-08T10:01:00Z",
+    )
+    put_failure(ALARM_ITEM_ID, severity="monitor", note="Quiet")
+    put_failure(BRAKE_ITEM_ID, severity="unsafe")
+    post_photo(technician_client, graded_job.id)
+    html = sign_and_fetch_document(leftInService=False)["html"]
+    return re.findall(r'"defect-description">\s*<p class="row-title[^>]*>([^<]+)', html)
+
+
+def test_document_lists_most_severe_failure_first(failure_titles):
+    assert failure_titles.index("Quiet") == 1
+
+
+def test_failure_without_note_is_titled_as_failed(failure_titles):
+    assert "Failed: Brake holds" in failure_titles

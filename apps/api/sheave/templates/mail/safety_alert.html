@@ -2,17 +2,11 @@
 {% block content %}
 {% import "sheet/parts.html" as parts with context %}
 {% set content = sheet.content %}
-<p class="label accent">{{ reason }} · Job {{ content.job_number }}</p>
-<h1>{{ sheet.title }}</h1>
-<p class="secondary">{{ content.address_text }}</p>
+<p class="label">Safety alert · Job {{ content.job_number }}</p>
+{{ parts.render_title() }}
+<p class="secondary"><bdi>{{ content.address_text }}</bdi></p>
 {{ parts.render_outcome() }}
-{% if sheet.failed_items %}
-<div class="card">
-  {% for item in sheet.failed_items %}
-  <div class="row">{{ parts.render_failure(item) }}</div>
-  {% endfor %}
-</div>
-{% endif %}
+{{ parts.render_found_defects(has_photos=false) }}
 {{ parts.render_earlier_defects("Still open", content.open_defects) }}
 <div class="card message">
   <p>Reported by <bdi>{{ content.technician_name }}</bdi> on {{ content.submitted_at | format_date_time(content.time_zone) }}.</p>

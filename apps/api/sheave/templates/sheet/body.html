@@ -9,7 +9,7 @@
 {% import "sheet/parts.html" as parts with context %}
 {% set content = sheet.content %}
 <p class="label accent">Job sheet {{ content.job_number }} · {{ content.submitted_at | format_date(content.time_zone) }}</p>
-<h1><bdi>{{ content.lift_name }}</bdi>, <bdi>{{ content.building_name }}</bdi></h1>
+{{ parts.render_title() }}
 <p class="secondary">{{ sheet.job_type_label }} by <bdi>{{ content.technician_name }}</bdi> · {{ content.labour_minutes | format_duration }}</p>
 
 {{ parts.render_outcome() }}
@@ -18,21 +18,14 @@
 <div class="card">{{ parts.render_visit_details() }}</div>
 {% endif %}
 
-{% if sheet.failed_items %}
-<div class="card">
-  <h2 class="label defects-heading">Found on this visit</h2>
-  {% for item in sheet.failed_items %}
-  {{ parts.render_defect(item) }}
-  {% endfor %}
-</div>
-{% endif %}
+{{ parts.render_found_defects() }}
 {{ parts.render_earlier_defects("Fixed on this visit", content.fixed_defects, is_fixed=true) }}
 {{ parts.render_earlier_defects("Still open", content.open_defects) }}
 
 {% if content.technician_notes | trim or content.general_photo_ids %}
 <div class="card">
+  <h2 class="label card-heading">Technician’s notes</h2>
   <div class="row">
-    <p class="label">Technician’s notes</p>
     <p class="multiline" dir="auto">{{ content.technician_notes | trim }}</p>
     {{ parts.render_photos(content.general_photo_ids, "the visit") }}
   </div>

@@ -1,3 +1,7 @@
+{% macro render_title() %}
+<h1><span><bdi>{{ sheet.content.lift_name }}</bdi>,</span> <span><bdi>{{ sheet.content.building_name }}</bdi></span></h1>
+{% endmacro %}
+
 {% macro render_photo(photo_id, description) %}
 {% set image %}<img class="photo" src="{{ image_urls[photo_id] }}" alt="Photo: {{ description }}" height="96">{% endset %}
 {% if is_interactive %}
@@ -37,33 +41,42 @@
 <span class="grade severity-{{ severity }}">{{ sheet.get_severity_label(severity) }}</span>
 {% endmacro %}
 
-{% macro render_failure(item) %}
-{% set note = item.note | trim %}
-<p class="row-title multiline" dir="auto">{{ note or item.text }}</p>
-<p class="caption">Failed: {{ item.text if note else "see the photo" }}</p>
-{% if item.severity %}
-<p class="caption defect-status">{{ render_severity(item.severity) }}</p>
+{# An item is worded as the condition that passes, so it never appears without "Failed". #}
+{% macro render_failure(item_text, note) %}
+{% if note | trim %}
+<p class="row-title multiline" dir="auto">{{ note | trim }}</p>
 {% endif %}
+<p class="{{ 'caption' if note | trim else 'row-title' }}">Failed: {{ item_text }}</p>
 {% endmacro %}
 
-{% macro render_defect(item) %}
-<div class="row defect">
-  <div class="defect-description">{{ render_failure(item) }}</div>
-  {{ render_photos(item.photo_ids, item.text) }}
+{% macro render_found_defects(has_photos=true) %}
+{% if sheet.failed_items %}
+<div class="card">
+  <h2 class="label card-heading">Found on this visit</h2>
+  {% for item in sheet.failed_items %}
+  <div class="row defect">
+    <div class="defect-description">
+      {{ render_failure(item.text, item.note) }}
+      {% if item.severity %}
+      <p class="caption defect-status">{{ render_severity(item.severity) }}</p>
+      {% endif %}
+    </div>
+    {% if has_photos %}
+    {{ render_photos(item.photo_ids, item.text) }}
+    {% endif %}
+  </div>
+  {% endfor %}
 </div>
+{% endif %}
 {% endmacro %}
 
 {% macro render_earlier_defects(title, defects, is_fixed=false) %}
 {% if defects %}
 <div class="card">
-  <h2 class="label defects-heading">{{ title }}</h2>
+  <h2 class="label card-heading">{{ title }}</h2>
   {% for defect in defects %}
-  {% set note = defect.note | trim %}
   <div class="row">
-    <p class="row-title multiline" dir="auto">{{ note or "Failed: " ~ defect.item_text }}</p>
-    {% if note %}
-    <p class="caption">Failed: {{ defect.item_text }}</p>
-    {% endif %}
+    {{ render_failure(defect.item_text, defect.note) }}
     <p class="caption defect-status">
       {% if is_fixed %}
       <span class="grade grade-pass">Fixed</span>
