@@ -32,7 +32,7 @@ RecordT = TypeVar("RecordT", bound=FirmRecord)
 ArchivableT = TypeVar("ArchivableT", bound=ArchivableRecord)
 SchemaT = TypeVar("SchemaT", bound=BaseModel)
 
-# `FirmContext.fetch_all` supplies its value. Without one, a statement cannot run.
+# `FirmContext.fetch_rows` supplies its value. Without one, a statement cannot run.
 FIRM_ID_PARAMETER = sa.bindparam("context_firm_id", type_=sa.Uuid())
 
 
@@ -88,18 +88,20 @@ class FirmContext:
         return sa.select(*columns).where(self.match_firm(model))
 
     async def fetch_all(
-        self, schema: type[SchemaT], statement: sa.Select[Any], **parameters: object
+        self, schema: type[SchemaT], statement: sa.Select[Any]
     ) -> list[SchemaT]:
         """Map column rows to `schema`, which is faster than loading ORM objects."""
+        return [schema.model_validate(row) for row in await self.fetch_rows(statement)]
+
+    async def fetch_rows(
+        self, statement: sa.Select[Any], **parameters: object
+    ) -> list[dict[str, object]]:
         connection = await self.session.connection()
         rows = await connection.execute(
             statement, {**parameters, FIRM_ID_PARAMETER.key: self.firm_id}
         )
         column_names = list(rows.keys())
-        return [
-            schema.model_validate(dict(zip(column_names, row, strict=True)))
-            for row in rows.all()
-        ]
+        return [dict(zip(column_names, row, strict=True)) for row in rows.all()]
 
     async def find_record(
         self, model: type[RecordT], record_id: UUID

@@ -14,7 +14,15 @@ from sheave.firm_context import FirmContext
 from sheave.models import Building, Lift, ManagerContact
 from sheave.pagination import Page, SearchQuery, fetch_page
 from sheave.record_queries import fetch_one, match_unarchived, select_count
+from sheave.sort_order import SortKey, SortOrder
 from sheave.text_search import match_words
+
+BUILDING_ORDER = SortOrder(
+    SortKey(col(Building.name), str), SortKey(col(Building.id), UUID)
+)
+CONTACT_ORDER = SortOrder(
+    SortKey(col(ManagerContact.name), str), SortKey(col(ManagerContact.id), UUID)
+)
 
 
 def select_buildings(context: FirmContext) -> sa.Select[Any]:
@@ -39,14 +47,10 @@ def select_buildings(context: FirmContext) -> sa.Select[Any]:
 async def list_buildings(
     context: FirmContext, query: SearchQuery
 ) -> Page[BuildingSummary]:
-    statement = (
-        select_buildings(context)
-        .where(
-            match_words(query.search, col(Building.name), col(Building.address_text))
-        )
-        .order_by(col(Building.name), col(Building.id))
+    statement = select_buildings(context).where(
+        match_words(query.search, col(Building.name), col(Building.address_text))
     )
-    return await fetch_page(context, BuildingSummary, statement, query)
+    return await fetch_page(context, BuildingSummary, statement, BUILDING_ORDER, query)
 
 
 async def get_building(
@@ -57,7 +61,8 @@ async def get_building(
         context, Building, BuildingSummary, select_buildings(context).where(is_building)
     )
     contacts = await context.fetch_all(
-        ContactSummary, select_contacts(context).where(is_building)
+        ContactSummary,
+        CONTACT_ORDER.sort_rows(select_contacts(context).where(is_building)),
     )
     return BuildingDetailResponse(**dict(building), contacts=contacts)
 
@@ -68,7 +73,6 @@ def select_contacts(context: FirmContext) -> sa.Select[Any]:
         .add_columns(col(Building.name).label("building_name"))
         .join_from(ManagerContact, Building)
         .where(match_unarchived(ManagerContact), match_unarchived(Building))
-        .order_by(col(ManagerContact.name), col(ManagerContact.id))
     )
 
 
@@ -85,7 +89,7 @@ async def list_contacts(
     )
     if query.building_id is not None:
         statement = statement.where(col(Building.id) == query.building_id)
-    return await fetch_page(context, ContactSummary, statement, query)
+    return await fetch_page(context, ContactSummary, statement, CONTACT_ORDER, query)
 
 
 async def get_contact(context: FirmContext, contact_id: UUID) -> ContactSummary:

@@ -9,7 +9,15 @@ from sheave.firm_context import FirmContext
 from sheave.models import ChecklistTemplate, Job, MaintenancePlan, TemplateVersion
 from sheave.pagination import Page, PageQuery, SearchQuery, fetch_page
 from sheave.record_queries import fetch_one, match_unarchived, select_count
+from sheave.sort_order import SortKey, SortOrder
 from sheave.text_search import match_words
+
+TEMPLATE_ORDER = SortOrder(
+    SortKey(col(TemplateVersion.name), str), SortKey(col(ChecklistTemplate.id), UUID)
+)
+VERSION_ORDER = SortOrder(
+    SortKey(col(TemplateVersion.version), int, is_descending=True)
+)
 
 
 def select_template_versions(context: FirmContext) -> sa.Select[Any]:
@@ -56,12 +64,12 @@ def select_templates(context: FirmContext) -> sa.Select[Any]:
 async def list_templates(
     context: FirmContext, query: SearchQuery
 ) -> Page[TemplateDetailResponse]:
-    statement = (
-        select_templates(context)
-        .where(match_words(query.search, col(TemplateVersion.name)))
-        .order_by(col(TemplateVersion.name), col(ChecklistTemplate.id))
+    statement = select_templates(context).where(
+        match_words(query.search, col(TemplateVersion.name))
     )
-    return await fetch_page(context, TemplateDetailResponse, statement, query)
+    return await fetch_page(
+        context, TemplateDetailResponse, statement, TEMPLATE_ORDER, query
+    )
 
 
 async def get_template(
@@ -79,12 +87,10 @@ async def list_template_versions(
     context: FirmContext, template_id: UUID, query: PageQuery
 ) -> Page[TemplateResponse]:
     template = await context.get_unarchived_record(ChecklistTemplate, template_id)
-    statement = (
-        select_template_versions(context)
-        .where(col(TemplateVersion.template_id) == template.id)
-        .order_by(col(TemplateVersion.version).desc())
+    statement = select_template_versions(context).where(
+        col(TemplateVersion.template_id) == template.id
     )
-    return await fetch_page(context, TemplateResponse, statement, query)
+    return await fetch_page(context, TemplateResponse, statement, VERSION_ORDER, query)
 
 
 async def get_template_version(

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -18,7 +19,20 @@ from sheave.job_conditions import match_unclosed_jobs
 from sheave.models import Building, Defect, DefectFinding, Job, Lift, User
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import fetch_one, match_unarchived
+from sheave.sort_order import SortKey, SortOrder
 from sheave.text_search import match_lift_word, match_word
+
+OPEN_DEFECT_ORDER = SortOrder(
+    SortKey(
+        sa.case(SEVERITY_RANKS, value=col(Defect.severity)), int, is_descending=True
+    ),
+    SortKey(col(Defect.first_found_at), datetime),
+    SortKey(col(Defect.id), UUID),
+)
+RESOLVED_DEFECT_ORDER = SortOrder(
+    SortKey(col(Defect.resolved_at), datetime, is_descending=True),
+    SortKey(col(Defect.id), UUID),
+)
 
 
 def match_open_defects() -> sa.ColumnElement[bool]:
@@ -63,14 +77,11 @@ async def list_defects(
             | match_word(word, col(Defect.item_text), col(Defect.note))
         )
     if query.status == "open":
-        severity_rank = sa.case(SEVERITY_RANKS, value=col(Defect.severity))
-        statement = statement.where(match_open_defects()).order_by(
-            severity_rank.desc(), col(Defect.first_found_at), col(Defect.id)
-        )
+        statement = statement.where(match_open_defects())
+        order = OPEN_DEFECT_ORDER
     else:
-        statement = statement.where(col(Defect.resolved_at).is_not(None)).order_by(
-            col(Defect.resolved_at).desc(), col(Defect.id)
-        )
+        statement = statement.where(col(Defect.resolved_at).is_not(None))
+        order = RESOLVED_DEFECT_ORDER
     if query.severity is not None:
         statement = statement.where(col(Defect.severity) == query.severity)
     if query.lift_id is not None:
@@ -78,7 +89,7 @@ async def list_defects(
     if query.building_id is not None:
         statement = statement.where(col(Lift.building_id) == query.building_id)
 
-    page = await fetch_page(context, DefectSummary, statement, query)
+    page = await fetch_page(context, DefectSummary, statement, order, query)
     repair_jobs = await get_repair_jobs(context, [defect.id for defect in page.items])
     items = [
         DefectListItem(**dict(defect), repair_job=repair_jobs.get(defect.id))

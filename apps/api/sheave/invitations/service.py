@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -22,6 +23,13 @@ from sheave.invitations.schemas import (
 from sheave.models import Invitation, MailState, User
 from sheave.pagination import Page, PageQuery, fetch_page
 from sheave.record_queries import fetch_one
+from sheave.sort_order import SortKey, SortOrder
+
+INVITATION_ORDER = SortOrder(
+    SortKey(col(Invitation.issued_at), datetime, is_descending=True),
+    SortKey(col(Invitation.id), UUID),
+)
+
 
 IS_OUTSTANDING = sa.and_(
     col(Invitation.used_at).is_(None), col(Invitation.revoked_at).is_(None)
@@ -43,12 +51,10 @@ def select_invitations(context: FirmContext) -> sa.Select[Any]:
 async def list_invitations(
     context: FirmContext, query: PageQuery
 ) -> Page[InvitationResponse]:
-    statement = (
-        select_invitations(context)
-        .where(IS_OUTSTANDING)
-        .order_by(col(Invitation.issued_at).desc(), col(Invitation.id))
+    statement = select_invitations(context).where(IS_OUTSTANDING)
+    return await fetch_page(
+        context, InvitationResponse, statement, INVITATION_ORDER, query
     )
-    return await fetch_page(context, InvitationResponse, statement, query)
 
 
 async def get_invitation(

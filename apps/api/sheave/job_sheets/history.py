@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import col, func, select
+from sqlmodel import col
 
 from sheave.firm_context import FirmContext
 from sheave.job_sheets.schemas import (
@@ -14,7 +14,14 @@ from sheave.job_sheets.schemas import (
 )
 from sheave.models import Grade, Job, JobSheet, JobStatus, Lift
 from sheave.pagination import PageQuery, fetch_page
+from sheave.record_queries import count_records
 from sheave.schemas import ApiModel
+from sheave.sort_order import SortKey, SortOrder
+
+HISTORY_ORDER = SortOrder(
+    SortKey(col(Job.signed_at), datetime, is_descending=True),
+    SortKey(col(Job.job_number), int, is_descending=True),
+)
 
 
 class ClosedJobRow(ApiModel):
@@ -35,14 +42,12 @@ async def list_lift_history(
         .add_columns(col(JobSheet.content))
         .join_from(Job, JobSheet, col(JobSheet.id) == Job.sheet_id)
         .where(*conditions)
-        .order_by(col(Job.signed_at).desc(), col(Job.job_number).desc())
     )
-    page = await fetch_page(context, ClosedJobRow, statement, query)
-    total_count = await context.session.exec(select(func.count()).where(*conditions))
+    page = await fetch_page(context, ClosedJobRow, statement, HISTORY_ORDER, query)
     return HistoryPage(
         items=[build_history_entry(row) for row in page.items],
         next_cursor=page.next_cursor,
-        total_count=total_count.one(),
+        total_count=await count_records(context, Job, *conditions),
     )
 
 

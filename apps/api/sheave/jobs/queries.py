@@ -1,3 +1,4 @@
+from datetime import datetime
 from functools import cache
 from typing import Any
 from uuid import UUID
@@ -27,6 +28,13 @@ from sheave.jobs.search import match_job_search
 from sheave.models import Building, Job, JobStatus, Lift, SignRequest, User
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import match_unarchived
+from sheave.sort_order import SortKey, SortOrder
+
+CLOSED_JOB_ORDER = SortOrder(
+    SortKey(col(Job.closed_at), datetime, is_descending=True),
+    SortKey(col(Job.job_number), int, is_descending=True),
+)
+
 
 JOB_SUMMARY_QUERY = (
     select_firm_columns(Job, JobSummary)
@@ -45,9 +53,7 @@ JOB_SUMMARY_QUERY = (
 
 
 @cache
-def select_job_list(
-    statuses: frozenset[JobStatus], attention: AttentionReason | None
-) -> sa.Select[Any]:
+def select_job_list(statuses: frozenset[JobStatus]) -> sa.Select[Any]:
     return (
         JOB_SUMMARY_QUERY.add_columns(
             col(User.active).label("assignee_active"),
@@ -59,25 +65,27 @@ def select_job_list(
             sa.and_(col(SignRequest.job_id) == Job.id, col(SignRequest.is_current)),
         )
         .where(match_unarchived(Job), col(Job.status).in_(statuses))
-        .order_by(*get_sort_keys(statuses, attention))
     )
 
 
-def get_sort_keys(
+@cache
+def get_job_order(
     statuses: frozenset[JobStatus], attention: AttentionReason | None
-) -> list[sa.ColumnElement[Any]]:
+) -> SortOrder:
     if statuses == {JobStatus.CLOSED}:
-        return [col(Job.closed_at).desc(), col(Job.job_number).desc()]
-    timestamp = col(Job.scheduled_at)
-    if attention is not None:
-        timestamp = ATTENTION_TIMESTAMPS[attention]
-    return [timestamp.nulls_last(), col(Job.job_number).asc()]
+        return CLOSED_JOB_ORDER
+    timestamp = ATTENTION_TIMESTAMPS[attention] if attention else col(Job.scheduled_at)
+    return SortOrder(
+        SortKey(timestamp, datetime, is_nullable=True),
+        SortKey(col(Job.job_number), int),
+    )
 
 
 async def list_jobs(
     context: FirmContext, principal: Principal, query: JobQuery
 ) -> Page[JobListItem]:
-    statement = select_job_list(frozenset(query.status or JobStatus), query.attention)
+    statuses = frozenset(query.status or JobStatus)
+    statement = select_job_list(statuses)
     if query.search:
         statement = statement.where(await match_job_search(context, query.search))
     if query.date_from or query.date_to:
@@ -94,7 +102,8 @@ async def list_jobs(
         statement = statement.where(col(Job.plan_id) == query.plan_id)
     if query.attention is not None:
         statement = statement.where(match_attention_reason(context, query.attention))
-    return await fetch_page(context, JobListItem, statement, query)
+    order = get_job_order(statuses, query.attention)
+    return await fetch_page(context, JobListItem, statement, order, query)
 
 
 async def get_job(context: FirmContext, job_id: UUID) -> JobResponse:

@@ -14,7 +14,15 @@ from sheave.lifts.schemas import LiftQuery, LiftResponse
 from sheave.models import Building, Lift
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import fetch_one, match_unarchived
+from sheave.sort_order import SortKey, SortOrder
 from sheave.text_search import match_words
+
+LIFT_SORT_KEYS = [
+    SortKey(col(Building.name), str),
+    SortKey(col(Building.id), UUID),
+    SortKey(col(Lift.name), str),
+]
+LIFT_ORDER = SortOrder(*LIFT_SORT_KEYS, SortKey(col(Lift.id), UUID))
 
 
 # Firms in different time zones span at most three dates.
@@ -33,7 +41,6 @@ def select_lift_list(today: date) -> sa.Select[Any]:
         select_lifts(today)
         .join(Building, col(Building.id) == Lift.building_id)
         .where(col(Building.firm_id) == FIRM_ID_PARAMETER)
-        .order_by(col(Building.name), col(Building.id), col(Lift.name), col(Lift.id))
     )
 
 
@@ -51,7 +58,7 @@ async def list_lifts(context: FirmContext, query: LiftQuery) -> Page[LiftRespons
         )
     if query.flag is not None:
         statement = statement.where(match_lift_flag(query.flag, context.today))
-    return await fetch_page(context, LiftResponse, statement, query)
+    return await fetch_page(context, LiftResponse, statement, LIFT_ORDER, query)
 
 
 async def get_lift(context: FirmContext, lift_id: UUID) -> LiftResponse:

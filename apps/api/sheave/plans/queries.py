@@ -7,6 +7,7 @@ from sqlmodel import col, func, select
 from sheave.checklists.queries import match_current_version
 from sheave.firm_context import FirmContext
 from sheave.job_conditions import match_unclosed_jobs
+from sheave.lifts.queries import LIFT_SORT_KEYS
 from sheave.models import (
     Building,
     ChecklistTemplate,
@@ -20,7 +21,10 @@ from sheave.models import (
 from sheave.pagination import Page, fetch_page
 from sheave.plans.schemas import PlanQuery, PlanSummary
 from sheave.record_queries import fetch_one, match_unarchived
+from sheave.sort_order import SortKey, SortOrder
 from sheave.text_search import match_user_word, match_word
+
+PLAN_ORDER = SortOrder(*LIFT_SORT_KEYS, SortKey(col(MaintenancePlan.id), UUID))
 
 
 def select_plans(context: FirmContext) -> sa.Select[Any]:
@@ -77,15 +81,8 @@ def match_plan_word(context: FirmContext, word: str) -> sa.ColumnElement[bool]:
 
 
 async def list_plans(context: FirmContext, query: PlanQuery) -> Page[PlanSummary]:
-    statement = (
-        select_plans(context)
-        .where(*(match_plan_word(context, word) for word in query.search.split()))
-        .order_by(
-            col(Building.name),
-            col(Building.id),
-            col(Lift.name),
-            col(MaintenancePlan.id),
-        )
+    statement = select_plans(context).where(
+        *(match_plan_word(context, word) for word in query.search.split())
     )
     if query.lift_id is not None:
         statement = statement.where(col(MaintenancePlan.lift_id) == query.lift_id)
@@ -95,7 +92,7 @@ async def list_plans(context: FirmContext, query: PlanQuery) -> Page[PlanSummary
         )
     if query.active is not None:
         statement = statement.where(col(MaintenancePlan.active) == query.active)
-    return await fetch_page(context, PlanSummary, statement, query)
+    return await fetch_page(context, PlanSummary, statement, PLAN_ORDER, query)
 
 
 async def get_plan(context: FirmContext, plan_id: UUID) -> PlanSummary:

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Any
 from uuid import UUID
 
@@ -10,12 +11,18 @@ from sheave.firm_context import FirmContext
 from sheave.models import Building, Lift, SupportTicket, TicketMessage, User
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import select_count
+from sheave.sort_order import SortKey, SortOrder
 from sheave.text_search import match_lift_word, match_user_word, match_word
 from sheave.tickets.schemas import (
     TicketMessageResponse,
     TicketQuery,
     TicketResponse,
     TicketSummary,
+)
+
+TICKET_ORDER = SortOrder(
+    SortKey(col(SupportTicket.updated_at), datetime, is_descending=True),
+    SortKey(col(SupportTicket.id), UUID),
 )
 
 
@@ -42,9 +49,7 @@ def select_tickets(context: FirmContext) -> sa.Select[Any]:
 async def list_tickets(
     context: FirmContext, principal: Principal, query: TicketQuery
 ) -> Page[TicketSummary]:
-    statement = select_tickets(context).order_by(
-        col(SupportTicket.updated_at).desc(), col(SupportTicket.id)
-    )
+    statement = select_tickets(context)
     for word in query.search.split():
         statement = statement.where(
             match_user_word(context, word, col(SupportTicket.author_uid))
@@ -55,7 +60,7 @@ async def list_tickets(
         statement = statement.where(col(SupportTicket.author_uid) == principal.user_id)
     if query.status:
         statement = statement.where(col(SupportTicket.status).in_(query.status))
-    return await fetch_page(context, TicketSummary, statement, query)
+    return await fetch_page(context, TicketSummary, statement, TICKET_ORDER, query)
 
 
 async def get_readable_ticket(

@@ -10,8 +10,15 @@ from sheave.job_conditions import match_scheduled_dates, match_unclosed_jobs
 from sheave.models import Job, Role, User
 from sheave.pagination import Page, fetch_page
 from sheave.record_queries import fetch_one, match_unarchived, select_count
+from sheave.sort_order import SortKey, SortOrder
 from sheave.text_search import match_words
 from sheave.users.schemas import UserQuery, UserSummary
+
+USER_ORDER = SortOrder(
+    SortKey(col(User.active), bool, is_descending=True),
+    SortKey(col(User.display_name), str),
+    SortKey(col(User.id), UUID),
+)
 
 
 def select_users(context: FirmContext, day: date | None = None) -> sa.Select[Any]:
@@ -27,14 +34,12 @@ def select_users(context: FirmContext, day: date | None = None) -> sa.Select[Any
 
 
 async def list_users(context: FirmContext, query: UserQuery) -> Page[UserSummary]:
-    statement = (
-        select_users(context, query.date)
-        .where(match_words(query.search, col(User.display_name), col(User.email)))
-        .order_by(col(User.active).desc(), col(User.display_name), col(User.id))
+    statement = select_users(context, query.date).where(
+        match_words(query.search, col(User.display_name), col(User.email))
     )
     if query.active is not None:
         statement = statement.where(col(User.active) == query.active)
-    return await fetch_page(context, UserSummary, statement, query)
+    return await fetch_page(context, UserSummary, statement, USER_ORDER, query)
 
 
 async def get_user(context: FirmContext, user_id: UUID) -> UserSummary:

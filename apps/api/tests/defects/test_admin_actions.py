@@ -40,7 +40,6 @@ def post_repair_job(client, defect, **body):
     ("query", "expected_names"),
     [
         ("", ["East", "South", "West", "North"]),
-        ("limit=2&cursor=2", ["West", "North"]),
         ("severity=repair_soon", ["South", "West"]),
         ("search=silent+calder+nor", ["North"]),
         ("liftId={South.id}", ["South"]),
