@@ -5,7 +5,8 @@ from sqlmodel import col
 
 from sheave.errors import ConflictError
 from sheave.firm_context import WriteContext
-from sheave.models import User, UserSession
+from sheave.job_conditions import match_unclosed_jobs
+from sheave.models import Job, User, UserSession
 from sheave.record_queries import count_records
 from sheave.users.queries import match_active_admins
 from sheave.users.schemas import ProfileUpdate, UserUpdate
@@ -17,7 +18,12 @@ async def update_profile(
     user = await context.get_record(User, user_id)
     user.display_name = update.display_name
     await context.save(user)
-    context.notify_user(user.id)
+    # A job on a phone carries its assignee's name, so the next pull must resend it.
+    await context.session.exec(
+        sa.update(Job)
+        .where(col(Job.assignee_uid) == user.id, match_unclosed_jobs())
+        .values(sync_version=context.sync_version)
+    )
     return user
 
 
@@ -35,4 +41,3 @@ async def update_user(context: WriteContext, user_id: UUID, update: UserUpdate) 
             f"{user.display_name} is the only active administrator. "
             "Make someone else an administrator first.",
         )
-    context.notify_user(user.id)

@@ -97,6 +97,14 @@ def test_lift_rename_resends_its_job(factory, technician_client, lift, cursor):
     assert job["liftName"] == "Bed Lift"
 
 
+def test_assignee_rename_resends_job(technician_client, cursor):
+    technician_client.patch("/users/me", json={"displayName": "Thomas Okafor"})
+
+    [job] = pull_changes(technician_client, cursor)["jobs"]
+
+    assert job["assigneeName"] == "Thomas Okafor"
+
+
 def test_archived_lift_is_removed(factory, technician_client, lift, cursor):
     factory.update_record(lift, archived_at=START_TIME)
 
