@@ -4,6 +4,7 @@ import asyncpg
 from sqlalchemy import exc as database_errors
 
 from sheave.adapters.storage import MediaNotFoundError
+from sheave.errors import ServiceUnavailableError
 
 # Everything that the database or the media storage raises. SQLAlchemy wraps the
 # errors of statements, so a bare asyncpg error is a failure to connect.
@@ -39,4 +40,4 @@ def is_transient_error(error: Exception) -> bool:
         )
     if isinstance(error, MediaNotFoundError):
         return False
-    return isinstance(error, INFRASTRUCTURE_ERRORS)
+    return isinstance(error, (ServiceUnavailableError, *INFRASTRUCTURE_ERRORS))

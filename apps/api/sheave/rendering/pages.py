@@ -14,6 +14,7 @@ from fastapi.routing import APIRoute
 from fastapi.staticfiles import StaticFiles
 
 from sheave.auth.links import UnusableLinkError
+from sheave.errors import ServiceUnavailableError
 from sheave.rendering.templates import STATIC_DIRECTORY, render_template
 from sheave.transient_errors import INFRASTRUCTURE_ERRORS, is_transient_error
 
@@ -62,7 +63,7 @@ class PageRoute(APIRoute):
                 return await call_endpoint(request)
             except UnusableLinkError as error:
                 return render_page(error.code, error.status_code, firm=error.firm)
-            except INFRASTRUCTURE_ERRORS as error:
+            except (ServiceUnavailableError, *INFRASTRUCTURE_ERRORS) as error:
                 # Scripts and the app expect the API's JSON error instead.
                 is_navigation = "text/html" in request.headers.get("Accept", "")
                 if not (is_navigation and is_transient_error(error)):

@@ -5,6 +5,7 @@ from urllib.parse import urljoin
 
 import pytest
 
+from sheave.errors import ServiceUnavailableError
 from tests.support.firm_factory import BRAKE_ITEM_ID
 from tests.support.signing_steps import create_signing_path
 from tests.support.visit_steps import (
@@ -151,13 +152,14 @@ def test_link_of_deleted_job_returns_410(
     ("accept_header", "expected_type"),
     [("text/html", "text/html"), ("*/*", "application/json")],
 )
+@pytest.mark.parametrize(
+    "error_class", [ConnectionRefusedError, ServiceUnavailableError]
+)
 def test_outage_returns_503_in_accepted_format(
-    client, monkeypatch, accept_header, expected_type
+    client, monkeypatch, error_class, accept_header, expected_type
 ):
     database = client.app.state.services.database
-    monkeypatch.setattr(
-        database, "open_read_session", Mock(side_effect=ConnectionRefusedError)
-    )
+    monkeypatch.setattr(database, "open_read_session", Mock(side_effect=error_class))
 
     response = client.get("/sign/token", headers={"Accept": accept_header})
 
