@@ -58,7 +58,19 @@ def test_export_omits_other_firms(admin_client, other_firm_factory, name):
 
 
 @pytest.mark.parametrize(
-    "text", ["=1+1", "+44 113", "-A1", "@SUM(A1)", " =1", "\t1", "007", "1E5", "3/4"]
+    "text",
+    [
+        "=1+1",
+        "+44 113",
+        "-A1",
+        "@SUM(A1)",
+        "\uff1d1",
+        " =1",
+        "\t1",
+        "007",
+        "1E5",
+        "3/4",
+    ],
 )
 def test_text_that_excel_would_interpret_is_escaped(factory, admin_client, text):
     factory.create_job(instructions=text)
