@@ -10,7 +10,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 
 from sheave.errors import ApiError, ServiceUnavailableError
-from sheave.limits import MAX_IMAGE_BYTES, MEGABYTE
+from sheave.limits import MAX_IMAGE_BYTES, MAX_IMPORT_BYTES, MEGABYTE
 from sheave.request_logging.middleware import REQUEST_ID_HEADER, current_request_id
 from sheave.schemas import ErrorResponse
 from sheave.transient_errors import INFRASTRUCTURE_ERRORS, is_transient_error
@@ -30,7 +30,10 @@ def create_error_response(
 
 
 def create_large_body_response() -> JSONResponse:
-    message = f"An upload can be at most {MAX_IMAGE_BYTES // MEGABYTE} MB."
+    message = (
+        f"An image can be at most {MAX_IMAGE_BYTES // MEGABYTE} MB, "
+        f"and a file to import {MAX_IMPORT_BYTES // MEGABYTE} MB."
+    )
     return create_error_response(413, "content_too_large", message)
 
 

@@ -12,8 +12,10 @@ MAX_TICKET_SUBJECT_LENGTH = 120
 MAX_FLOORS_SERVED = 300
 MIN_INTERVAL_DAYS = 7
 MAX_INTERVAL_DAYS = 365
-# A bulk request holds the firm's write lock until its last job is done.
+# A bulk request holds the firm's write lock until its last record is stored.
 MAX_BULK_JOBS = 50
+MAX_BULK_PLANS = 5000
+MAX_IMPORT_BYTES = 10 * MEGABYTE
 MAX_IMAGE_BYTES = 15 * MEGABYTE
 MAX_IMAGE_PIXELS = 50_000_000
 # The largest upload plus its multipart framing.

@@ -1,6 +1,5 @@
 from sheave.limits import MEGABYTE
 
-MAX_FILE_BYTES = 10 * MEGABYTE
 MAX_ROWS = 20_000
 MAX_COLUMNS = 100
 # Includes empty cells, which cost time without counting as rows or columns.

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from sheave.errors import ContentTooLargeError, InvalidInputError
 from sheave.firm_context import FirmContext, begin_write
-from sheave.lift_imports.limits import MAX_FILE_BYTES
 from sheave.lift_imports.parsing import ParsedFile, parse_file
 from sheave.lift_imports.persistence import (
     load_registry,
@@ -20,7 +19,7 @@ from sheave.lift_imports.schemas import (
     ImportQuestion,
     ImportSummary,
 )
-from sheave.limits import MEGABYTE
+from sheave.limits import MAX_IMPORT_BYTES, MEGABYTE
 from sheave.pluralization import format_count
 from sheave.services import Services
 
@@ -70,10 +69,10 @@ async def import_lifts(
 
 
 async def parse_upload(content: bytes, options: ImportOptions) -> ParsedFile:
-    if len(content) > MAX_FILE_BYTES:
+    if len(content) > MAX_IMPORT_BYTES:
         raise ContentTooLargeError(
             "content_too_large",
-            f"A file can be at most {MAX_FILE_BYTES // MEGABYTE} MB. "
+            f"A file can be at most {MAX_IMPORT_BYTES // MEGABYTE} MB. "
             "Split it and import each part.",
         )
     return await asyncio.wrap_future(

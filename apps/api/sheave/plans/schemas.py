@@ -4,13 +4,10 @@ from uuid import UUID, uuid4
 
 from pydantic import Field
 
-from sheave.limits import MAX_INTERVAL_DAYS, MIN_INTERVAL_DAYS
+from sheave.limits import MAX_BULK_PLANS, MAX_INTERVAL_DAYS, MIN_INTERVAL_DAYS
 from sheave.models import JobStatus, JobType
 from sheave.pagination import SearchQuery
 from sheave.schemas import ApiModel, CalendarDate, Omittable, PatchModel
-
-# A bulk request holds the firm's write lock until its last plan is stored.
-MAX_BULK_PLANS = 5000
 
 IntervalDays = Annotated[int, Field(ge=MIN_INTERVAL_DAYS, le=MAX_INTERVAL_DAYS)]
 
