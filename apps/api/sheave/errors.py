@@ -38,6 +38,13 @@ class ConflictError(ApiError):
     status_code = 409
 
 
+class IdConflictError(ConflictError):
+    """A client-generated id is in use, but the request is not a repeat."""
+
+    def __init__(self, record_name: str) -> None:
+        super().__init__("id_conflict", f"Another {record_name} already has this id.")
+
+
 class ContentTooLargeError(ApiError):
     status_code = 413
 

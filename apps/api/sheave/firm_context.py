@@ -103,6 +103,9 @@ class FirmContext:
         column_names = list(rows.keys())
         return [dict(zip(column_names, row, strict=True)) for row in rows.all()]
 
+    async def get_firm(self) -> Firm:
+        return await self.session.get_one(Firm, self.firm_id)
+
     async def find_record(
         self, model: type[RecordT], record_id: UUID
     ) -> RecordT | None:
@@ -149,6 +152,7 @@ class WriteContext(FirmContext):
         await self.session.flush()
 
     def notify_user(self, user_id: UUID | None) -> None:
+        """Admins need no call, because they are told of every write."""
         if user_id is not None:
             self.change_event.user_ids.add(user_id)
 

@@ -72,7 +72,7 @@ async def seed_demo_data(services: Services, secret: SecretStr) -> None:
         ),
     )
     async with begin_write(services, firm.id) as context:
-        firm = await context.session.get_one(Firm, firm.id)
+        firm = await context.get_firm()
         firm.phone = "0113 496 0123"
         staff = await create_staff(context)
         await create_invitation(context, secret)

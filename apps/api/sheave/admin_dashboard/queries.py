@@ -15,6 +15,7 @@ from sheave.admin_dashboard.schemas import (
     SafetyMetrics,
     TicketMetric,
 )
+from sheave.auth.invitation_codes import match_usable_invitations
 from sheave.defects.queries import match_open_defects
 from sheave.firm_context import FirmContext, SchemaT
 from sheave.job_conditions import match_unclosed_jobs
@@ -145,11 +146,6 @@ async def get_ticket_metric(context: FirmContext) -> TicketMetric:
 
 
 async def get_record_counts(context: FirmContext) -> RecordCounts:
-    is_pending_invitation = sa.and_(
-        col(Invitation.used_at).is_(None),
-        col(Invitation.revoked_at).is_(None),
-        col(Invitation.expires_at) > context.now,
-    )
     subqueries = {
         "open_defects": select_count(
             context, Defect, match_open_defects(), match_unarchived(Lift)
@@ -164,7 +160,9 @@ async def get_record_counts(context: FirmContext) -> RecordCounts:
             context, ChecklistTemplate, match_unarchived(ChecklistTemplate)
         ),
         "active_users": select_count(context, User, col(User.active).is_(True)),
-        "pending_invitations": select_count(context, Invitation, is_pending_invitation),
+        "pending_invitations": select_count(
+            context, Invitation, match_usable_invitations(context.now)
+        ),
     }
     columns = [subquery.label(name) for name, subquery in subqueries.items()]
     [counts] = await context.fetch_all(RecordCounts, sa.select(*columns))

@@ -1,7 +1,9 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
+import sqlalchemy as sa
 from pydantic import SecretStr
+from sqlmodel import col
 
 from sheave.auth.digests import compute_keyed_digest
 from sheave.codes import CODE_LENGTH, CROCKFORD_ALPHABET, generate_code, normalize_code
@@ -9,6 +11,15 @@ from sheave.firm_context import WriteContext
 from sheave.models import Invitation, Role
 
 INVITATION_LIFETIME = timedelta(days=7)
+
+
+def match_outstanding_invitations() -> sa.ColumnElement[bool]:
+    """Match those that are neither used nor revoked, even if they have expired."""
+    return col(Invitation.used_at).is_(None) & col(Invitation.revoked_at).is_(None)
+
+
+def match_usable_invitations(now: datetime) -> sa.ColumnElement[bool]:
+    return match_outstanding_invitations() & (col(Invitation.expires_at) > now)
 
 
 def hash_invitation_code(secret: SecretStr, code: str) -> str:

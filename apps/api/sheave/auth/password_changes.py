@@ -58,5 +58,3 @@ async def replace_password(
             col(UserSession.user_id) == user.id, col(UserSession.id) != kept_session_id
         )
     )
-    # The user's open WebSockets check their session on this event.
-    context.notify_user(user.id)

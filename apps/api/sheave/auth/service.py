@@ -4,10 +4,10 @@ from datetime import datetime
 
 from pydantic import SecretStr
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, select
+from sqlmodel import select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from sheave.auth.invitation_codes import hash_invitation_code
+from sheave.auth.invitation_codes import hash_invitation_code, match_usable_invitations
 from sheave.auth.passwords import hash_password, verify_password
 from sheave.auth.rate_limits import RateLimit, count_attempt, discount_attempt
 from sheave.auth.schemas import (
@@ -56,10 +56,7 @@ async def get_valid_invitation(
     session: AsyncSession, code_hash: str, now: datetime
 ) -> Invitation:
     statement = select(Invitation).where(
-        Invitation.code_hash == code_hash,
-        Invitation.expires_at > now,
-        col(Invitation.used_at).is_(None),
-        col(Invitation.revoked_at).is_(None),
+        Invitation.code_hash == code_hash, match_usable_invitations(now)
     )
     invitation = (await session.exec(statement)).first()
     if invitation is None:

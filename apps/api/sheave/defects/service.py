@@ -6,7 +6,7 @@ from sheave.defects.derived_state import refresh_unsafe_flag
 from sheave.defects.queries import get_repair_jobs
 from sheave.defects.recording import save_and_refresh
 from sheave.defects.schemas import RepairJobCreate
-from sheave.errors import ConflictError
+from sheave.errors import ConflictError, IdConflictError
 from sheave.firm_context import FirmContext, WriteContext
 from sheave.jobs.creation import JobInsert, insert_job
 from sheave.limits import MAX_NOTE_LENGTH
@@ -46,7 +46,7 @@ async def create_repair_job(
     defect = await context.get_unarchived_record(Defect, defect_id)
     if existing_job := await context.find_record(Job, request.id):
         if existing_job.defect_id != defect.id:
-            raise ConflictError("id_conflict", "Another job already has this id.")
+            raise IdConflictError("job")
         return existing_job.id
     if defect.resolved_at is not None:
         raise DefectResolvedError

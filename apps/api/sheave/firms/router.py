@@ -10,7 +10,7 @@ admin_router = APIRouter(tags=["firm"])
 
 @router.get("/firm")
 async def get_firm(context: ReadContextDep) -> FirmResponse:
-    return FirmResponse.model_validate(await service.get_firm(context))
+    return FirmResponse.model_validate(await context.get_firm())
 
 
 @admin_router.patch("/firm")

@@ -4,7 +4,7 @@ from sqlmodel import select
 from sheave.auth.invitation_codes import issue_invitation
 from sheave.checklists.service import create_starter_templates
 from sheave.errors import ConflictError
-from sheave.firm_context import FirmContext, WriteContext, begin_write
+from sheave.firm_context import WriteContext, begin_write
 from sheave.firms.schemas import TIME_ZONE_NAMES, FirmCreate, FirmUpdate
 from sheave.models import Firm, Role, User
 from sheave.services import Services
@@ -37,12 +37,8 @@ async def create_firm(
     return firm, code
 
 
-async def get_firm(context: FirmContext) -> Firm:
-    return await context.session.get_one(Firm, context.firm_id)
-
-
 async def update_firm(context: WriteContext, update: FirmUpdate) -> Firm:
-    firm = await get_firm(context)
+    firm = await context.get_firm()
     firm.sqlmodel_update(update.get_sent_values())
     context.notify_all_users()
     return firm

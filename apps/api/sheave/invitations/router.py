@@ -9,7 +9,7 @@ from sheave.dependencies import (
     SettingsDep,
     WriteContextDep,
 )
-from sheave.invitations import service
+from sheave.invitations import queries, service
 from sheave.invitations.mails import send_invitation
 from sheave.invitations.schemas import (
     InvitationCreate,
@@ -27,12 +27,12 @@ async def list_invitations(
     query: Annotated[PageQuery, Query()], context: ReadContextDep
 ) -> Page[InvitationResponse]:
     """List the invitations that are neither used nor revoked, newest first."""
-    return await service.list_invitations(context, query)
+    return await queries.list_invitations(context, query)
 
 
 @admin_router.get("/invitations/{id}")
 async def get_invitation(id: UUID, context: ReadContextDep) -> InvitationResponse:
-    return await service.get_invitation(context, id)
+    return await queries.get_invitation(context, id)
 
 
 @admin_router.post("/invitations", status_code=201)

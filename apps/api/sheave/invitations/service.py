@@ -1,5 +1,3 @@
-from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -10,58 +8,17 @@ from sheave.auth.invitation_codes import (
     derive_first_code,
     hash_invitation_code,
     issue_invitation,
+    match_outstanding_invitations,
     replace_invitation_code,
 )
 from sheave.errors import ConflictError
 from sheave.firm_context import FirmContext, WriteContext
 from sheave.invitations.schemas import (
     InvitationCreate,
-    InvitationResponse,
     InvitationState,
     IssuedInvitation,
 )
 from sheave.models import Invitation, MailState, User
-from sheave.pagination import Page, PageQuery, fetch_page
-from sheave.record_queries import fetch_one
-from sheave.sort_order import SortKey, SortOrder
-
-INVITATION_ORDER = SortOrder(
-    SortKey(col(Invitation.issued_at), datetime, is_descending=True),
-    SortKey(col(Invitation.id), UUID),
-)
-
-
-IS_OUTSTANDING = sa.and_(
-    col(Invitation.used_at).is_(None), col(Invitation.revoked_at).is_(None)
-)
-
-
-def select_invitations(context: FirmContext) -> sa.Select[Any]:
-    state = sa.case(
-        (col(Invitation.used_at).is_not(None), InvitationState.USED.value),
-        (col(Invitation.revoked_at).is_not(None), InvitationState.REVOKED.value),
-        (col(Invitation.expires_at) > context.now, InvitationState.PENDING.value),
-        else_=InvitationState.EXPIRED.value,
-    )
-    return context.select_columns(Invitation, InvitationResponse).add_columns(
-        state.label("state")
-    )
-
-
-async def list_invitations(
-    context: FirmContext, query: PageQuery
-) -> Page[InvitationResponse]:
-    statement = select_invitations(context).where(IS_OUTSTANDING)
-    return await fetch_page(
-        context, InvitationResponse, statement, INVITATION_ORDER, query
-    )
-
-
-async def get_invitation(
-    context: FirmContext, invitation_id: UUID
-) -> InvitationResponse:
-    statement = select_invitations(context).where(col(Invitation.id) == invitation_id)
-    return await fetch_one(context, Invitation, InvitationResponse, statement)
 
 
 async def create_invitation(
@@ -120,7 +77,7 @@ async def revoke_other_invitations(
         sa.update(Invitation)
         .where(
             context.match_firm(Invitation),
-            IS_OUTSTANDING,
+            match_outstanding_invitations(),
             col(Invitation.email) == invitation.email,
             col(Invitation.id) != invitation.id,
         )

@@ -11,7 +11,7 @@ from sheave.job_sheets.schemas import JobSheetContent, JobSubmission, SheetItem
 from sheave.jobs.queries import get_job
 from sheave.jobs.schemas import JobResponse
 from sheave.limits import MAX_LABOUR_MINUTES
-from sheave.models import Firm, Grade, Job, JobSheet, Lift
+from sheave.models import Grade, Job, JobSheet, Lift
 
 
 async def get_sheet_content(context: FirmContext, sheet_id: UUID) -> JobSheetContent:
@@ -22,7 +22,7 @@ async def get_sheet_content(context: FirmContext, sheet_id: UUID) -> JobSheetCon
 async def build_sheet_content(
     context: FirmContext, job: Job, submission: JobSubmission
 ) -> JobSheetContent:
-    firm = await context.session.get_one(Firm, context.firm_id)
+    firm = await context.get_firm()
     lift = await context.get_record(Lift, job.lift_id)
     template = await get_job_template(context, job)
     job_response = await get_job(context, job.id)

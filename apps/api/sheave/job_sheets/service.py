@@ -5,7 +5,7 @@ from sqlmodel import col
 
 from sheave.auth.sessions import Principal
 from sheave.batching import mark_modified
-from sheave.errors import ConflictError, InvalidInputError
+from sheave.errors import ConflictError, IdConflictError, InvalidInputError
 from sheave.firm_context import WriteContext
 from sheave.job_sheets.content import build_sheet_content
 from sheave.job_sheets.lift_updates import apply_sheet_to_lift
@@ -43,12 +43,9 @@ async def submit_job(
     context: WriteContext, principal: Principal, job_id: UUID, submission: JobSubmission
 ) -> None:
     job = await context.get_record(Job, job_id)
-    if existing_sheet := await context.find_record(JobSheet, submission.sheet_id):
-        if (existing_sheet.job_id, existing_sheet.author_uid) != (
-            job.id,
-            principal.user_id,
-        ):
-            raise ConflictError("id_conflict", "Another job sheet already has this id.")
+    if existing := await context.find_record(JobSheet, submission.sheet_id):
+        if existing.job_id != job.id or existing.author_uid != principal.user_id:
+            raise IdConflictError("job sheet")
         return
 
     require_assignee(job, principal)

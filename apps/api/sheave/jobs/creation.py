@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sheave.firm_context import WriteContext
 from sheave.jobs.schemas import JobCreate
-from sheave.models import ChecklistTemplate, Firm, Job, JobStatus
+from sheave.models import ChecklistTemplate, Job, JobStatus
 from sheave.record_queries import get_unarchived_records
 
 
@@ -35,7 +35,7 @@ async def insert_jobs(
     templates = await get_unarchived_records(
         context, ChecklistTemplate, {request.template_id for request in requests}
     )
-    firm = await context.session.get_one(Firm, context.firm_id)
+    firm = await context.get_firm()
     jobs = [
         Job(
             **request.model_dump(),

@@ -1,4 +1,4 @@
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Form
@@ -12,7 +12,7 @@ from sheave.dependencies import (
 from sheave.jobs.schemas import PhotoResponse
 from sheave.media.responses import ImageResponse, create_image_response
 from sheave.photos import service
-from sheave.photos.schemas import PhotoUpload
+from sheave.photos.schemas import PhotoSize, PhotoUpload
 from sheave.schemas import DeletionResponse
 
 router = APIRouter(tags=["photos"])
@@ -34,10 +34,10 @@ async def download_photo(
     context: ReadContextDep,
     services: ServicesDep,
     principal: PrincipalDep,
-    size: Literal["full", "thumbnail"] = "full",
+    size: PhotoSize = "full",
 ) -> ImageResponse:
     photo = await service.get_readable_photo(context, principal, id)
-    key = photo.thumbnail_key if size == "thumbnail" else photo.storage_key
+    key = service.get_photo_key(photo, size)
     return await create_image_response(context, services.storage, key)
 
 

@@ -1,9 +1,12 @@
+from typing import Literal
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
 from pydantic import Field
 
 from sheave.schemas import ApiModel, Timestamp
+
+PhotoSize = Literal["full", "thumbnail"]
 
 
 class PhotoUpload(ApiModel):

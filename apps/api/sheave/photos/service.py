@@ -1,7 +1,12 @@
 from uuid import UUID
 
 from sheave.auth.sessions import Principal
-from sheave.errors import ConflictError, InvalidInputError, NotFoundError
+from sheave.errors import (
+    ConflictError,
+    IdConflictError,
+    InvalidInputError,
+    NotFoundError,
+)
 from sheave.firm_context import FirmContext, WriteContext, begin_write
 from sheave.jobs.access import (
     get_readable_job,
@@ -15,7 +20,7 @@ from sheave.limits import MAX_PHOTOS_PER_ITEM
 from sheave.media.images import prepare_photo
 from sheave.media.staging import stage_files
 from sheave.models import CancelledUpload, DefectFinding, Job, Photo
-from sheave.photos.schemas import PhotoUpload
+from sheave.photos.schemas import PhotoSize, PhotoUpload
 from sheave.services import Services
 
 
@@ -48,16 +53,13 @@ async def upload_photo(
 async def add_photo(context: WriteContext, principal: Principal, photo: Photo) -> Photo:
     """Store `photo`, or return the stored one if the request is a repeat."""
     job = await context.get_record(Job, photo.job_id)
-    if existing_photo := await context.find_record(Photo, photo.id):
-        if (existing_photo.job_id, existing_photo.author_uid) != (
-            job.id,
-            principal.user_id,
-        ):
-            raise ConflictError("id_conflict", "Another photo already has this id.")
-        if existing_photo.deleted_at is not None:
+    if existing := await context.find_record(Photo, photo.id):
+        if existing.job_id != job.id or existing.author_uid != principal.user_id:
+            raise IdConflictError("photo")
+        if existing.deleted_at is not None:
             # The phone stores the response, so its next pull must resend the job.
             await context.save(job)
-        return existing_photo
+        return existing
 
     require_assignee(job, principal)
     require_editable(job)
@@ -66,10 +68,8 @@ async def add_photo(context: WriteContext, principal: Principal, photo: Photo) -
     if photo.item_id is not None:
         await require_checklist_items(context, job, [photo.item_id])
     job_photos = await list_photos(context, [job.id])
-    if (
-        sum(other.item_id == photo.item_id for other in job_photos)
-        >= MAX_PHOTOS_PER_ITEM
-    ):
+    item_photo_count = sum(other.item_id == photo.item_id for other in job_photos)
+    if item_photo_count >= MAX_PHOTOS_PER_ITEM:
         raise InvalidInputError(
             "too_many_photos", f"An item can have at most {MAX_PHOTOS_PER_ITEM} photos."
         )
@@ -117,3 +117,7 @@ async def is_defect_photo(context: FirmContext, photo: Photo) -> bool:
         )
     )
     return any(str(photo.id) in finding.photo_ids for finding in findings)
+
+
+def get_photo_key(photo: Photo, size: PhotoSize) -> str:
+    return photo.thumbnail_key if size == "thumbnail" else photo.storage_key

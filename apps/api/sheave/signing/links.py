@@ -75,7 +75,7 @@ async def get_signing_link(context: FirmContext, sign_request_id: UUID) -> Signi
     return SigningLink(
         sign_request=sign_request,
         job=await context.get_record(Job, sign_request.job_id),
-        firm=await context.session.get_one(Firm, context.firm_id),
+        firm=await context.get_firm(),
         # The stored state lags the clock until the scheduled clean-up runs.
         is_expired=sign_request.expires_at <= context.now,
     )

@@ -1,4 +1,4 @@
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, BackgroundTasks, Depends, Form, Response
@@ -7,6 +7,8 @@ from fastapi.responses import HTMLResponse, RedirectResponse
 from sheave.dependencies import ServicesDep, SettingsDep
 from sheave.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from sheave.models import SignRequest
+from sheave.photos.schemas import PhotoSize
+from sheave.photos.service import get_photo_key
 from sheave.rendering.pages import PAGE_HEADERS, PageRoute, render_page, static_router
 from sheave.signing import sign_requests
 from sheave.signing.linked_sheets import get_linked_photo, get_linked_sheet
@@ -60,10 +62,10 @@ async def download_linked_photo(
     id: UUID,
     sign_request: PendingSignRequestDep,
     services: ServicesDep,
-    size: Literal["full", "thumbnail"] = "full",
+    size: PhotoSize = "full",
 ) -> Response:
     photo = await get_linked_photo(services, sign_request, id)
-    key = photo.thumbnail_key if size == "thumbnail" else photo.storage_key
+    key = get_photo_key(photo, size)
     content = await services.storage.read_file(key)
     return Response(content, media_type="image/jpeg", headers=PAGE_HEADERS)
 

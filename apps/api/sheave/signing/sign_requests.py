@@ -5,7 +5,7 @@ from pydantic import SecretStr
 
 from sheave.auth.links import hash_link_token
 from sheave.auth.sessions import Principal
-from sheave.errors import ConflictError, InvalidInputError
+from sheave.errors import IdConflictError, InvalidInputError
 from sheave.firm_context import FirmContext, WriteContext, begin_write
 from sheave.job_sheets.service import supersede_sign_requests, unlock_jobs
 from sheave.jobs.access import require_assignee
@@ -42,9 +42,7 @@ async def create_sign_request(
         require_assignee(job, principal)
     if existing := await context.find_record(SignRequest, request.id):
         if (existing.job_id, existing.contact_id) != (job.id, request.contact_id):
-            raise ConflictError(
-                "id_conflict", "Another signing link already has this id."
-            )
+            raise IdConflictError("signing link")
         return existing, True
 
     sheet_id = get_submitted_sheet_id(job, request.sheet_id)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sheave.auth.sessions import Principal
-from sheave.errors import ConflictError
+from sheave.errors import IdConflictError
 from sheave.firm_context import WriteContext, begin_write
 from sheave.job_sheets.reinstatement import reinstate_sheet
 from sheave.job_sheets.service import (
@@ -48,7 +48,7 @@ async def add_device_signature(
     require_assignee(job, principal)
     if existing_signature := await context.find_record(Signature, upload.id):
         if existing_signature.job_id != job.id:
-            raise ConflictError("id_conflict", "Another signature already has this id.")
+            raise IdConflictError("signature")
         return existing_signature
 
     if job.sheet_id is None and upload.sheet_id is not None:

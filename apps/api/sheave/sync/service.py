@@ -1,4 +1,3 @@
-from typing import TypeVar
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -8,9 +7,9 @@ from sheave.auth.schemas import UserResponse
 from sheave.buildings.schemas import BuildingResponse, ContactResponse
 from sheave.checklists.queries import select_template_versions
 from sheave.checklists.schemas import TemplateResponse
-from sheave.firm_context import FirmContext
+from sheave.firm_context import FirmContext, SchemaT
 from sheave.firms.schemas import FirmResponse
-from sheave.job_conditions import UNCLOSED_STATUSES
+from sheave.job_conditions import match_unclosed_jobs
 from sheave.jobs.child_records import attach_child_records
 from sheave.jobs.queries import JOB_SUMMARY_QUERY
 from sheave.jobs.schemas import JobResponse, JobSummary
@@ -29,13 +28,11 @@ from sheave.models import (
     User,
 )
 from sheave.plans.schemas import PlanResponse
-from sheave.schemas import ApiModel
+from sheave.record_queries import match_unarchived
 from sheave.sync.cursor import SNAPSHOT_VERSION, format_cursor, parse_cursor
 from sheave.sync.defects import list_changed_defects, list_removed_defect_ids
 from sheave.sync.latest_version import get_latest_version
 from sheave.sync.schemas import RemovedIds, SyncResponse
-
-SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
 FIRM_AND_USER_QUERY = (
     select(Firm, User).join(User).where(col(User.id) == sa.bindparam("user_id"))
@@ -115,7 +112,7 @@ async def list_changed_records(
     version: int,
 ) -> list[SchemaT]:
     statement = context.select_columns(model, schema).where(
-        col(model.sync_version) > version, col(model.archived_at).is_(None)
+        col(model.sync_version) > version, match_unarchived(model)
     )
     return await context.fetch_all(schema, statement)
 
@@ -126,17 +123,13 @@ async def list_archived_ids(
     statement = select(model.id).where(
         context.match_firm(model),
         col(model.sync_version) > version,
-        col(model.archived_at).is_not(None),
+        ~match_unarchived(model),
     )
     return list(await context.session.exec(statement))
 
 
 def match_jobs_on_phone(user_id: UUID) -> sa.ColumnElement[bool]:
-    return sa.and_(
-        col(Job.assignee_uid) == user_id,
-        col(Job.status).in_(UNCLOSED_STATUSES),
-        col(Job.archived_at).is_(None),
-    )
+    return (col(Job.assignee_uid) == user_id) & match_unclosed_jobs()
 
 
 async def list_changed_jobs(

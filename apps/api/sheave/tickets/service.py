@@ -4,13 +4,12 @@ from uuid import UUID
 from sqlmodel import col
 
 from sheave.auth.sessions import Principal
-from sheave.errors import ConflictError
+from sheave.errors import IdConflictError
 from sheave.firm_context import WriteContext
-from sheave.models import Lift, SupportTicket, TicketMessage, TicketStatus, User
-from sheave.record_queries import count_records, list_records
+from sheave.models import Lift, SupportTicket, TicketMessage, TicketStatus
+from sheave.record_queries import count_records
 from sheave.tickets.queries import get_readable_ticket
 from sheave.tickets.schemas import TicketCreate, TicketMessageCreate
-from sheave.users.queries import match_active_admins
 
 # The resolution of a JavaScript date.
 MIN_UPDATE_INCREMENT = timedelta(milliseconds=1)
@@ -21,7 +20,7 @@ async def create_ticket(
 ) -> None:
     if existing_ticket := await context.find_record(SupportTicket, request.id):
         if existing_ticket.author_uid != principal.user_id:
-            raise ConflictError("id_conflict", "Another ticket already has this id.")
+            raise IdConflictError("ticket")
         return
     if request.lift_id is not None:
         # An archived lift is accepted: the ticket may have been queued offline.
@@ -35,7 +34,7 @@ async def create_ticket(
         updated_at=context.now,
     )
     await context.save(ticket)
-    await notify_readers(context, ticket)
+    context.notify_user(ticket.author_uid)
 
 
 async def add_message(
@@ -51,7 +50,7 @@ async def add_message(
             existing_message.ticket_id != ticket.id
             or existing_message.author_uid != principal.user_id
         ):
-            raise ConflictError("id_conflict", "Another reply already has this id.")
+            raise IdConflictError("reply")
         return
     message_count = await count_records(
         context, TicketMessage, col(TicketMessage.ticket_id) == ticket.id
@@ -81,14 +80,7 @@ async def close_ticket(
 
 
 async def save_ticket(context: WriteContext, ticket: SupportTicket) -> None:
-    """Store a change to `ticket` and notify everyone who can read it."""
     # The app picks the newer of two copies by `updated_at`, so it must always increase.
     ticket.updated_at = max(context.now, ticket.updated_at + MIN_UPDATE_INCREMENT)
     await context.save(ticket)
-    await notify_readers(context, ticket)
-
-
-async def notify_readers(context: WriteContext, ticket: SupportTicket) -> None:
     context.notify_user(ticket.author_uid)
-    for admin in await list_records(context, User, match_active_admins()):
-        context.notify_user(admin.id)
