@@ -21,6 +21,7 @@ from sheave.live_updates import router as live_updates
 from sheave.password_resets import router as password_resets
 from sheave.photos import router as photos
 from sheave.plans import router as plans
+from sheave.rendering.pages import static_router
 from sheave.results import router as results
 from sheave.signing import page_router as signing_pages
 from sheave.signing import router as signing
@@ -34,6 +35,7 @@ PUBLIC_ROUTERS = [
     live_updates.public_router,
     password_resets.public_router,
     signing_pages.public_router,
+    static_router,
 ]
 
 # Routers are matched in order, so those with the most requests come first.

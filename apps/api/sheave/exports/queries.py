@@ -1,5 +1,4 @@
 from collections.abc import Mapping
-from enum import StrEnum
 from typing import Any
 
 import sqlalchemy as sa
@@ -10,17 +9,20 @@ from sheave.exports.schemas import JobExportQuery
 from sheave.exports.streaming import ExportQuery
 from sheave.firm_context import FirmContext
 from sheave.job_conditions import match_scheduled_dates
-from sheave.job_sheets.view import JOB_TYPE_LABELS, LIFT_TYPE_LABELS
+from sheave.labels import (
+    JOB_STATUS_LABELS,
+    JOB_TYPE_LABELS,
+    LIFT_TYPE_LABELS,
+    SEVERITY_LABELS,
+)
 from sheave.lift_imports.schemas import ImportField
 from sheave.lift_imports.vocabulary import HEADERS
 from sheave.models import (
     Building,
     Defect,
     Job,
-    JobStatus,
     Lift,
     ManagerContact,
-    Severity,
     Signature,
     User,
 )
@@ -32,10 +34,6 @@ LIFT_COLUMNS: list[sa.Label[str]] = [
     col(Building.name).label("Building"),
     col(Building.address_text).label("Address"),
 ]
-
-
-def derive_labels(enum_class: type[StrEnum]) -> dict[StrEnum, str]:
-    return {member: member.replace("_", " ").capitalize() for member in enum_class}
 
 
 def translate_enum(
@@ -94,7 +92,7 @@ def build_lift_export(context: FirmContext) -> ExportQuery:
 
 
 def build_job_export(context: FirmContext, query: JobExportQuery) -> ExportQuery:
-    status = translate_enum(col(Job.status), derive_labels(JobStatus))
+    status = translate_enum(col(Job.status), JOB_STATUS_LABELS)
     statement = (
         sa.select(
             col(Job.job_number).label("Job number"),
@@ -129,7 +127,7 @@ def select_job_number(job_id: Mapped[Any]) -> sa.ScalarSelect[int]:
 
 
 def build_defect_export(context: FirmContext) -> ExportQuery:
-    severity = translate_enum(col(Defect.severity), derive_labels(Severity))
+    severity = translate_enum(col(Defect.severity), SEVERITY_LABELS)
     is_open = col(Defect.resolved_at).is_(None)
     statement = (
         sa.select(

@@ -7,11 +7,11 @@ from sqlmodel import col
 from sheave.defects.derived_state import list_unsafe_item_ids, refresh_unsafe_flag
 from sheave.defects.recording import DefectReport, ItemFailure, record_defects
 from sheave.firm_context import FirmContext, WriteContext
+from sheave.job_sheets.safety_alerts import enqueue_alerts
 from sheave.job_sheets.schemas import JobSheetContent, JobSubmission
 from sheave.job_sheets.service_reports import ServiceAnswer, record_service_answer
 from sheave.models import Job, JobSheet, Lift
 from sheave.record_queries import list_records
-from sheave.safety_alerts.queue import enqueue_alerts
 
 
 async def apply_sheet_to_lift(

@@ -12,11 +12,11 @@ from sheave.dependencies import (
 )
 from sheave.job_sheets import history, printing, service
 from sheave.job_sheets.responses import get_submitted_job
+from sheave.job_sheets.safety_alerts import send_due_alerts
 from sheave.job_sheets.schemas import HistoryPage, JobSheetDocument, JobSubmission
 from sheave.jobs.queries import get_job
 from sheave.jobs.schemas import JobResponse
 from sheave.pagination import PageQuery
-from sheave.safety_alerts.delivery import send_due_alerts
 
 router = APIRouter(tags=["job sheets"])
 

@@ -7,31 +7,14 @@ from uuid import UUID
 
 from sheave.defects.severity import get_severity_rank
 from sheave.job_sheets.schemas import JobSheetContent, SheetItem
-from sheave.models import Grade, JobType, LiftType, Severity, Signature, SignatureMethod
+from sheave.labels import (
+    JOB_TYPE_LABELS,
+    LIFT_TYPE_LABELS,
+    SEVERITY_LABELS,
+    SIGNATURE_METHOD_LABELS,
+)
+from sheave.models import Grade, Severity, Signature
 from sheave.pluralization import format_count
-
-JOB_TYPE_LABELS = {
-    JobType.ROUTINE: "Routine visit",
-    JobType.INSPECTION: "Inspection",
-    JobType.REPAIR: "Repair",
-    JobType.CALLOUT: "Call-out",
-}
-LIFT_TYPE_LABELS = {
-    LiftType.TRACTION: "Traction",
-    LiftType.HYDRAULIC: "Hydraulic",
-    LiftType.MRL: "Machine-room-less",
-    LiftType.PLATFORM: "Platform",
-    LiftType.GOODS: "Goods",
-}
-SEVERITY_LABELS = {
-    Severity.UNSAFE: "Unsafe",
-    Severity.REPAIR_SOON: "Repair soon",
-    Severity.MONITOR: "Monitor",
-}
-SIGNATURE_METHOD_LABELS = {
-    SignatureMethod.ON_DEVICE: "Signed on site",
-    SignatureMethod.LINK: "Signed by link",
-}
 
 
 @dataclass(frozen=True)

@@ -7,7 +7,7 @@ from functools import partial
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from sheave.safety_alerts.delivery import send_due_alerts
+from sheave.job_sheets.safety_alerts import send_due_alerts
 from sheave.scheduled_tasks.expired_rows import delete_expired_rows
 from sheave.scheduled_tasks.stale_states import (
     expire_sign_requests,

@@ -9,7 +9,7 @@ from sheave.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from sheave.models import SignRequest
 from sheave.photos.schemas import PhotoSize
 from sheave.photos.service import get_photo_key
-from sheave.rendering.pages import PAGE_HEADERS, PageRoute, render_page, static_router
+from sheave.rendering.pages import PAGE_HEADERS, PageRoute, render_page
 from sheave.signing import sign_requests
 from sheave.signing.linked_sheets import get_linked_photo, get_linked_sheet
 from sheave.signing.links import authenticate_signing_token
@@ -17,7 +17,6 @@ from sheave.signing.mails import send_due_signed_copies
 from sheave.signing.schemas import LinkApproval, LinkDecline
 
 public_router = APIRouter(route_class=PageRoute, include_in_schema=False)
-public_router.include_router(static_router)
 
 
 async def get_pending_sign_request(token: str, services: ServicesDep) -> SignRequest:

@@ -6,10 +6,10 @@ from uuid import uuid4
 import pytest
 from fastapi.testclient import TestClient
 
+from sheave.job_sheets.safety_alerts import send_due_alerts
 from sheave.mail.outbox import claim_due_entry
 from sheave.main import create_app
 from sheave.models import Role, SafetyAlert
-from sheave.safety_alerts.delivery import send_due_alerts
 from sheave.scheduled_tasks import scheduler
 from sheave.services import create_services
 from tests.support.mail import get_html, get_text

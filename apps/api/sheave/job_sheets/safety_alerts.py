@@ -1,14 +1,32 @@
+"""Mails the admins about a sheet that reports an outage or an unsafe defect."""
+
+from uuid import UUID
+
 from sqlmodel import col
 
-from sheave.firm_context import begin_read
+from sheave.firm_context import WriteContext, begin_read
 from sheave.job_sheets.content import get_sheet_content
 from sheave.job_sheets.view import SheetView
 from sheave.mail.composition import Mail
 from sheave.mail.outbox import send_due_mail
 from sheave.models import SafetyAlert, User
+from sheave.record_queries import list_records
 from sheave.services import Services
 from sheave.settings import Settings
 from sheave.users.queries import match_active_admins
+
+
+async def enqueue_alerts(context: WriteContext, sheet_id: UUID) -> None:
+    alerts = [
+        SafetyAlert(
+            firm_id=context.firm_id,
+            sheet_id=sheet_id,
+            recipient_uid=admin.id,
+            next_attempt_at=context.now,
+        )
+        for admin in await list_records(context, User, match_active_admins())
+    ]
+    await context.save(*alerts)
 
 
 async def send_due_alerts(settings: Settings, services: Services) -> None:
