@@ -101,6 +101,10 @@ th {
   margin-top: 16px;
 }
 
+.nowrap {
+  white-space: nowrap;
+}
+
 .multiline {
   text-align: left;
   white-space: pre-wrap;

@@ -19,12 +19,12 @@ body {
   print-color-adjust: exact;
 }
 
-h2 {
-  margin-top: 18px;
-  font-size: 16px;
-}
-
+h2,
 h2.card-heading {
+  margin: 0;
+  padding: 16px 0 6px;
+  border-bottom: 1px solid #111114;
+  line-height: 20px;
   color: inherit;
   font-size: 16px;
   font-weight: 700;
@@ -68,12 +68,40 @@ thead,
   font-size: 12px;
 }
 
+.row {
+  padding: 8px 0;
+}
+
 .row-title {
   font-size: 14px;
 }
 
+/* The markup has two columns for mail, and A4 has room for four. */
+.visit-details tbody {
+  display: grid;
+  grid-template-columns: repeat(4, 1fr);
+}
+
+.visit-details tr {
+  display: contents;
+}
+
+.defect {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 8px 16px;
+}
+
+.defect-description {
+  flex: 1 1 300px;
+}
+
+.defect .photos {
+  margin: -8px -4px 0 0;
+}
+
 .photo {
-  height: 116px;
+  height: 104px;
   border-radius: 6px;
 }
 
@@ -82,7 +110,16 @@ thead,
 }
 
 .checks td {
-  padding: 5px 0;
+  padding: 4px 0;
+}
+
+.signature {
+  height: 80px;
+}
+
+.grade-cell .grade {
+  width: 38px;
+  text-align: center;
 }
 
 .grade {

@@ -10,7 +10,7 @@
 {% set content = sheet.content %}
 <p class="label accent">Job sheet {{ content.job_number }} · {{ content.submitted_at | format_date(content.time_zone) }}</p>
 {{ parts.render_title() }}
-<p class="secondary">{{ sheet.job_type_label }} by <bdi>{{ content.technician_name }}</bdi> · {{ content.labour_minutes | format_duration }}</p>
+<p class="secondary">{{ sheet.job_type_label }} by <bdi>{{ content.technician_name }}</bdi> · <span class="nowrap">{{ content.labour_minutes | format_duration }}</span></p>
 
 {{ parts.render_outcome() }}
 
@@ -32,6 +32,24 @@
 </div>
 {% endif %}
 
+{# Before the checks, so that the signature is never alone on the last page. #}
+{% if not is_interactive %}
+<div class="card sign-off">
+  <h2 class="label card-heading">Sign-off</h2>
+  <div class="row">
+    {% if sheet.signature %}
+    <img class="signature" src="{{ image_urls[sheet.signature.id] }}" alt="Signature of {{ sheet.signature.signer_name }}" height="110">
+    <p class="row-title"><bdi>{{ sheet.signature.signer_name }}</bdi></p>
+    <p class="secondary">{{ sheet.sign_off_label }}, {{ sheet.signature.signed_at | format_date_time(content.time_zone) }}</p>
+    <p class="caption">The signature confirms the visit. It does not approve any cost.</p>
+    {% else %}
+    <p class="row-title">{{ sheet.sign_off_label }}</p>
+    <p class="caption">Nobody has signed this job sheet yet.</p>
+    {% endif %}
+  </div>
+</div>
+{% endif %}
+
 {% set item_count = content.items | length %}
 {% call parts.render_section("All %d checks" % item_count if item_count > 1 else "Checklist") %}
 {{ parts.render_checks() }}
@@ -40,21 +58,5 @@
 {% if is_interactive %}
 {% call parts.render_section("Visit details") %}{{ parts.render_visit_details() }}{% endcall %}
 {% else %}
-<div class="sign-off">
-  <h2>Sign-off</h2>
-  <div class="card">
-    <div class="row">
-      {% if sheet.signature %}
-      <img class="signature" src="{{ image_urls[sheet.signature.id] }}" alt="Signature of {{ sheet.signature.signer_name }}" height="110">
-      <p class="row-title"><bdi>{{ sheet.signature.signer_name }}</bdi></p>
-      <p class="secondary">{{ sheet.sign_off_label }}, {{ sheet.signature.signed_at | format_date_time(content.time_zone) }}</p>
-      <p class="caption">The signature confirms the visit. It does not approve any cost.</p>
-      {% else %}
-      <p class="row-title">{{ sheet.sign_off_label }}</p>
-      <p class="caption">Nobody has signed this job sheet yet.</p>
-      {% endif %}
-    </div>
-  </div>
-  <p class="caption footnote">Times are in the {{ content.time_zone | replace("_", " ") }} time zone.</p>
-</div>
+<p class="caption footnote">Times are in the {{ content.time_zone | replace("_", " ") }} time zone.</p>
 {% endif %}

@@ -129,7 +129,7 @@
   ("Checklist", content.template_name),
   ("Started", content.started_at | format_date_time(content.time_zone)),
   ("Finished", content.submitted_at | format_date_time(content.time_zone)),
-  ("Registration number", content.registration_number),
+  ("Registration no.", content.registration_number),
 ] %}
 <table class="visit-details" role="presentation">
   {% for row in details | selectattr(1) | batch(2) %}
