@@ -15,6 +15,7 @@ from tests.support.database_rows import delete_all_rows
 from tests.support.doubles import FakeClock, FakeMailer
 from tests.support.firm_factory import FirmFactory
 from tests.support.server_process import run_server
+from tests.support.signing_steps import create_signing_path
 
 
 @pytest.fixture(scope="session")
@@ -136,25 +137,36 @@ def submitted_job(technician_client, graded_job):
 
 
 @pytest.fixture
+def signing_path(technician_client, submitted_job, contact):
+    return create_signing_path(technician_client, submitted_job.id, contact.id)
+
+
+@pytest.fixture
 def signed_job(technician_client, submitted_job):
     visit_steps.post_signature(technician_client, submitted_job.id).raise_for_status()
     return submitted_job
 
 
 @pytest.fixture
-def count_statements(client):
-    """Return a function that counts the SQL statements that `action` executes."""
-    engine = client.app.state.services.database.engine.sync_engine
+def executed_statements(client):
     statements = []
 
-    def record_statement(connection, cursor, statement, *arguments):
+    def record_statement(statement, **_):
         statements.append(statement)
 
-    def count_action_statements(action):
-        statements.clear()
-        action()
-        return len(statements)
-
-    sa.event.listen(engine, "before_cursor_execute", record_statement)
-    yield count_action_statements
+    engine = client.app.state.services.database.engine.sync_engine
+    sa.event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    yield statements
     sa.event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def count_statements(executed_statements):
+    """Return a function that counts the SQL statements that `action` executes."""
+
+    def count_action_statements(action):
+        executed_statements.clear()
+        action()
+        return len(executed_statements)
+
+    return count_action_statements

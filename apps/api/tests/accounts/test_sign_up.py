@@ -89,9 +89,9 @@ def test_sign_up_limits_password_length(
 ):
     _, code = factory.create_invitation()
 
-    assert (
-        post_sign_up(client, code, "x" * password_length).status_code == expected_status
-    )
+    response = post_sign_up(client, code, "x" * password_length)
+
+    assert response.status_code == expected_status
 
 
 def test_sign_up_returns_429_after_20_invalid_codes(client):

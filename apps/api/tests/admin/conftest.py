@@ -1,11 +1,6 @@
-from datetime import timedelta
-from uuid import UUID
-
 import pytest
 
-from sheave.models import MailState, SignRequest, SignRequestState
 from tests.support.admin_steps import get_plan_job
-from tests.support.visit_steps import get_job
 
 
 @pytest.fixture
@@ -19,18 +14,5 @@ def plan_job_id(admin_client, plan):
 
 
 @pytest.fixture
-def job_with_link(factory, technician_client, submitted_job, contact, clock):
-    factory.create_record(
-        SignRequest,
-        job_id=submitted_job.id,
-        sheet_id=UUID(get_job(technician_client, submitted_job.id)["sheetId"]),
-        contact_id=contact.id,
-        recipient_name=contact.name,
-        recipient_email=contact.email,
-        token_hash="token-hash",
-        state=SignRequestState.PENDING,
-        mail_state=MailState.SENT,
-        created_at=clock.time,
-        expires_at=clock.time + timedelta(hours=72),
-    )
+def job_with_link(submitted_job, signing_path):
     return submitted_job

@@ -2,9 +2,7 @@ from datetime import date, timedelta
 
 import pytest
 
-from tests.support.admin_steps import (
-    post_ticket,
-)
+from tests.support.admin_steps import post_ticket
 from tests.support.responses import get_item_values
 from tests.support.visit_steps import complete_visit
 

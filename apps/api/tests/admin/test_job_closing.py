@@ -3,11 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.admin_steps import (
-    close_job,
-    get_lift,
-    list_unclosed_jobs,
-)
+from tests.support.admin_steps import close_job, get_lift, list_unclosed_jobs
 from tests.support.responses import get_error
 from tests.support.visit_steps import complete_visit, get_job
 

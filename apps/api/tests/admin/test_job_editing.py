@@ -1,14 +1,9 @@
 import pytest
 
-from sheave.models import (
-    SignRequest,
-)
-from tests.support.admin_steps import (
-    close_job,
-    get_plan_job,
-)
+from sheave.models import SignRequest
+from tests.support.admin_steps import close_job, get_plan_job
 from tests.support.responses import get_error, get_item_values
-from tests.support.visit_steps import get_job, start_job
+from tests.support.visit_steps import get_job, pull_changes, start_job
 
 
 def update_job(client, job, **body):
@@ -43,11 +38,11 @@ def test_assigning_deactivated_user_returns_409(factory, admin_client, scheduled
 def test_reassignment_removes_job_from_former_assignee(
     admin_client, technician_client, scheduled_job
 ):
-    cursor = technician_client.get("/sync").json()["cursor"]
+    cursor = pull_changes(technician_client)["cursor"]
 
     assign_to_self(admin_client, scheduled_job)
 
-    changes = technician_client.get("/sync", params={"cursor": cursor}).json()
+    changes = pull_changes(technician_client, cursor)
     assert changes["removed"]["jobs"] == [str(scheduled_job.id)]
 
 

@@ -3,12 +3,8 @@ from datetime import timedelta
 import pytest
 
 from sheave.jobs import search as job_search
-from sheave.models import (
-    Role,
-)
-from tests.support.admin_steps import (
-    close_job,
-)
+from sheave.models import Role
+from tests.support.admin_steps import close_job
 from tests.support.firm_factory import FirmFactory
 from tests.support.responses import get_item_values
 from tests.support.visit_steps import complete_visit

@@ -2,15 +2,9 @@ from datetime import date, datetime
 
 import pytest
 
-from sheave.models import (
-    Role,
-)
+from sheave.models import Role
 from sheave.plans.due_dates import compute_due_date
-from tests.support.admin_steps import (
-    close_job,
-    get_lift,
-    get_plan_job,
-)
+from tests.support.admin_steps import close_job, get_lift, get_plan_job
 from tests.support.firm_factory import FirmFactory
 from tests.support.visit_steps import complete_visit
 
@@ -54,6 +48,5 @@ def test_next_job_is_30_local_days_after_closing(
 
     expected_time = datetime.fromisoformat(expected_local_time)
     assert datetime.fromisoformat(next_job["scheduledAt"]) == expected_time
-    assert get_lift(admin_client, plan.lift_id)["nextDueAt"] == str(
-        expected_time.date()
-    )
+    lift = get_lift(admin_client, plan.lift_id)
+    assert lift["nextDueAt"] == str(expected_time.date())

@@ -2,12 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.admin_steps import (
-    close_job,
-    get_lift,
-)
+from tests.support.admin_steps import close_job, get_lift
 from tests.support.responses import get_error, get_item_values
-from tests.support.visit_steps import get_job, start_job
+from tests.support.visit_steps import get_job, pull_changes, start_job
 
 
 @pytest.mark.parametrize(
@@ -23,9 +20,9 @@ def test_update_firm_stores_field(admin_client, technician_client, field_name, v
 def test_list_buildings_searches_by_address(factory, admin_client, lift):
     factory.create_building(name="Tanner Wharf", address_text="31 Dock Street")
 
-    assert get_item_values(admin_client.get("/buildings?search=dock"), "name") == [
-        "Tanner Wharf"
-    ]
+    response = admin_client.get("/buildings?search=dock")
+
+    assert get_item_values(response, "name") == ["Tanner Wharf"]
 
 
 def test_list_buildings_counts_unarchived_lifts(factory, admin_client, lift, clock):
@@ -54,7 +51,7 @@ def test_delete_building_removes_contacts_from_pull(factory, admin_client):
 
     admin_client.delete(f"/buildings/{contact.building_id}")
 
-    assert admin_client.get("/sync").json()["contacts"] == []
+    assert pull_changes(admin_client)["contacts"] == []
 
 
 def test_restored_job_restores_contacts_archived_with_building(

@@ -1,11 +1,7 @@
 import pytest
 
-from sheave.models import (
-    Role,
-)
-from tests.support.admin_steps import (
-    close_job,
-)
+from sheave.models import Role
+from tests.support.admin_steps import close_job
 from tests.support.responses import get_error, get_item_values
 
 

@@ -4,6 +4,7 @@ import pytest
 from alembic import command
 
 from sheave.migration import create_alembic_config
+from tests.support.visit_steps import pull_changes
 
 
 @pytest.fixture
@@ -49,7 +50,7 @@ def test_resubmission_reuses_backfilled_finding(
 def test_backfilled_defect_reaches_synced_phone(
     technician_client, defect, repeat_upgrade
 ):
-    cursor = technician_client.get("/sync").json()["cursor"]
+    cursor = pull_changes(technician_client)["cursor"]
 
     repeat_upgrade()
 

@@ -13,6 +13,7 @@ from tests.support.import_steps import (
     preview_file,
 )
 from tests.support.responses import get_error, get_item_values
+from tests.support.visit_steps import pull_changes
 
 CONTACT_CELLS = {
     "Contact name": "Priya Nair",
@@ -69,11 +70,11 @@ def test_rows_of_one_building_share_its_contact(factory, admin_client):
 def test_incremental_pull_has_new_and_updated_lifts(
     admin_client, technician_client, lift
 ):
-    cursor = technician_client.get("/sync").json()["cursor"]
+    cursor = pull_changes(technician_client)["cursor"]
 
     import_file(admin_client, build_csv({"Floors": 9}, {"Lift": "Lift 3"}))
 
-    changes = technician_client.get("/sync", params={"cursor": cursor}).json()
+    changes = pull_changes(technician_client, cursor)
     assert {lift["name"] for lift in changes["lifts"]} == {"Passenger Lift 2", "Lift 3"}
 
 

@@ -10,15 +10,16 @@ from dev.server.databases import create_temporary_database
 from sheave.cli import cli
 from tests.support.app_client import run_app
 from tests.support.user_client import UserClient
-from tests.support.visit_steps import post_photo, post_signature, post_submission
+from tests.support.visit_steps import (
+    post_photo,
+    post_signature,
+    post_submission,
+    pull_changes,
+)
 
 pytestmark = pytest.mark.skipif(
     not shutil.which("pg_dump"), reason="pg_dump is not on PATH"
 )
-
-
-def pull_changes(user_client, cursor=""):
-    return user_client.get("/sync", params={"cursor": cursor}).raise_for_status().json()
 
 
 @pytest.fixture

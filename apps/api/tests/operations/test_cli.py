@@ -3,18 +3,12 @@ from typer.testing import CliRunner
 
 from sheave.cli import cli
 from tests.support.firm_factory import PASSWORD
+from tests.support.server_process import build_environment
 
 
 @pytest.fixture
-def environment(database_url, media_directory):
-    return {
-        "DATABASE_URL": database_url,
-        "JWT_SECRET": "test-secret-of-at-least-32-characters",
-        "PUBLIC_URL": "https://sheave.example.com",
-        "MAIL_FROM": "sheave@example.com",
-        "SMTP_HOST": "127.0.0.1",
-        "MEDIA_DIRECTORY": str(media_directory),
-    }
+def environment(settings):
+    return build_environment(settings)
 
 
 def run_create_firm(environment, time_zone="Europe/London"):

@@ -1,6 +1,7 @@
 from typer.testing import CliRunner
 
 from sheave.cli import cli
+from tests.support.visit_steps import pull_changes
 
 
 def test_reset_sync_makes_every_firm_pull_a_snapshot(
@@ -10,11 +11,11 @@ def test_reset_sync_makes_every_firm_pull_a_snapshot(
     for firm_factory in (factory, other_firm_factory):
         firm_factory.create_lift()
         user_client = firm_factory.create_client()
-        cursors[user_client] = user_client.get("/sync").json()["cursor"]
+        cursors[user_client] = pull_changes(user_client)["cursor"]
 
     result = CliRunner().invoke(cli, ["reset-sync"], env={"DATABASE_URL": database_url})
 
     assert result.stdout == "Firms with a new sync epoch: 2\n"
     for user_client, cursor in cursors.items():
-        changes = user_client.get("/sync", params={"cursor": cursor}).json()
+        changes = pull_changes(user_client, cursor)
         assert len(changes["lifts"]) == 1

@@ -1,7 +1,6 @@
 import asyncio
 from dataclasses import replace
 from datetime import timedelta
-from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
@@ -11,34 +10,22 @@ from sheave.firm_context import begin_write
 from sheave.main import create_app
 from sheave.models import (
     Invitation,
-    JobSheet,
     MailState,
     PasswordReset,
     RateLimitWindow,
     SignRequest,
-    SignRequestState,
     UserSession,
 )
 from sheave.scheduled_tasks import scheduler
 from sheave.services import create_services
 from tests.support.polling import wait_until
+from tests.support.visit_steps import pull_changes
 
 
 @pytest.fixture
-def sign_request(factory, clock, submitted_job, contact):
-    return factory.create_record(
-        SignRequest,
-        job_id=submitted_job.id,
-        sheet_id=factory.list_records(JobSheet)[0].id,
-        contact_id=contact.id,
-        recipient_name=contact.name,
-        recipient_email=contact.email,
-        token_hash=uuid4().hex,
-        state=SignRequestState.PENDING,
-        mail_state=MailState.SENT,
-        created_at=clock.time,
-        expires_at=clock.time + timedelta(hours=72),
-    )
+def sign_request(factory, signing_path):
+    [record] = factory.list_records(SignRequest)
+    return record
 
 
 @pytest.fixture
@@ -104,21 +91,21 @@ def test_only_pending_sign_request_expires(
 def test_pull_returns_job_of_expired_sign_request(
     client, clock, technician_client, sign_request
 ):
-    cursor = technician_client.get("/sync").json()["cursor"]
+    cursor = pull_changes(technician_client)["cursor"]
     clock.time += timedelta(hours=73)
 
     run_tasks(client)
 
-    changes = technician_client.get("/sync", params={"cursor": cursor}).json()
+    changes = pull_changes(technician_client, cursor)
     assert [job["id"] for job in changes["jobs"]] == [str(sign_request.job_id)]
 
 
 def test_run_with_nothing_due_writes_nothing(client, technician_client, sign_request):
-    cursor = technician_client.get("/sync").json()["cursor"]
+    cursor = pull_changes(technician_client)["cursor"]
 
     run_tasks(client)
 
-    assert technician_client.get("/sync").json()["cursor"] == cursor
+    assert pull_changes(technician_client)["cursor"] == cursor
 
 
 @pytest.mark.parametrize(

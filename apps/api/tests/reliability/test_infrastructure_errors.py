@@ -64,10 +64,9 @@ def test_defective_statement_returns_500(failing_client, statement):
 
 
 def test_missing_media_file_returns_500(failing_client):
-    assert get_error(failing_client.get("/test/missing-file")) == (
-        500,
-        "internal_error",
-    )
+    response = failing_client.get("/test/missing-file")
+
+    assert get_error(response) == (500, "internal_error")
 
 
 def test_500_response_has_request_id(failing_client):

@@ -12,7 +12,7 @@ from tests.support.firm_factory import PASSWORD
 from tests.support.polling import wait_until
 from tests.support.responses import get_error
 from tests.support.retries import send_with_retries
-from tests.support.signing_steps import create_signing_path, post_approval, post_decline
+from tests.support.signing_steps import post_approval, post_decline
 from tests.support.visit_steps import complete_visit, get_job, post_signature
 
 pytestmark = pytest.mark.usefixtures("system_time")
@@ -43,11 +43,6 @@ def race_requests(request, client, database_url):
         return futures[0].result(), futures[1].result()
 
     return send_concurrently
-
-
-@pytest.fixture
-def signing_path(technician_client, submitted_job, contact):
-    return create_signing_path(technician_client, submitted_job.id, contact.id)
 
 
 def test_approval_or_decline_wins(

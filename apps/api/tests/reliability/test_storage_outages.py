@@ -6,7 +6,7 @@ from tests.support.admin_steps import post_ticket
 from tests.support.database_rows import read_tables
 from tests.support.images import create_jpeg
 from tests.support.responses import get_error
-from tests.support.signing_steps import create_signing_path, post_approval
+from tests.support.signing_steps import post_approval
 from tests.support.storage_faults import fail_storage
 from tests.support.visit_steps import post_photo, post_signature, post_submission
 
@@ -22,8 +22,7 @@ def upload_signature(technician_client, submitted_job):
 
 
 @pytest.fixture
-def upload_approval(client, technician_client, submitted_job, contact):
-    signing_path = create_signing_path(technician_client, submitted_job.id, contact.id)
+def upload_approval(client, signing_path):
     return partial(post_approval, client, signing_path)
 
 

@@ -41,10 +41,9 @@ def test_failed_commit_returns_503_and_stores_nothing(
 def test_write_returns_503_after_lock_timeout(
     technician_client, started_job, held_firm_lock
 ):
-    assert get_error(put_result(technician_client, started_job.id)) == (
-        503,
-        "service_unavailable",
-    )
+    response = put_result(technician_client, started_job.id)
+
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_lock_of_frozen_worker_is_released(

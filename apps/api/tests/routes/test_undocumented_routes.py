@@ -43,9 +43,9 @@ def test_unknown_link_token_is_refused_even_for_admin(
 
 
 def test_link_opens_photo_of_its_sheet(client, firm):
-    assert (
-        get_linked_photo(client, firm, firm.ids["submitted_photo"]).status_code == 200
-    )
+    response = get_linked_photo(client, firm, firm.ids["submitted_photo"])
+
+    assert response.status_code == 200
 
 
 def test_link_does_not_open_photo_of_other_job(client, firm):

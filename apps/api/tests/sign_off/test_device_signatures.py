@@ -2,7 +2,7 @@ from uuid import uuid4
 
 from tests.support.images import create_blank_png
 from tests.support.responses import get_error
-from tests.support.visit_steps import get_job, post_signature
+from tests.support.visit_steps import get_job, post_signature, pull_changes
 
 
 def test_signature_sets_status_signed(technician_client, submitted_job):
@@ -36,7 +36,7 @@ def test_signature_sets_last_signed_at_of_contact(
 ):
     post_signature(technician_client, submitted_job.id, contactId=str(contact.id))
 
-    [pulled_contact] = technician_client.get("/sync").json()["contacts"]
+    [pulled_contact] = pull_changes(technician_client)["contacts"]
     assert pulled_contact["lastSignedAt"] == "2027-01-08T10:00:00Z"
 
 
@@ -67,24 +67,21 @@ def test_signature_is_stored_after_lift_moved_to_other_building(
 def test_repeated_signature_returns_stored_signature(technician_client, submitted_job):
     signature = post_signature(technician_client, submitted_job.id).json()
 
-    assert (
-        post_signature(technician_client, submitted_job.id, id=signature["id"]).json()
-        == signature
-    )
+    response = post_signature(technician_client, submitted_job.id, id=signature["id"])
+
+    assert response.json() == signature
 
 
 def test_second_signature_is_refused(technician_client, signed_job):
-    assert get_error(post_signature(technician_client, signed_job.id)) == (
-        409,
-        "job_signed",
-    )
+    response = post_signature(technician_client, signed_job.id)
+
+    assert get_error(response) == (409, "job_signed")
 
 
 def test_signature_is_refused_before_submission(technician_client, graded_job):
-    assert get_error(post_signature(technician_client, graded_job.id)) == (
-        409,
-        "job_not_submitted",
-    )
+    response = post_signature(technician_client, graded_job.id)
+
+    assert get_error(response) == (409, "job_not_submitted")
 
 
 def test_signature_for_other_sheet_is_refused(technician_client, submitted_job):
@@ -94,10 +91,9 @@ def test_signature_for_other_sheet_is_refused(technician_client, submitted_job):
 
 
 def test_signature_is_refused_for_non_assignee(admin_client, submitted_job):
-    assert get_error(post_signature(admin_client, submitted_job.id)) == (
-        409,
-        "job_not_assigned",
-    )
+    response = post_signature(admin_client, submitted_job.id)
+
+    assert get_error(response) == (409, "job_not_assigned")
 
 
 def test_blank_drawing_is_refused(technician_client, submitted_job):

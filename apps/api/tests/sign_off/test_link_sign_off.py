@@ -7,13 +7,8 @@ from sheave.models import SignRequest
 from sheave.signing.page_router import get_pending_sign_request
 from tests.support.images import create_blank_png
 from tests.support.responses import get_error
-from tests.support.signing_steps import create_signing_path, post_approval, post_decline
-from tests.support.visit_steps import get_job, post_submission
-
-
-@pytest.fixture
-def signing_path(technician_client, submitted_job, contact):
-    return create_signing_path(technician_client, submitted_job.id, contact.id)
+from tests.support.signing_steps import post_approval, post_decline
+from tests.support.visit_steps import get_job, post_submission, pull_changes
 
 
 @pytest.fixture
@@ -80,11 +75,11 @@ def test_decline_unlocks_job(client, signing_path, fetch_job):
 def test_decline_reason_reaches_phone_on_next_pull(
     client, technician_client, signing_path
 ):
-    cursor = technician_client.get("/sync").json()["cursor"]
+    cursor = pull_changes(technician_client)["cursor"]
 
     post_decline(client, signing_path, "Wrong lift.")
 
-    [job] = technician_client.get("/sync", params={"cursor": cursor}).json()["jobs"]
+    [job] = pull_changes(technician_client, cursor)["jobs"]
     assert job["signRequest"]["declineReason"] == "Wrong lift."
 
 

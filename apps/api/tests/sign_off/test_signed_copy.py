@@ -13,7 +13,7 @@ from sheave.services import create_services
 from sheave.signing.mails import send_due_signed_copies
 from tests.support.mail import get_html, get_inline_images, get_text
 from tests.support.polling import wait_until
-from tests.support.signing_steps import create_signing_path, post_approval
+from tests.support.signing_steps import post_approval
 from tests.support.storage_faults import fail_storage
 from tests.support.visit_steps import (
     get_job,
@@ -58,8 +58,7 @@ def test_device_signature_mails_copy_to_contact(sign_on_device, mailer):
     assert message["Subject"] == "Signed job sheet 1001: Passenger Lift 2, Calder House"
 
 
-def test_approval_mails_copy(client, technician_client, submitted_job, contact, mailer):
-    signing_path = create_signing_path(technician_client, submitted_job.id, contact.id)
+def test_approval_mails_copy(client, signing_path, mailer):
 
     post_approval(client, signing_path)
 

@@ -48,3 +48,7 @@ def complete_visit(client, job_id):
 
 def get_job(client, job_id):
     return client.get(f"/jobs/{job_id}").raise_for_status().json()
+
+
+def pull_changes(client, cursor=""):
+    return client.get("/sync", params={"cursor": cursor}).raise_for_status().json()

@@ -1,11 +1,9 @@
 import asyncio
-import re
 from contextlib import ExitStack
 from datetime import timedelta
 
 import pytest
 import uvicorn
-from sqlalchemy import event
 
 from sheave import limiters
 from sheave.adapters.event_bus import ChangeEvent
@@ -20,18 +18,19 @@ from tests.support.live_sockets import (
     receive_message,
     send_token,
 )
+from tests.support.mail import get_link_path
 from tests.support.polling import wait_until
 from tests.support.server_process import find_free_port
 
 
-@pytest.fixture
-def port(client):
-    """Serve the test's app over TCP, because TestClient's sockets have no timeout."""
+@pytest.fixture(scope="module")
+def port(session_client):
+    """Serve the app over TCP, because TestClient's sockets have no timeout."""
     config = uvicorn.Config(
-        client.app, port=find_free_port(), lifespan="off", log_config=None
+        session_client.app, port=find_free_port(), lifespan="off", log_config=None
     )
     server = uvicorn.Server(config)
-    server_task = client.portal.start_task_soon(server.serve)
+    server_task = session_client.portal.start_task_soon(server.serve)
     wait_until(lambda: server.started)
     yield config.port
     server.should_exit = True
@@ -55,19 +54,6 @@ def anonymous_socket(port):
 @pytest.fixture
 def technician_socket(open_socket, technician_client):
     return open_socket(technician_client)
-
-
-@pytest.fixture
-def executed_statements(client):
-    statements = []
-
-    def record_statement(statement, **_):
-        statements.append(statement)
-
-    engine = client.app.state.services.database.engine.sync_engine
-    event.listen(engine, "before_cursor_execute", record_statement, named=True)
-    yield statements
-    event.remove(engine, "before_cursor_execute", record_statement)
 
 
 def publish_firm_wide_events(client, factory, event_count):
@@ -181,8 +167,7 @@ def test_password_reset_closes_with_4401(
     client, mailer, technician_client, technician_socket
 ):
     client.post("/auth/forgot", json={"email": technician_client.user.email})
-    mail_text = mailer.messages[0].get_body(["plain"]).get_content()
-    reset_path = re.search(r"/reset/[\w-]+", mail_text).group()
+    reset_path = get_link_path(mailer.messages[0])
 
     client.post(
         reset_path, data={"password": "new password", "confirmation": "new password"}

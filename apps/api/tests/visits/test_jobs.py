@@ -10,9 +10,9 @@ def test_list_jobs_shows_technician_only_own_jobs(
 ):
     factory.create_job(factory.create_user())
 
-    assert get_item_values(technician_client.get("/jobs"), "id") == [
-        str(scheduled_job.id)
-    ]
+    response = technician_client.get("/jobs")
+
+    assert get_item_values(response, "id") == [str(scheduled_job.id)]
 
 
 def test_list_jobs_hides_other_assignee_from_technician(factory, scheduled_job):
@@ -28,9 +28,9 @@ def test_list_jobs_with_assignee_me_filters_for_admin(
 ):
     own_job = factory.create_job(admin_client.user)
 
-    assert get_item_values(admin_client.get("/jobs?assignee=me"), "id") == [
-        str(own_job.id)
-    ]
+    response = admin_client.get("/jobs?assignee=me")
+
+    assert get_item_values(response, "id") == [str(own_job.id)]
 
 
 def test_get_job_includes_template_items(technician_client, scheduled_job):
@@ -47,10 +47,9 @@ def test_get_job_returns_404_for_other_technician(factory, scheduled_job):
 def test_start_job_sets_status_in_progress(factory, technician_client, scheduled_at):
     job = factory.create_job(technician_client.user, scheduled_at=scheduled_at)
 
-    assert (
-        technician_client.post(f"/jobs/{job.id}/start").json()["status"]
-        == "in_progress"
-    )
+    response = technician_client.post(f"/jobs/{job.id}/start")
+
+    assert response.json()["status"] == "in_progress"
 
 
 @pytest.mark.parametrize(
@@ -71,10 +70,9 @@ def test_start_job_caps_device_time_at_server_time(
 
 
 def test_start_job_repeat_succeeds_after_signing(technician_client, signed_job):
-    assert (
-        technician_client.post(f"/jobs/{signed_job.id}/start").json()["status"]
-        == "signed"
-    )
+    response = technician_client.post(f"/jobs/{signed_job.id}/start")
+
+    assert response.json()["status"] == "signed"
 
 
 def test_start_job_returns_409_for_non_assignee(admin_client, scheduled_job):

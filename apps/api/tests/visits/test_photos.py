@@ -78,10 +78,9 @@ def test_11th_photo_of_item_is_refused(technician_client, started_job):
     for _ in range(10):
         post_photo(technician_client, started_job.id).raise_for_status()
 
-    assert get_error(post_photo(technician_client, started_job.id)) == (
-        422,
-        "too_many_photos",
-    )
+    response = post_photo(technician_client, started_job.id)
+
+    assert get_error(response) == (422, "too_many_photos")
 
 
 def test_refused_upload_leaves_no_files(
@@ -105,10 +104,9 @@ def test_unreadable_image_is_refused(technician_client, started_job, content):
 def test_image_over_50_megapixels_is_refused(technician_client, started_job):
     content = encode_image(Image.new("1", (10_000, 5001)), "PNG")
 
-    assert get_error(post_photo(technician_client, started_job.id, content)) == (
-        422,
-        "image_too_large",
-    )
+    response = post_photo(technician_client, started_job.id, content)
+
+    assert get_error(response) == (422, "image_too_large")
 
 
 @pytest.mark.parametrize("byte_count", [15 * 1024 * 1024 + 1, 20 * 1024 * 1024])
@@ -141,10 +139,9 @@ def test_delete_is_refused_after_submission(technician_client, graded_job):
     photo = post_photo(technician_client, graded_job.id).json()
     post_submission(technician_client, graded_job.id)
 
-    assert get_error(technician_client.delete(f"/photos/{photo['id']}")) == (
-        409,
-        "job_locked",
-    )
+    response = technician_client.delete(f"/photos/{photo['id']}")
+
+    assert get_error(response) == (409, "job_locked")
 
 
 def test_late_duplicate_upload_does_not_restore_deleted_photo(

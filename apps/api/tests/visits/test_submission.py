@@ -36,9 +36,9 @@ def test_submit_stores_notes_and_labour(technician_client, graded_job):
 def test_labour_defaults_to_minutes_since_start(technician_client, graded_job, clock):
     clock.time += timedelta(minutes=38)
 
-    assert (
-        post_submission(technician_client, graded_job.id).json()["labourMinutes"] == 38
-    )
+    response = post_submission(technician_client, graded_job.id)
+
+    assert response.json()["labourMinutes"] == 38
 
 
 def test_submit_returns_422_listing_every_incomplete_item(
@@ -92,10 +92,9 @@ def test_submit_returns_409_naming_item_that_differs(
 def test_repeated_submit_succeeds_after_signing(technician_client, signed_job):
     sheet_id = get_job(technician_client, signed_job.id)["sheetId"]
 
-    assert (
-        post_submission(technician_client, signed_job.id, sheetId=sheet_id).status_code
-        == 200
-    )
+    response = post_submission(technician_client, signed_job.id, sheetId=sheet_id)
+
+    assert response.status_code == 200
 
 
 def test_second_sheet_is_refused(technician_client, submitted_job):
@@ -107,10 +106,9 @@ def test_second_sheet_is_refused(technician_client, submitted_job):
 
 
 def test_submit_returns_409_for_non_assignee(admin_client, graded_job):
-    assert get_error(post_submission(admin_client, graded_job.id)) == (
-        409,
-        "job_not_assigned",
-    )
+    response = post_submission(admin_client, graded_job.id)
+
+    assert get_error(response) == (409, "job_not_assigned")
 
 
 def test_sheet_keeps_lift_name_after_rename(factory, lift, submitted_job):
