@@ -68,7 +68,11 @@ def create_app(
 def create_production_app() -> FastAPI:
     settings = Settings.load_from_environment()
     app = create_app(settings, create_services(settings))
+    tune_garbage_collector()
+    return app
+
+
+def tune_garbage_collector() -> None:
     # Otherwise each full collection pauses the worker to scan every imported object.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    return app

@@ -4,13 +4,15 @@ from datetime import UTC, datetime
 import pytest
 import sqlalchemy as sa
 
-from dev.server.databases import create_temporary_database
+from dev.server.databases import create_temporary_database, execute_statement
 from sheave.adapters.storage import DiskStorage
+from sheave.main import tune_garbage_collector
 from sheave.migration import upgrade_database
 from sheave.models import Role
 from sheave.settings import Settings
 from tests.support import visit_steps
 from tests.support.app_client import run_app
+from tests.support.database_faults import get_database_name
 from tests.support.database_rows import delete_all_rows
 from tests.support.doubles import FakeClock, FakeMailer
 from tests.support.firm_factory import FirmFactory
@@ -21,6 +23,10 @@ from tests.support.signing_steps import create_signing_path
 @pytest.fixture(scope="session")
 def database_url():
     with create_temporary_database() as url:
+        # No test crashes PostgreSQL itself, so a commit need not wait for the disk.
+        execute_statement(
+            url, f"ALTER DATABASE {get_database_name(url)} SET synchronous_commit = off"
+        )
         upgrade_database(url)
         yield url
 
@@ -40,6 +46,7 @@ def settings(database_url, tmp_path_factory):
 @pytest.fixture(scope="session")
 def session_client(settings):
     with run_app(settings) as client:
+        tune_garbage_collector()
         yield client
 
 

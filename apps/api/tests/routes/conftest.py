@@ -10,33 +10,45 @@ from tests.support.database_rows import delete_all_rows, read_tables, replace_ta
 from tests.support.doubles import FakeClock, FakeMailer
 
 
-@pytest.fixture(scope="module")
-def client(session_client, tmp_path_factory):
-    state = session_client.app.state
-    storage = DiskStorage(tmp_path_factory.mktemp("media"))
-    state.services = replace(
-        state.services, clock=FakeClock(), mailer=FakeMailer(), storage=storage
+@pytest.fixture(scope="session")
+def services(session_client, tmp_path_factory):
+    return replace(
+        session_client.app.state.services,
+        clock=FakeClock(),
+        mailer=FakeMailer(),
+        storage=DiskStorage(tmp_path_factory.mktemp("media")),
     )
+
+
+@pytest.fixture(scope="session")
+def firms(session_client, services):
+    session_client.app.state.services = services
     delete_all_rows(session_client)
+    return [populate_firm(session_client, name) for name in ("Northgate", "Pennine")]
+
+
+@pytest.fixture(scope="session")
+def initial_tables(session_client, firms):
+    return read_tables(session_client)
+
+
+@pytest.fixture
+def client(session_client, services):
+    session_client.app.state.services = services
     return session_client
 
 
-@pytest.fixture(scope="module")
-def firm(client):
-    return populate_firm(client, "Northgate")
+@pytest.fixture
+def firm(firms):
+    return firms[0]
 
 
-@pytest.fixture(scope="module")
-def other_firm(client):
-    return populate_firm(client, "Pennine")
+@pytest.fixture
+def other_firm(firms):
+    return firms[1]
 
 
-@pytest.fixture(scope="module")
-def initial_tables(client, firm, other_firm):
-    return read_tables(client)
-
-
-@pytest.fixture(scope="module")
+@pytest.fixture
 def restore_tables(client, initial_tables):
     def restore_changed_tables():
         if read_tables(client) != initial_tables:

@@ -13,6 +13,7 @@ class LiftVisits:
         self._factory = factory
         self._clock = clock
         self._lift = lift
+        self._template = factory.create_template()
         self._technician_client = technician_client
         self._admin_client = admin_client
 
@@ -23,7 +24,7 @@ class LiftVisits:
     def start_job(self):
         """Return the id of a new job with every item passed."""
         client = self._technician_client
-        job = self._factory.create_job(client.user, lift_id=self._lift.id)
+        job = self._factory.create_job(client.user, self._lift.id, self._template.id)
         # A sheet cannot predate its start, and a late sheet needs an early date.
         body = {"startedAt": START_TIME.isoformat()}
         client.post(f"/jobs/{job.id}/start", json=body).raise_for_status()
@@ -45,13 +46,18 @@ class LiftVisits:
         """Withdraw the job's sheet if it has one, then grade the alarm and submit."""
         client = client or self._technician_client
         client.post(f"/jobs/{job_id}/withdraw").raise_for_status()
+        return self._grade_and_submit(client, job_id, severity, note, **body)
+
+    def _grade_and_submit(self, client, job_id, severity, note="Silent", **body):
         self.grade_alarm(job_id, severity, note, client)
         response = visit_steps.post_submission(client, job_id, **body)
         return response.raise_for_status().json()
 
     def submit_visit(self, severity=None, **values):
         """Submit the sheet of a new job, and return the job's id."""
-        return self.submit_sheet(self.start_job(), severity, **values)["id"]
+        job_id = self.start_job()
+        self._grade_and_submit(self._technician_client, job_id, severity, **values)
+        return job_id
 
     def open_defect(self, severity="repair_soon", **values):
         self.submit_visit(severity, **values)

@@ -3,19 +3,20 @@
 from tests.support.firm_factory import ALARM_ITEM_ID, BRAKE_ITEM_ID
 from tests.support.images import create_jpeg, create_signature_png
 
+PASS_RESULT = {"grade": "pass", "updatedAt": "2027-01-08T10:00:00Z"}
+
 
 def start_job(client, job_id):
     client.post(f"/jobs/{job_id}/start").raise_for_status()
 
 
 def put_result(client, job_id, item_id=ALARM_ITEM_ID, **values):
-    body = {"grade": "pass", "updatedAt": "2027-01-08T10:00:00Z"} | values
-    return client.put(f"/results/{job_id}/{item_id}", json=body)
+    return client.put(f"/results/{job_id}/{item_id}", json=PASS_RESULT | values)
 
 
 def pass_all_items(client, job_id):
-    for item_id in (ALARM_ITEM_ID, BRAKE_ITEM_ID):
-        put_result(client, job_id, item_id).raise_for_status()
+    results = [PASS_RESULT | {"itemId": id} for id in (ALARM_ITEM_ID, BRAKE_ITEM_ID)]
+    client.put(f"/results/{job_id}", json={"results": results}).raise_for_status()
 
 
 def post_photo(client, job_id, content=None, **fields):

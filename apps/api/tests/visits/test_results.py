@@ -5,16 +5,15 @@ import pytest
 from sheave.models import JobStatus
 from tests.support.firm_factory import ALARM_ITEM_ID, BRAKE_ITEM_ID
 from tests.support.responses import get_error
-from tests.support.visit_steps import get_job, post_photo, put_result
+from tests.support.visit_steps import PASS_RESULT, get_job, post_photo, put_result
 
 LATER_TIME = "2027-01-08T10:00:00.001Z"
 
 
 def put_batch(client, job_id, *results):
-    defaults = {"grade": "pass", "updatedAt": "2027-01-08T10:00:00Z"}
     return client.put(
         f"/results/{job_id}",
-        json={"results": [defaults | result for result in results]},
+        json={"results": [PASS_RESULT | result for result in results]},
     )
 
 
