@@ -101,7 +101,6 @@ thead,
 }
 
 .photo {
-  height: 104px;
   border-radius: 6px;
 }
 
