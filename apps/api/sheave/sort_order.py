@@ -56,17 +56,20 @@ class SortOrder:
         return statement
 
     def match_rows_after_cursor(self) -> sa.ColumnElement[bool]:
-        """Build `a >= :a AND (a > :a OR b >= :b AND (...))`, which can use an index."""
+        """The first key that differs from the cursor decides.
+
+        With AND and OR instead of CASE, PostgreSQL underestimates the future unclosed
+        jobs, and sorts them all instead of reading the index in order.
+        """
         condition: sa.ColumnElement[bool] = sa.false()
         for name, key in reversed(self._keys.items()):
             column: sa.Label[object] = key.column.label(name)
             value = sa.bindparam(name, type_=column.type)
             is_after = column < value if key.is_descending else column > value
-            is_not_before = column <= value if key.is_descending else column >= value
             if key.is_nullable:
-                is_after |= column.is_(None) & value.is_not(None)
-                is_not_before |= column.is_(None)
-            condition = is_not_before & (is_after | condition)
+                is_after |= column.is_(None)
+            is_equal = column.is_not_distinct_from(value)
+            condition = sa.case((is_equal, condition), else_=is_after)
         return condition
 
     def format_cursor(self, row: Mapping[str, object]) -> str:
