@@ -27,6 +27,9 @@ def format_code(code: str) -> str:
 
 
 def format_phone_url(phone: str) -> str:
+    # A word after the digits starts an extension or a second number.
+    number = re.split(r"(?<=\d)\W*[A-Za-z]", phone)[0]
     # The trunk prefix in "+44 (0)113" is not dialled after the country code.
-    number = phone.replace("(0)", "") if phone.startswith("+") else phone
+    if "+" in number:
+        number = number.replace("(0)", "")
     return "tel:" + re.sub(r"[^0-9+]", "", number)

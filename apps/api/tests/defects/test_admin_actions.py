@@ -119,10 +119,15 @@ def test_resolution_records_admin_and_note(visits, defect):
     )
 
 
-def test_resolution_clears_unsafe_flag_but_not_outage(visits, unsafe_defect):
+def test_resolution_clears_unsafe_flag(visits, unsafe_defect):
     visits.post_resolution(unsafe_defect["id"])
 
     assert not visits.get_lift()["hasUnsafeDefect"]
+
+
+def test_resolution_does_not_end_outage(visits, unsafe_defect):
+    visits.post_resolution(unsafe_defect["id"]).raise_for_status()
+
     assert not visits.is_in_service()
 
 

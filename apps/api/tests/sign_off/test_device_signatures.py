@@ -1,8 +1,10 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.support.images import create_blank_png
 from tests.support.responses import get_error
-from tests.support.visit_steps import get_job, post_signature, pull_changes
+from tests.support.visit_steps import get_job, post_signature, pull_changes, put_result
 
 
 def test_signature_sets_status_signed(technician_client, submitted_job):
@@ -106,3 +108,40 @@ def test_blank_signer_name_is_refused(technician_client, submitted_job):
     response = post_signature(technician_client, submitted_job.id, signerName="  ")
 
     assert get_error(response) == (422, "invalid_input")
+
+
+@pytest.fixture
+def withdrawn_sheet_id(admin_client, technician_client, submitted_job):
+    """The sheet of a job that was reassigned, and then assigned back."""
+    sheet_id = get_job(technician_client, submitted_job.id)["sheetId"]
+    for assignee in (admin_client.user, technician_client.user):
+        body = {"assigneeUid": str(assignee.id)}
+        admin_client.patch(f"/jobs/{submitted_job.id}", json=body).raise_for_status()
+    return sheet_id
+
+
+def test_signature_survives_undone_reassignment(
+    technician_client, submitted_job, withdrawn_sheet_id
+):
+    post_signature(technician_client, submitted_job.id, sheetId=withdrawn_sheet_id)
+
+    job = get_job(technician_client, submitted_job.id)
+
+    assert (job["status"], job["sheetId"]) == ("signed", withdrawn_sheet_id)
+
+
+def test_signature_is_refused_if_work_changed_after_reassignment(
+    technician_client, submitted_job, withdrawn_sheet_id
+):
+    put_result(
+        technician_client,
+        submitted_job.id,
+        grade="na",
+        updatedAt="2027-01-08T11:00:00Z",
+    )
+
+    response = post_signature(
+        technician_client, submitted_job.id, sheetId=withdrawn_sheet_id
+    )
+
+    assert get_error(response) == (409, "job_sheet_outdated")

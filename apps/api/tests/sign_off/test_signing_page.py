@@ -6,6 +6,7 @@ from urllib.parse import urljoin
 import pytest
 
 from sheave.errors import ServiceUnavailableError
+from sheave.rendering.formatting import format_phone_url
 from tests.support.firm_factory import BRAKE_ITEM_ID
 from tests.support.signing_steps import create_signing_path
 from tests.support.visit_steps import (
@@ -179,3 +180,15 @@ def test_photo_expires_with_link(client, signing_path, photo, clock):
     clock.time += timedelta(hours=73)
 
     assert client.get(f"{signing_path}/photos/{photo['id']}").status_code == 410
+
+
+@pytest.mark.parametrize(
+    ("phone", "expected_url"),
+    [
+        ("0113 496-0123", "tel:01134960123"),
+        ("Tel. +44 (0)113 496 0123", "tel:+441134960123"),
+        ("0113 496 0123, ext. 12", "tel:01134960123"),
+    ],
+)
+def test_phone_url_holds_only_number_to_dial(phone, expected_url):
+    assert format_phone_url(phone) == expected_url
