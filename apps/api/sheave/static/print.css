@@ -112,10 +112,6 @@ thead,
   padding: 4px 0;
 }
 
-.signature {
-  height: 80px;
-}
-
 .grade-cell .grade {
   width: 38px;
   text-align: center;
