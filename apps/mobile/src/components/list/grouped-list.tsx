@@ -33,6 +33,8 @@ export interface GroupedListProps<Item> {
   getItemKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   header?: ReactNode;
+  /** `header` ends with the rows' label or filter, which stays close to them. */
+  isHeaderAttached?: boolean;
   footer?: ReactNode;
   emptyState: ReactNode;
   /** The list returns to its top when this changes, as with a new search. */
@@ -68,6 +70,7 @@ export function GroupedList<Item>({
   getItemKey,
   renderItem,
   header,
+  isHeaderAttached,
   footer,
   emptyState,
   scrollResetKey,
@@ -101,7 +104,15 @@ export function GroupedList<Item>({
       }
       ListHeaderComponent={
         header ? (
-          <View style={[contentColumn, styles.block]}>{header}</View>
+          <View
+            style={[
+              contentColumn,
+              styles.block,
+              isHeaderAttached && styles.attached,
+            ]}
+          >
+            {header}
+          </View>
         ) : null
       }
       ListFooterComponent={
@@ -122,5 +133,6 @@ export function GroupedList<Item>({
 const styles = StyleSheet.create({
   label: { paddingTop: space.xs, paddingBottom: space.sm },
   lastCell: { paddingBottom: space.lg },
-  block: { gap: 14, paddingTop: space.xs, paddingBottom: space.sm },
+  block: { gap: 14, paddingTop: space.xs, paddingBottom: space.lg },
+  attached: { paddingBottom: space.sm },
 });

@@ -5,9 +5,9 @@ import type { Page, PagedQueryResult } from '@/hooks/use-server-query';
 import type { GroupedListProps, ListGroup } from './grouped-list';
 import { InfiniteQueryList } from './infinite-query-list';
 
-interface PagedListProps<Item> extends Pick<
+interface PagedListProps<Item> extends Omit<
   GroupedListProps<Item>,
-  'getItemKey' | 'renderItem' | 'header' | 'emptyState' | 'scrollResetKey'
+  'groups' | 'footer' | 'onEndReached'
 > {
   query: PagedQueryResult<Page<Item>>;
   groupItems?: (items: Item[]) => ListGroup<Item>[];

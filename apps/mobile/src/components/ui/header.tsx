@@ -57,6 +57,15 @@ export function Header({
   );
 }
 
+/** For an `action` of buttons with no fill, whose content aligns with the screen margin. */
+export function HeaderButtons({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
+  return <View style={styles.buttons}>{children}</View>;
+}
+
 export function TabHeader({ title, action }: HeaderProps): ReactNode {
   return (
     <View style={[contentColumn, styles.header, styles.tabHeader]}>
@@ -87,5 +96,6 @@ const styles = StyleSheet.create({
   titleBesideAction: { flexShrink: 0, maxWidth: '50%' },
   // Aligns the chevron, rather than its touch target, with the screen margin.
   backButton: { marginLeft: -space.lg },
+  buttons: { flexDirection: 'row', marginRight: -14 },
   actionSide: { justifyContent: 'flex-end' },
 });

@@ -7,6 +7,7 @@ import { GroupedList } from '@/components/list/grouped-list';
 import {
   ActionRow,
   Header,
+  HeaderButtons,
   IconButton,
   navigateBack,
   RowGroup,
@@ -38,16 +39,19 @@ export function BuildingDetailScreen({
       <Header
         title="Building"
         action={
-          <IconButton
-            icon="create-outline"
-            label="Edit building"
-            onPress={() =>
-              router.navigate(`/admin/buildings/${buildingId}/edit`)
-            }
-          />
+          <HeaderButtons>
+            <IconButton
+              icon="create-outline"
+              label="Edit building"
+              onPress={() =>
+                router.navigate(`/admin/buildings/${buildingId}/edit`)
+              }
+            />
+          </HeaderButtons>
         }
       />
       <GroupedList
+        isHeaderAttached
         header={
           <>
             <TitleBlock title={building.name} subtitle={building.addressText} />

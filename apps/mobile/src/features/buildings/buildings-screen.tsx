@@ -39,6 +39,7 @@ export function BuildingsScreen(): ReactNode {
         search={deferredSearch}
         renderItem={({ building, lifts }) => (
           <Row
+            isTruncated
             title={building.name}
             subtitle={joinDetails(
               formatCount(lifts.length, 'lift'),

@@ -52,6 +52,7 @@ function ContactRow({ contact }: { contact: ContactResponse }): ReactNode {
     <View style={styles.row}>
       <View style={styles.details}>
         <Row
+          isTruncated
           title={name}
           subtitle={email}
           onPress={() => router.navigate(`/admin/contacts/${id}`)}

@@ -29,6 +29,7 @@ export function AdminJobRow({
   const content = {
     title: job.liftName,
     subtitle: joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type]),
+    isTruncated: true,
     trailing: <Badge {...getJobAppearance(job)} />,
     children: (
       <Text variant="caption" color={needsAssignee ? 'warning' : 'neutral'}>

@@ -144,6 +144,7 @@ function BulkJobRow({ job, action, result }: BulkJobRowProps): ReactNode {
   const names = {
     title: job.liftName,
     subtitle: joinDetails(`#${job.jobNumber}`, job.buildingName),
+    isTruncated: true,
   };
   if (result)
     return (

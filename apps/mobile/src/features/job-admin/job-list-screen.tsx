@@ -8,6 +8,7 @@ import {
   Button,
   EmptyState,
   Header,
+  HeaderButtons,
   NoMatchesState,
   Screen,
 } from '@/components/ui';
@@ -111,12 +112,14 @@ export function JobListScreen({
         title={variant.title}
         action={
           selection.isActive || (firstJob && !isClosedList) ? (
-            <Button
-              label={selection.isActive ? 'Cancel' : 'Select'}
-              variant="plain"
-              isCompact
-              onPress={() => selection.setActive(!selection.isActive)}
-            />
+            <HeaderButtons>
+              <Button
+                label={selection.isActive ? 'Cancel' : 'Select'}
+                variant="plain"
+                isCompact
+                onPress={() => selection.setActive(!selection.isActive)}
+              />
+            </HeaderButtons>
           ) : undefined
         }
       />

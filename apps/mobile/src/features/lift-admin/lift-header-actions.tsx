@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { IconButton } from '@/components/ui';
+import { HeaderButtons, IconButton } from '@/components/ui';
 
 export function LiftHeaderActions({ liftId }: { liftId: string }): ReactNode {
   return (
-    <>
+    <HeaderButtons>
       <IconButton
         icon="qr-code-outline"
         label="Show label"
@@ -16,6 +16,6 @@ export function LiftHeaderActions({ liftId }: { liftId: string }): ReactNode {
         label="Edit lift"
         onPress={() => router.navigate(`/admin/lifts/${liftId}/edit`)}
       />
-    </>
+    </HeaderButtons>
   );
 }

@@ -57,6 +57,7 @@ export function LiftDetailScreen({ liftId }: { liftId: string }): ReactNode {
         action={isAdmin ? <LiftHeaderActions liftId={lift.id} /> : undefined}
       />
       <PagedList
+        isHeaderAttached
         header={
           <>
             <TitleBlock

@@ -106,6 +106,7 @@ function PlanRow({ plan }: { plan: PlanSummary }): ReactNode {
   const isOverdue = plan.dueDate < today;
   return (
     <Row
+      isTruncated
       title={plan.liftName}
       subtitle={describePlan(plan)}
       trailing={<PlanBadge isActive={plan.active} />}

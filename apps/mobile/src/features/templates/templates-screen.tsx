@@ -50,6 +50,7 @@ export function TemplatesScreen(): ReactNode {
         renderItem={({ id, name, items, version, activePlanCount }) => (
           <Row
             leading={<IconTile name="list" />}
+            isTruncated
             title={name}
             subtitle={joinDetails(
               formatCount(items.length, 'check'),

@@ -30,7 +30,7 @@ export function VersionsScreen({
         )}
         header={
           <Text color="neutral">
-            Each job keeps the version that it was created with.
+            A job keeps the version it was created with.
           </Text>
         }
         emptyState={null}

@@ -58,6 +58,7 @@ export function ThreadScreen({ ticketId }: { ticketId: string }): ReactNode {
             <RowGroup>
               <Row
                 leading={<IconTile name="business" />}
+                isTruncated
                 title={ticket.liftName}
                 subtitle={ticket.buildingName}
                 onPress={() => router.navigate(`/lifts/${ticket.liftId}`)}

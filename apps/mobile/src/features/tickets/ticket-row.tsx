@@ -23,6 +23,7 @@ export function TicketRow({
   const calendar = useCalendar();
   return (
     <Row
+      isTruncated
       title={ticket.subject}
       subtitle={joinDetails(
         isAuthorShown && ticket.authorName,

@@ -66,6 +66,7 @@ export function TodayScreen(): ReactNode {
     <Screen isTab>
       <TabHeader title="Today" action={<SyncBadge />} />
       <GroupedList
+        isHeaderAttached
         header={
           <>
             <HeadlineFigure

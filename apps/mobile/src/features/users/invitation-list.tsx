@@ -35,14 +35,13 @@ function InvitationRow({
 }: {
   invitation: InvitationResponse;
 }): ReactNode {
+  const { id, displayName, email, role } = invitation;
   return (
     <Row
-      title={invitation.email}
-      subtitle={joinDetails(
-        invitation.displayName,
-        ROLE_LABELS[invitation.role],
-      )}
-      onPress={() => router.navigate(`/admin/invitations/${invitation.id}`)}
+      isTruncated
+      title={displayName || email}
+      subtitle={joinDetails(ROLE_LABELS[role], displayName && email)}
+      onPress={() => router.navigate(`/admin/invitations/${id}`)}
     >
       <View style={styles.badge}>
         <Badge {...getInvitationAppearance(invitation)} />

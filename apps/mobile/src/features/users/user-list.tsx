@@ -68,6 +68,7 @@ function UserRow({ user }: { user: UserSummary }): ReactNode {
           colorRole={user.active ? 'accent' : 'neutral'}
         />
       }
+      isTruncated
       title={isCurrentUser ? `${user.displayName} (you)` : user.displayName}
       subtitle={joinDetails(
         ROLE_LABELS[user.role],
