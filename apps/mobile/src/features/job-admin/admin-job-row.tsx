@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { JobListItem } from '@/api/generated';
 import { Badge, ChoiceRow, Row, Text } from '@/components/ui';
-import { formatTime } from '@/domain/dates';
+import { formatTime, getLocalDate } from '@/domain/dates';
 import { isUnstarted } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
@@ -24,20 +24,24 @@ export function AdminJobRow({
   isSelected,
   onToggle,
 }: AdminJobRowProps): ReactNode {
-  const { timeZone } = useCalendar();
+  const { timeZone, today } = useCalendar();
+  const startsAt = isUnstarted(job) && job.scheduledAt;
+  const isMissed = startsAt && getLocalDate(startsAt, timeZone) < today;
   const needsAssignee = !job.assigneeActive && !job.signedAt;
   const content = {
     title: job.liftName,
     subtitle: joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type]),
     isTruncated: true,
-    trailing: <Badge {...getJobAppearance(job)} />,
+    trailing: isMissed ? (
+      <Badge label="Missed" icon="alert-circle" colorRole="danger" />
+    ) : (
+      <Badge {...getJobAppearance(job)} />
+    ),
     children: (
       <Text variant="caption" color={needsAssignee ? 'warning' : 'neutral'}>
         {joinDetails(
           `#${job.jobNumber}`,
-          isUnstarted(job) &&
-            job.scheduledAt &&
-            formatTime(job.scheduledAt, timeZone),
+          startsAt && formatTime(startsAt, timeZone),
           formatAssignee(job),
         )}
       </Text>

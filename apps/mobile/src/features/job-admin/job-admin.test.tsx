@@ -86,6 +86,14 @@ describe('the job list', () => {
     await expectJobNumbers([1003, 1002]);
   });
 
+  test('marks only the unstarted job of an earlier day as missed', async () => {
+    await launchSignedIn(visit.admin, '/admin/jobs');
+
+    expect(
+      await screen.findByRole('button', { name: 'Missed' }),
+    ).toHaveTextContent(/#1003/);
+  });
+
   test('is searched by job number', async () => {
     await launchSignedIn(visit.admin, '/admin/jobs');
 

@@ -18,7 +18,7 @@ const GROUP_PREFIXES = {
 
 type SortField = keyof typeof GROUP_PREFIXES;
 
-export interface ListVariant {
+interface ListVariant {
   title: string;
   emptyTitle: string;
   emptyMessage: string;

@@ -113,10 +113,22 @@ export function useUpdateJob(
 export function useDeleteJob({
   id,
   jobNumber,
-}: JobSummary): ServerMutation<DeletionResponse, { replacementDate?: string }> {
+}: JobSummary): ServerMutation<DeletionResponse> {
   return useServerMutation({
-    send: (client, query) => deleteJob({ client, path: { id }, query }),
+    send: (client) => deleteJob({ client, path: { id } }),
     getSuccessMessage: () => `Job ${jobNumber} deleted`,
+    shouldToastError: true,
+  });
+}
+
+export function useReplaceJob({
+  id,
+  jobNumber,
+}: JobSummary): ServerMutation<DeletionResponse, string> {
+  return useServerMutation({
+    send: (client, replacementDate) =>
+      deleteJob({ client, path: { id }, query: { replacementDate } }),
+    getSuccessMessage: () => `Job ${jobNumber} replaced with a new job`,
   });
 }
 

@@ -9,7 +9,7 @@ import { useCalendar } from '@/features/session/clock';
 
 import { getDeletionWarning } from './job-text';
 import { JobTitle } from './job-title';
-import { useDeleteJob } from './queries';
+import { useReplaceJob } from './queries';
 
 /** Deletes an active plan's job, which needs a date for its replacement. */
 export function ReplaceJobScreen({
@@ -18,13 +18,13 @@ export function ReplaceJobScreen({
   detail: JobDetail;
 }): ReactNode {
   const { today } = useCalendar();
-  const deletion = useDeleteJob(job);
+  const replacement = useReplaceJob(job);
   const [replacementDate, setReplacementDate] = useState<string | null>(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
 
   function replaceJob(): void {
     setIsSubmitted(true);
-    if (replacementDate) deletion.mutate({ replacementDate });
+    if (replacementDate) replacement.mutate(replacementDate);
   }
 
   return (
@@ -32,7 +32,7 @@ export function ReplaceJobScreen({
       title="Delete job"
       submitLabel="Delete and replace"
       isDirty={replacementDate !== null}
-      request={deletion}
+      request={replacement}
       onSubmit={replaceJob}
       // The screen under this one shows the deleted job.
       onSaved={() => router.dismiss(2)}

@@ -30,7 +30,7 @@ export const liftSchema = z.object({
   certificateExpiresAt: z.string().nullable(),
 });
 
-export type LiftInput = z.input<typeof liftSchema>;
+type LiftInput = z.input<typeof liftSchema>;
 export type LiftValues = z.output<typeof liftSchema>;
 
 export function buildLiftInput(values: Partial<LiftValues>): LiftInput {

@@ -17,7 +17,7 @@ type PlanState = Pick<
   | 'currentJobScheduledAt'
 >;
 
-export interface JobPreview {
+interface JobPreview {
   title: string;
   detail: string;
   isOverdue: boolean;

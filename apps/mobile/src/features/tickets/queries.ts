@@ -44,7 +44,7 @@ export interface TicketFilter {
   search?: string;
 }
 
-export interface TicketQuery extends QueryState<TicketView> {
+interface TicketQuery extends QueryState<TicketView> {
   fetchedTicket: TicketResponse | undefined;
 }
 

@@ -19,6 +19,7 @@ import {
   type PagedQueryResult,
 } from '@/hooks/use-server-query';
 
+const USER_KEY = 'user';
 const INVITATION_KEY = 'invitation';
 const ISSUED_INVITATION_KEY = 'issued-invitation';
 
@@ -37,7 +38,7 @@ export function useUsers(
 export function useUser(id: string | null): UseQueryResult<api.UserSummary> {
   const { client } = useSession();
   return useServerQuery(
-    ['user', id],
+    [USER_KEY, id],
     () => api.getUser({ client, path: { id: id ?? '' } }),
     { isEnabled: id !== null },
   );
@@ -45,10 +46,16 @@ export function useUser(id: string | null): UseQueryResult<api.UserSummary> {
 
 export function useUpdateUser(
   id: string,
+  getSuccessMessage: (user: api.UserSummary) => string,
 ): ServerMutation<api.UserSummary, api.UserUpdate> {
+  const { queryClient } = useSession();
   return useServerMutation({
-    send: (client, body) => api.updateUser({ client, path: { id }, body }),
-    getSuccessMessage: (user) => `${user.displayName} updated`,
+    async send(client, body) {
+      const user = await api.updateUser({ client, path: { id }, body });
+      queryClient.setQueryData([SERVER_KEY, USER_KEY, id], user);
+      return user;
+    },
+    getSuccessMessage,
     shouldToastError: true,
   });
 }

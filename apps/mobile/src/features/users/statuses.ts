@@ -30,7 +30,8 @@ const INVITATION_APPEARANCES: Record<
     label: 'E-mail failed',
     icon: 'alert-circle',
     colorRole: 'danger',
-    advice: 'Check the address. Then resend it, or share the code yourself.',
+    advice:
+      'Resend it, or share the code. If the address is wrong, revoke it and invite again.',
   },
   unmailed: {
     label: 'Not e-mailed',

@@ -93,7 +93,7 @@ interface UserActionProps {
 }
 
 function RoleSection({ user, isCurrentUser }: UserActionProps): ReactNode {
-  const update = useUpdateUser(user.uid);
+  const update = useUpdateUser(user.uid, () => 'Role changed');
 
   async function confirmRoleChange(role: Role): Promise<void> {
     if (role === user.role || update.isPending) return;
@@ -105,7 +105,11 @@ function RoleSection({ user, isCurrentUser }: UserActionProps): ReactNode {
 }
 
 function ActivationButton({ user, isCurrentUser }: UserActionProps): ReactNode {
-  const update = useUpdateUser(user.uid);
+  const update = useUpdateUser(
+    user.uid,
+    ({ displayName, active }) =>
+      `${displayName} ${active ? 'reactivated' : 'deactivated'}`,
+  );
 
   async function confirmDeactivation(): Promise<void> {
     const confirmation = buildDeactivationConfirmation(user, isCurrentUser);
