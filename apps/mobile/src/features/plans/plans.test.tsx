@@ -17,7 +17,7 @@ import {
   pressCheckbox,
   pressRadio,
 } from '@tests/render-app';
-import { loseResponse } from '@tests/test-network';
+import { hangRequest, loseResponse } from '@tests/test-network';
 import { API_URL, type TestPhone } from '@tests/test-phone';
 
 async function fetchPlans({ admin }: TestVisit) {
@@ -194,8 +194,9 @@ describe('an existing plan', () => {
   }
 
   async function openPlan() {
-    await launchSignedIn(visit.admin, '/admin/plans');
+    const phone = await launchSignedIn(visit.admin, '/admin/plans');
     await pressButton(/Passenger Lift 2/);
+    return phone;
   }
 
   test('is left out of a search for another building', async () => {
@@ -216,6 +217,19 @@ describe('an existing plan', () => {
     await pressButton('Save plan');
 
     expect(await screen.findByText('1 Mar 2020 09:00')).toBeVisible();
+  });
+
+  test('shows an edit before any refetch brings it', async () => {
+    const { network } = await openPlan();
+    await pressButton('Edit plan');
+    await fillField('Days between visits', '60');
+    network.injectFault('GET /plans', hangRequest, Infinity);
+
+    await pressButton('Save plan');
+
+    expect(
+      await screen.findByText('Routine visit every 60 days'),
+    ).toBeVisible();
   });
 
   test("keeps another admin's change to a field that was not edited", async () => {

@@ -15,12 +15,14 @@ import { reconcileCreation } from '@/api/retried-creation';
 import type { QueryState } from '@/components/query-content';
 import { formatDate } from '@/domain/dates';
 import { useSession } from '@/features/session/context';
+import type { Session } from '@/features/session/session';
 import {
   useServerMutation,
   type ServerMutation,
 } from '@/features/session/use-server-mutation';
 import { useNewRecordId } from '@/hooks/use-new-record-id';
 import {
+  SERVER_KEY,
   usePagedQuery,
   useServerQuery,
   type Page,
@@ -29,6 +31,8 @@ import {
 
 import { mergeBulkResponses, splitIntoBatches } from './bulk-batches';
 import type { BulkPlanValues, PlanValues } from './plan-values';
+
+const PLAN_KEY = 'plan';
 
 export function usePlans(query: {
   search: string;
@@ -43,7 +47,9 @@ export function usePlans(query: {
 
 export function usePlan(id: string): QueryState<PlanSummary> {
   const { client } = useSession();
-  return useServerQuery(['plan', id], () => getPlan({ client, path: { id } }));
+  return useServerQuery([PLAN_KEY, id], () =>
+    getPlan({ client, path: { id } }),
+  );
 }
 
 export function useCreatePlan(): ServerMutation<PlanSummary, PlanValues> {
@@ -88,11 +94,23 @@ export function useCreatePlans(): ServerMutation<
   });
 }
 
+/** Caches the result, so that an editor that opens before the refetch starts from it. */
+async function sendPlanUpdate(
+  { client, queryClient }: Session,
+  id: string,
+  body: PlanUpdate,
+): Promise<PlanSummary> {
+  const plan = await updatePlan({ client, path: { id }, body });
+  queryClient.setQueryData([SERVER_KEY, PLAN_KEY, id], plan);
+  return plan;
+}
+
 export function useUpdatePlan(
   id: string,
 ): ServerMutation<PlanSummary, PlanUpdate> {
+  const session = useSession();
   return useServerMutation({
-    send: (client, body) => updatePlan({ client, path: { id }, body }),
+    send: (_client, body) => sendPlanUpdate(session, id, body),
     getSuccessMessage: () => 'Plan saved',
   });
 }
@@ -100,9 +118,9 @@ export function useUpdatePlan(
 export function useSetPlanActive(
   id: string,
 ): ServerMutation<PlanSummary, boolean> {
+  const session = useSession();
   return useServerMutation({
-    send: (client, active) =>
-      updatePlan({ client, path: { id }, body: { active } }),
+    send: (_client, active) => sendPlanUpdate(session, id, { active }),
     getSuccessMessage: (plan) =>
       plan.active ? 'Plan reactivated' : 'Plan deactivated',
     shouldToastError: true,
