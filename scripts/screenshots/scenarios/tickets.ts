@@ -83,7 +83,6 @@ async function captureInbox(driver: ScreenDriver): Promise<void> {
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.signIn(TECHNICIAN_EMAIL);
   await driver.openTab('More');
-  await driver.captureScreen('more');
   await driver.setOffline(true);
   await driver.tapButton('Support tickets');
   await driver.getButton('Retry').waitFor();
