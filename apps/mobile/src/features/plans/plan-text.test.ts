@@ -50,5 +50,5 @@ test('lift types are counted, most frequent first', () => {
       { type: 'traction' },
       { type: 'traction' },
     ]),
-  ).toBe('2 Traction · 1 Goods');
+  ).toBe('2\u00a0Traction · 1\u00a0Goods');
 });

@@ -82,10 +82,10 @@ export function describeDeactivation(plan: PlanState): string {
   return `Its next job is deleted, and no more are scheduled. ${describeRestoration('A technician')}`;
 }
 
-/** Counts `lifts` by type, most frequent first. */
+/** Counts `lifts` by type, most frequent first. No line breaks after a number. */
 export function describeLiftTypes(lifts: Pick<LiftResponse, 'type'>[]): string {
   const counts = [...groupBy(lifts, (lift) => lift.type)]
     .sort(([, first], [, second]) => second.length - first.length)
-    .map(([type, group]) => `${group.length} ${LIFT_TYPE_LABELS[type]}`);
+    .map(([type, group]) => `${group.length}\u00a0${LIFT_TYPE_LABELS[type]}`);
   return joinDetails(...counts);
 }

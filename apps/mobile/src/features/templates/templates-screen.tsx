@@ -39,7 +39,7 @@ export function TemplatesScreen(): ReactNode {
       <Header title="Checklist templates" />
       <Toolbar>
         <SearchField
-          label="Search templates"
+          label="Search by name"
           value={search}
           onChangeText={setSearch}
         />
