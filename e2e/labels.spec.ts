@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
@@ -17,12 +17,6 @@ async function openLift(app: AppDriver, visit: TestVisit) {
   await app.signIn(visit.admin.user.email);
   await app.openTab('Lifts');
   await app.tapButton(visit.lift.name);
-}
-
-async function printDocument(app: AppDriver): Promise<Page> {
-  const popupPromise = app.page.waitForEvent('popup');
-  await app.tapButton(/^Print$/);
-  return popupPromise;
 }
 
 test("the label on screen decodes to the lift's token", async ({
@@ -45,14 +39,14 @@ test('a label printed after regenerating decodes to the new token, and the old o
   await openLift(app, visit);
   await app.tapButton('Show label');
   const oldToken = await decodeQrCode(
-    (await printDocument(app)).getByRole('article'),
+    (await app.printDocument()).getByRole('article'),
   );
 
   await app.tapButton('Regenerate code');
   await app.confirmDialog('Regenerate');
   await app.getText('New code ready').waitFor();
   const newToken = await decodeQrCode(
-    (await printDocument(app)).getByRole('article'),
+    (await app.printDocument()).getByRole('article'),
   );
 
   const lift = await getLift({ client, path: { id: visit.lift.id } });
@@ -77,7 +71,7 @@ test('sixteen labels with names of the maximum length print on two pages', async
   await app.tapButton('Building and contacts');
   await app.tapButton('Print labels');
 
-  const sheet = await printDocument(app);
+  const sheet = await app.printDocument();
 
   await expect(sheet.getByRole('article')).toHaveCount(16);
   const pdf = await sheet.pdf({ preferCSSPageSize: true });

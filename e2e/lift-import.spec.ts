@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { AppDriver } from '@dev/testing/app-driver';
-import { pickFile, STANDARD_CSV } from '@dev/testing/spreadsheets';
+import { pickSpreadsheet, STANDARD_CSV } from '@dev/testing/spreadsheets';
 
 import { expect, test } from './support/fixtures';
 
@@ -13,7 +13,7 @@ test.beforeEach(async ({ app, visit }) => {
 
 async function previewFile(app: AppDriver, content: string | Buffer) {
   await app.tapButton('Import lifts');
-  await pickFile(app, 'Choose a file', content);
+  await pickSpreadsheet(app, 'Choose a file', content);
 }
 
 test('imported lifts get plans and labels', async ({ app }) => {
@@ -32,9 +32,9 @@ test('imported lifts get plans and labels', async ({ app }) => {
 
   await app.tapButton('Print labels');
   await app.tapCheckbox('All 2 in Aire Court');
-  const sheetPromise = app.page.waitForEvent('popup');
-  await app.tapButton(/^Print$/);
-  await expect((await sheetPromise).getByRole('article')).toHaveCount(2);
+  const sheet = await app.printDocument();
+
+  await expect(sheet.getByRole('article')).toHaveCount(2);
 });
 
 test('the lift export imports back unchanged', async ({ app }) => {

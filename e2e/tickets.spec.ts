@@ -76,11 +76,7 @@ test('a ticket and its screenshot written offline are sent after a restart', asy
   visit,
 }) => {
   await app.setOffline(true);
-  const [fileChooser] = await Promise.all([
-    app.page.waitForEvent('filechooser'),
-    app.tapButton('Add screenshot'),
-  ]);
-  await fileChooser.setFiles({
+  await app.pickFile('Add screenshot', {
     name: 'screenshot.png',
     mimeType: 'image/png',
     buffer: createTestPng(),

@@ -21,11 +21,7 @@ async function addCameraAndLibraryPhotos(app) {
   await app.tapButton('Add photo');
   await app.tapButton('Take photo');
   await app.tapButton('Add photo');
-  const fileChooser = app.page.waitForEvent('filechooser');
-  await app.tapButton('From library');
-  await (
-    await fileChooser
-  ).setFiles({
+  await app.pickFile('From library', {
     name: 'photo.png',
     mimeType: 'image/png',
     buffer: createTestPng(),

@@ -122,6 +122,23 @@ export class AppDriver {
     await picker.getByRole('button', { name: 'Done' }).click();
   }
 
+  /** Taps a button that opens the preview's file chooser, and picks `file`. */
+  async pickFile(
+    buttonName: string | RegExp,
+    file: { name: string; mimeType: string; buffer: Buffer },
+  ): Promise<void> {
+    const chooserPromise = this.page.waitForEvent('filechooser');
+    await this.tapButton(buttonName);
+    await (await chooserPromise).setFiles(file);
+  }
+
+  /** Taps Print, and returns the page in which the preview shows the document. */
+  async printDocument(): Promise<Page> {
+    const popupPromise = this.page.waitForEvent('popup');
+    await this.tapButton(/^Print$/);
+    return popupPromise;
+  }
+
   /** Shows `code` to the scanner stand-in. */
   async scanCode(code: string): Promise<void> {
     await this.page.getByLabel('Label to scan').waitFor({ state: 'attached' });

@@ -45,17 +45,13 @@ export async function importCsv(
   });
 }
 
-/** Taps the button that opens the preview's document picker, and picks `content`. */
-export async function pickFile(
+export async function pickSpreadsheet(
   app: AppDriver,
   buttonName: string | RegExp,
   content: string | Buffer,
   fileName = 'lifts.csv',
 ): Promise<void> {
-  const chooserPromise = app.page.waitForEvent('filechooser');
-  await app.tapButton(buttonName);
-  const chooser = await chooserPromise;
-  await chooser.setFiles({
+  await app.pickFile(buttonName, {
     name: fileName,
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),

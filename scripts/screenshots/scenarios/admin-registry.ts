@@ -54,4 +54,8 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.confirmDialog('Cancel');
   await driver.goBack();
   await driver.captureScreen('building');
+  await driver.tapButton(/^Passenger Lift 1/);
+  await driver.tapButton('Delete lift');
+  await driver.confirmDialog('Delete');
+  await driver.captureScreen('lift-deleted');
 }

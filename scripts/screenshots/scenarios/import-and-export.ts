@@ -1,6 +1,6 @@
 import {
   AMBIGUOUS_CSV,
-  pickFile,
+  pickSpreadsheet,
   readWorkbook,
 } from '@dev/testing/spreadsheets';
 
@@ -13,11 +13,16 @@ Ouse Wharf;;YO301;Screw;
 async function captureImport(driver: ScreenDriver): Promise<void> {
   await driver.tapButton('Import lifts');
   await driver.captureScreen('import');
-  await pickFile(driver, 'Choose a file', '%PDF-1.7', 'lifts.pdf');
+  await pickSpreadsheet(driver, 'Choose a file', '%PDF-1.7', 'lifts.pdf');
   await driver.captureScreen('import-refused');
-  await pickFile(driver, 'Choose a file', readWorkbook(), 'Portfolio.xlsx');
+  await pickSpreadsheet(
+    driver,
+    'Choose a file',
+    readWorkbook(),
+    'Portfolio.xlsx',
+  );
   await driver.captureScreen('import-sheet');
-  await pickFile(driver, /Portfolio/, AMBIGUOUS_CSV + INVALID_ROWS);
+  await pickSpreadsheet(driver, /Portfolio/, AMBIGUOUS_CSV + INVALID_ROWS);
   await driver.captureScreen('import-columns');
   await driver.tapButton(/^Lift:/);
   await driver.captureScreen('import-column-picker');

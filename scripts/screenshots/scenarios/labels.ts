@@ -1,5 +1,7 @@
 import { ADMIN_EMAIL, type ScreenDriver } from '../screen-driver';
 
+const A4_VIEWPORT = { width: 794, height: 1123 };
+
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.signIn(ADMIN_EMAIL);
   await driver.page.goto('/admin/buildings');
@@ -12,6 +14,8 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.captureScreen('label-sheets');
   await driver.tapCheckbox(/^All \d+ in/);
   await driver.captureScreen('label-sheets-selected');
+  await driver.tapCheckbox(/lifts listed/);
+  const sheet = await driver.printDocument();
   await driver.goBack();
 
   await driver.tapButton('Lift registry');
@@ -26,4 +30,10 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.tapButton('Delete lift');
   await driver.confirmDialog('Delete');
   await driver.captureScreen('lift-delete-refused');
+
+  const sheetHtml = await sheet.content();
+  await driver.page.goto('about:blank');
+  await driver.page.setViewportSize(A4_VIEWPORT);
+  await driver.page.setContent(sheetHtml);
+  await driver.captureScreen('printed-sheet');
 }

@@ -28,4 +28,6 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.fillField('Days between visits', '3');
   await driver.tapButton('Create plan');
   await driver.captureScreen('new-plan-errors');
+  await driver.goBack();
+  await driver.captureScreen('discard-prompt');
 }

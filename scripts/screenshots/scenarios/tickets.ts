@@ -18,11 +18,7 @@ async function captureNewTicket(driver: ScreenDriver): Promise<void> {
   );
   await driver.tapButton('Lift (optional)');
   await driver.tapRadio('Passenger Lift 2');
-  const [fileChooser] = await Promise.all([
-    driver.page.waitForEvent('filechooser'),
-    driver.tapButton('Add screenshot'),
-  ]);
-  await fileChooser.setFiles({
+  await driver.pickFile('Add screenshot', {
     name: 'list.png',
     mimeType: 'image/png',
     buffer,
