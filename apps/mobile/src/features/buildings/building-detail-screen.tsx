@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import type { BuildingResponse } from '@/api/generated';
 import { DeleteButton } from '@/components/form/delete-button';
+import { useMutateAndGoBack } from '@/components/form/use-mutate-and-go-back';
 import { GroupedList } from '@/components/list/grouped-list';
 import {
   ActionRow,
   Header,
   HeaderButtons,
   IconButton,
-  navigateBack,
   RowGroup,
   Screen,
   Section,
@@ -101,6 +101,7 @@ function DeleteBuildingButton({
   building: BuildingResponse;
 }): ReactNode {
   const deletion = useDeleteBuilding(building);
+  const deleteBuilding = useMutateAndGoBack(deletion);
 
   return (
     <DeleteButton
@@ -108,7 +109,7 @@ function DeleteBuildingButton({
       recordName={building.name}
       consequence="Its contacts and access notes go with it. Signed job sheets are kept."
       isBusy={deletion.isPending}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess: navigateBack })}
+      onConfirm={deleteBuilding}
     />
   );
 }

@@ -2,7 +2,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { DeleteButton } from '@/components/form/delete-button';
-import { Button, navigateBack } from '@/components/ui';
+import { useMutateAndGoBack } from '@/components/form/use-mutate-and-go-back';
+import { Button } from '@/components/ui';
 import type { JobSummary } from '@/domain/job-view';
 
 import { getDeletionWarning } from './job-text';
@@ -12,6 +13,7 @@ import { useActivePlan } from './use-active-plan';
 export function DeleteJobButton({ job }: { job: JobSummary }): ReactNode {
   const plan = useActivePlan(job);
   const deletion = useDeleteJob(job);
+  const deleteJob = useMutateAndGoBack(deletion);
 
   if (plan)
     return (
@@ -29,7 +31,7 @@ export function DeleteJobButton({ job }: { job: JobSummary }): ReactNode {
       recordName={`job ${job.jobNumber} on ${job.liftName}`}
       consequence={getDeletionWarning(job)}
       isBusy={deletion.isPending}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess: navigateBack })}
+      onConfirm={deleteJob}
     />
   );
 }

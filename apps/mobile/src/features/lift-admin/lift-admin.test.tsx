@@ -184,23 +184,45 @@ describe('an admin on Lift detail', () => {
   });
 });
 
-test('a deleted lift leaves the registry', async () => {
-  await createLift({
-    client: visit.admin.client,
-    body: {
-      buildingId: visit.lift.buildingId,
-      name: 'Bin Hoist',
-      type: 'goods',
-    },
+describe('a deleted lift', () => {
+  beforeEach(async () => {
+    await createLift({
+      client: visit.admin.client,
+      body: {
+        buildingId: visit.lift.buildingId,
+        name: 'Bin Hoist',
+        type: 'goods',
+      },
+    });
+    phone = await launchSignedIn(visit.admin, '/lifts');
+    await pressButton(/Bin Hoist/);
+    await pressButton('Delete lift');
   });
-  await launchSignedIn(visit.admin, '/lifts');
-  await pressButton(/Bin Hoist/);
 
-  await pressButton('Delete lift');
-  await confirmDialog('Delete');
+  test('leaves the registry before any pull removes it', async () => {
+    blockPulls();
 
-  await screen.findByText('Passenger Lift 2');
-  await waitFor(() =>
-    expect(screen.queryByText('Bin Hoist')).not.toBeOnTheScreen(),
-  );
+    await confirmDialog('Delete');
+
+    await screen.findByText('Passenger Lift 2');
+    await waitFor(() =>
+      expect(screen.queryByText('Bin Hoist')).not.toBeOnTheScreen(),
+    );
+  });
+
+  test('closes its screen even if a pull removes it before the response', async () => {
+    let releaseResponse;
+    const releaseSignal = new Promise((resolve) => (releaseResponse = resolve));
+    phone.network.injectFault('DELETE /lifts', async (request) => {
+      const response = await fetch(request);
+      await releaseSignal;
+      return response;
+    });
+    await confirmDialog('Delete');
+    await screen.findByText('Not found');
+
+    releaseResponse();
+
+    expect(await screen.findByText('Passenger Lift 2')).toBeVisible();
+  });
 });

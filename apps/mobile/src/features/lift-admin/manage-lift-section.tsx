@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 
 import type { LiftResponse } from '@/api/generated';
 import { DeleteButton } from '@/components/form/delete-button';
+import { useMutateAndGoBack } from '@/components/form/use-mutate-and-go-back';
 import {
   Button,
   ButtonRow,
   IconTile,
-  navigateBack,
   Row,
   RowGroup,
   Section,
@@ -19,6 +19,7 @@ import { useDeleteLift, useSetSuspended } from './queries';
 export function ManageLiftSection({ lift }: { lift: LiftResponse }): ReactNode {
   const suspension = useSetSuspended(lift.id);
   const deletion = useDeleteLift(lift);
+  const deleteLift = useMutateAndGoBack(deletion);
 
   async function confirmSuspension(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -66,9 +67,7 @@ export function ManageLiftSection({ lift }: { lift: LiftResponse }): ReactNode {
           recordName={lift.name}
           consequence="It leaves the registry with its maintenance plans, and its label stops working. Signed job sheets are kept."
           isBusy={deletion.isPending}
-          onConfirm={() =>
-            deletion.mutate(undefined, { onSuccess: navigateBack })
-          }
+          onConfirm={deleteLift}
         />
       </ButtonRow>
     </Section>

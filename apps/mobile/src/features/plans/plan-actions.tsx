@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import type { PlanSummary } from '@/api/generated';
 import { DeleteButton } from '@/components/form/delete-button';
-import { Button, navigateBack } from '@/components/ui';
+import { useMutateAndGoBack } from '@/components/form/use-mutate-and-go-back';
+import { Button } from '@/components/ui';
 import { useCalendar } from '@/features/session/clock';
 import { requestConfirmation } from '@/store/dialog';
 
@@ -51,6 +52,7 @@ export function PlanActivationButton({
 
 export function DeletePlanButton({ plan }: { plan: PlanSummary }): ReactNode {
   const deletion = useDeletePlan(plan.id);
+  const deletePlan = useMutateAndGoBack(deletion);
 
   return (
     <DeleteButton
@@ -58,7 +60,7 @@ export function DeletePlanButton({ plan }: { plan: PlanSummary }): ReactNode {
       recordName={`the plan for ${plan.liftName}`}
       consequence={`The plan cannot be restored. ${describeDeactivation(plan)}`}
       isBusy={deletion.isPending}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess: navigateBack })}
+      onConfirm={deletePlan}
     />
   );
 }

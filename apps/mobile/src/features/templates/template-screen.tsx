@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import type { TemplateDetailResponse } from '@/api/generated';
 import { DeleteButton } from '@/components/form/delete-button';
+import { useMutateAndGoBack } from '@/components/form/use-mutate-and-go-back';
 import { QueryScreen, StaleDataBanner } from '@/components/query-content';
 import {
   Button,
   ButtonRow,
   Header,
   IconTile,
-  navigateBack,
   Row,
   RowGroup,
   Screen,
@@ -68,6 +68,7 @@ function TemplateSummary({
 }): ReactNode {
   const { id, name, items, version, activePlanCount } = template;
   const deletion = useDeleteTemplate(id);
+  const deleteTemplate = useMutateAndGoBack(deletion);
 
   return (
     <>
@@ -92,9 +93,7 @@ function TemplateSummary({
           consequence="It can no longer be chosen for jobs or plans. Existing jobs and signed sheets keep their checks."
           isCompact
           isBusy={deletion.isPending}
-          onConfirm={() =>
-            deletion.mutate(undefined, { onSuccess: navigateBack })
-          }
+          onConfirm={deleteTemplate}
         />
       </ButtonRow>
       {version > 1 && (

@@ -2,14 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { TemplateResponse } from '@/api/generated';
 import { RequestError } from '@/components/form/request-error';
+import { useMutateAndGoBack } from '@/components/form/use-mutate-and-go-back';
 import { QueryScreen } from '@/components/query-content';
-import {
-  Button,
-  Header,
-  navigateBack,
-  Screen,
-  TitleBlock,
-} from '@/components/ui';
+import { Button, Header, Screen, TitleBlock } from '@/components/ui';
 import { requestConfirmation } from '@/store/dialog';
 
 import { ItemList } from './item-list';
@@ -55,6 +50,7 @@ function RestoreFooter({
   template: TemplateResponse;
 }): ReactNode {
   const save = useSaveTemplate();
+  const saveTemplate = useMutateAndGoBack(save);
 
   async function confirmRestore(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -63,8 +59,7 @@ function RestoreFooter({
         'Its name and checks are saved as a new version. Existing jobs keep the version they have.',
       confirmLabel: 'Restore',
     });
-    if (isConfirmed)
-      save.mutate({ ...template, isNew: false }, { onSuccess: navigateBack });
+    if (isConfirmed) saveTemplate({ ...template, isNew: false });
   }
 
   return (

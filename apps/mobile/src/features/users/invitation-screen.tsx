@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { InvitationResponse } from '@/api/generated';
+import { useMutateAndGoBack } from '@/components/form/use-mutate-and-go-back';
 import {
   QueryScreen,
   StaleDataBanner,
@@ -93,6 +94,7 @@ function OpenInvitation({ invitation, query }: OpenInvitationProps): ReactNode {
   const status = getInvitationAppearance(invitation);
   const resend = useResendInvitation(id);
   const revocation = useRevokeInvitation(id);
+  const revokeInvitation = useMutateAndGoBack(revocation);
 
   async function confirmResend(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -110,7 +112,7 @@ function OpenInvitation({ invitation, query }: OpenInvitationProps): ReactNode {
       confirmLabel: 'Revoke',
       isDestructive: true,
     });
-    if (isConfirmed) revocation.mutate(undefined, { onSuccess: navigateBack });
+    if (isConfirmed) revokeInvitation();
   }
 
   const resendButton = (
