@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { once } from 'node:events';
 import { Path } from 'react-native-svg';
 
@@ -93,6 +94,14 @@ describe('on Job sheet review', () => {
       labourMinutes: 55,
       signature: { signerName: 'Priya Nair' },
     });
+  });
+
+  test("Android's back button leads to Today after signing", async () => {
+    await signOnPad();
+
+    router.back();
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
   });
 
   test('Back from the next job leads to Today', async () => {

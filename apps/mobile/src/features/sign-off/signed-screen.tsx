@@ -1,5 +1,5 @@
-import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
 
 import {
   Button,
@@ -25,6 +25,19 @@ function returnToToday(): void {
 
 export function SignedScreen({ job }: { job: JobView }): ReactNode {
   const { nextJob } = useAgenda();
+  const navigation = useNavigation();
+
+  // Android's back button would otherwise lead through the locked sheet and checklist.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (event.data.action.type !== 'GO_BACK') return;
+        event.preventDefault();
+        returnToToday();
+      }),
+    [navigation],
+  );
+
   return (
     <Screen
       footer={
