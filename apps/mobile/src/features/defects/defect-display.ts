@@ -6,6 +6,7 @@ import {
   type FirmCalendar,
 } from '@/domain/dates';
 import { SEVERITY_LABELS } from '@/domain/labels';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 
 export const SEVERITY_APPEARANCES: Record<Severity, StatusAppearance> = {
   unsafe: {
@@ -57,4 +58,9 @@ export function getDefectTitles({
   return note.trim()
     ? { title: note.trim(), subtitle: failure }
     : { title: failure };
+}
+
+/** A long note is shown as a paragraph instead of a title. */
+export function isLongNote(note: string): boolean {
+  return note.length > MAX_NAME_LENGTH;
 }

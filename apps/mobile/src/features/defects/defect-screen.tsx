@@ -20,7 +20,6 @@ import {
   TextSection,
   TitleBlock,
 } from '@/components/ui';
-import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
 import { useLiftDetail, useLiftState } from '@/features/lifts/queries';
 import { useIsAdmin } from '@/features/session/context';
@@ -29,6 +28,7 @@ import { useRefresh } from '@/features/session/use-refresh';
 import { DefectActions } from './defect-actions';
 import {
   getDefectTitles,
+  isLongNote,
   RESOLVED_APPEARANCE,
   SEVERITY_APPEARANCES,
 } from './defect-display';
@@ -59,8 +59,10 @@ interface DefectContentProps {
 function DefectContent({ defect, query }: DefectContentProps): ReactNode {
   const isAdmin = useIsAdmin();
   const refreshData = useRefresh();
-  const isNoteLong = defect.note.length > MAX_NAME_LENGTH;
-  const titles = getDefectTitles(isNoteLong ? { ...defect, note: '' } : defect);
+  const hasLongNote = isLongNote(defect.note);
+  const titles = getDefectTitles(
+    hasLongNote ? { ...defect, note: '' } : defect,
+  );
   const isResolved = Boolean(query.data?.resolvedAt);
   return (
     <Screen
@@ -79,7 +81,7 @@ function DefectContent({ defect, query }: DefectContentProps): ReactNode {
           </BadgeRow>
         </TitleBlock>
         <DefectPhotos jobId={defect.lastJobId} photoIds={defect.photoIds} />
-        {isNoteLong && <TextSection title="Note" text={defect.note} />}
+        {hasLongNote && <TextSection title="Note" text={defect.note} />}
         <LiftSection liftId={defect.liftId} />
         {!query.data && <Section title="History" />}
         <QueryContent query={query}>

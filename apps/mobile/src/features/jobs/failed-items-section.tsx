@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { IconTile, Row, RowGroup, Section } from '@/components/ui';
+import { IconTile, Row, RowGroup, Section, Text } from '@/components/ui';
+import type { ChecklistEntry } from '@/domain/checklist';
 import type { JobDetail } from '@/domain/job-detail';
 import { SEVERITIES } from '@/domain/severity';
 import {
-  describeFailedItem,
+  getDefectTitles,
+  isLongNote,
   SEVERITY_APPEARANCES,
 } from '@/features/defects/defect-display';
 import { StatusLine } from '@/features/defects/defect-row';
@@ -12,6 +15,7 @@ import {
   PhotoThumbnail,
   THUMBNAIL_SIZE,
 } from '@/features/photos/photo-thumbnail';
+import { space } from '@/theme';
 
 export function FailedItemsSection({
   detail: { job, entries },
@@ -25,34 +29,48 @@ export function FailedItemsSection({
   return (
     <Section title="Found on this visit">
       <RowGroup>
-        {failedEntries.map(
-          ({ itemId, text, severity, note, photos: [photo] }) => (
-            <Row
-              key={itemId}
-              leading={
-                photo ? (
-                  <PhotoThumbnail jobId={job.id} photo={photo} />
-                ) : (
-                  <IconTile
-                    name="close"
-                    colorRole="danger"
-                    size={THUMBNAIL_SIZE}
-                  />
-                )
-              }
-              title={
-                note.trim() ||
-                (photo ? 'See the photo' : 'No note or photo yet')
-              }
-              subtitle={describeFailedItem(text)}
-            >
-              {severity && (
-                <StatusLine appearance={SEVERITY_APPEARANCES[severity]} />
-              )}
-            </Row>
-          ),
-        )}
+        {failedEntries.map((entry) => (
+          <FailedItemRow key={entry.itemId} jobId={job.id} entry={entry} />
+        ))}
       </RowGroup>
     </Section>
   );
 }
+
+interface FailedItemRowProps {
+  jobId: string;
+  entry: ChecklistEntry;
+}
+
+function FailedItemRow({ jobId, entry }: FailedItemRowProps): ReactNode {
+  const [photo] = entry.photos;
+  const note =
+    entry.note.trim() || (photo ? 'See the photo' : 'No note or photo yet');
+  const hasLongNote = isLongNote(note);
+  return (
+    <>
+      <Row
+        leading={
+          photo ? (
+            <PhotoThumbnail jobId={jobId} photo={photo} />
+          ) : (
+            <IconTile name="close" colorRole="danger" size={THUMBNAIL_SIZE} />
+          )
+        }
+        {...getDefectTitles({
+          itemText: entry.text,
+          note: hasLongNote ? '' : note,
+        })}
+      >
+        {entry.severity && (
+          <StatusLine appearance={SEVERITY_APPEARANCES[entry.severity]} />
+        )}
+      </Row>
+      {hasLongNote && <Text style={styles.longNote}>{note}</Text>}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  longNote: { paddingHorizontal: space.lg, paddingBottom: space.md },
+});
