@@ -2,7 +2,7 @@
 import * as api from '@/api/generated';
 
 import { ALARM_ITEM, type TestFirm, type TestVisit } from './test-firm';
-import { putResult } from './visit-steps';
+import { attachPhoto, putResult } from './visit-steps';
 
 export const DEFECT_NOTE = 'The bell is silent.';
 
@@ -10,7 +10,7 @@ export const DEFECT_NOTE = 'The bell is silent.';
 export async function reportDefect(
   visit: TestVisit,
   severity: api.Severity,
-  { leftInService = true } = {},
+  { leftInService = true, hasPhoto = false } = {},
 ): Promise<void> {
   const { client } = visit.technician;
   const path = { id: visit.job.id };
@@ -20,6 +20,7 @@ export async function reportDefect(
   await api.startJob({ client, path, body: { startedAt } });
   for (const { text } of visit.job.template.items)
     await putResult(visit, text, text === ALARM_ITEM ? failure : {});
+  if (hasPhoto) await attachPhoto(visit, ALARM_ITEM);
   const submittedAt = new Date().toISOString();
   await api.submitJob({ client, path, body: { leftInService, submittedAt } });
 }

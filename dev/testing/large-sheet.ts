@@ -2,10 +2,9 @@
 import { PNG } from 'pngjs';
 
 import * as api from '@/api/generated';
-import { serializeMultipart } from '@/api/multipart';
 
-import { createJob, createVisit, getItemId, type TestVisit } from './test-firm';
-import { gradeVisit, putResult } from './visit-steps';
+import { createJob, createVisit, type TestVisit } from './test-firm';
+import { attachPhoto, gradeVisit, putResult } from './visit-steps';
 
 const FLOOR_COUNT = 14;
 const MINUTE_MS = 60_000;
@@ -116,15 +115,7 @@ async function recordFinding(
   const grade = severity ? 'fail' : 'pass';
   await putResult(visit, itemText, { grade, severity, note });
   for (let index = 0; index < photoCount; index += 1) {
-    await api.uploadPhoto({
-      client: visit.technician.client,
-      bodySerializer: serializeMultipart,
-      body: {
-        jobId: visit.job.id,
-        itemId: getItemId(visit, itemText),
-        image: drawPhoto(index % 2 === 1),
-      },
-    });
+    await attachPhoto(visit, itemText, drawPhoto(index % 2 === 1));
   }
 }
 

@@ -30,6 +30,18 @@ export async function gradeVisit(visit: TestVisit): Promise<void> {
   for (const { text } of visit.job.template.items) await putResult(visit, text);
 }
 
+export async function attachPhoto(
+  visit: TestVisit,
+  itemText: string,
+  image = new Blob([createTestPng()]),
+): Promise<void> {
+  await api.uploadPhoto({
+    client: visit.technician.client,
+    bodySerializer: serializeMultipart,
+    body: { jobId: visit.job.id, itemId: getItemId(visit, itemText), image },
+  });
+}
+
 export async function submitVisit({
   technician,
   job,

@@ -33,7 +33,7 @@ export function createTestPhone(apiUrl = API_URL) {
     acquireWakeLock: jest.fn(() => () => undefined),
     setNativeColorScheme: jest.fn(),
     databases: new TestDatabases(),
-    files: new TestFiles(),
+    files: new TestFiles(network),
     credentials: {
       readCredential: jest.fn(
         async () => storedValues.get('credential') ?? null,

@@ -4,6 +4,8 @@ import initSqlJs from 'sql.js/dist/sql-wasm-inline.js';
 import type { DatabaseService, FileStorage } from '@/services/types';
 import { createTestPng } from '@dev/testing/images';
 
+import type { TestNetwork } from './test-network';
+
 /** SQLite databases that outlive `close`, as files do. */
 export class TestDatabases implements DatabaseService {
   readonly connections = new Map();
@@ -33,6 +35,8 @@ export class TestFiles implements FileStorage {
   readonly deletedTemporaryUris: string[] = [];
   private isReadOnly = false;
 
+  constructor(private readonly network: TestNetwork) {}
+
   /** Makes every write throw, as on a full disk. */
   setReadOnly(isReadOnly: boolean) {
     this.isReadOnly = isReadOnly;
@@ -45,6 +49,21 @@ export class TestFiles implements FileStorage {
   async writeBase64File(base64: string, path: string) {
     if (this.isReadOnly) throw new Error(`no space left to write ${path}`);
     this.contents.set(path, Buffer.from(base64, 'base64'));
+  }
+
+  async downloadFile({ uri, headers }, path: string, signal: AbortSignal) {
+    const response = await this.network.fetch(new Request(uri, { headers }), {
+      signal,
+    });
+    if (!response.ok)
+      throw new Error(`download failed with status ${response.status}`);
+    this.contents.set(path, Buffer.from(await response.arrayBuffer()));
+  }
+
+  listFiles(directoryPath: string) {
+    return [...this.contents.keys()].filter((path) =>
+      path.startsWith(`${directoryPath}/`),
+    );
   }
 
   findFileUri(path: string) {
@@ -66,8 +85,6 @@ export class TestFiles implements FileStorage {
   }
 
   deleteDirectory(directoryPath: string) {
-    for (const path of this.contents.keys()) {
-      if (path.startsWith(`${directoryPath}/`)) this.deleteFile(path);
-    }
+    for (const path of this.listFiles(directoryPath)) this.deleteFile(path);
   }
 }

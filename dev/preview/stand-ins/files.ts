@@ -1,6 +1,6 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 
-import type { FileStorage } from '@/services/types';
+import type { FileStorage, RemoteFile } from '@/services/types';
 
 /** Files in IndexedDB, mirrored in memory because parts of the interface are synchronous. */
 export async function createFileStorage(): Promise<FileStorage> {
@@ -10,10 +10,27 @@ export async function createFileStorage(): Promise<FileStorage> {
     files.set(path, { blob, uri: URL.createObjectURL(blob) });
   }
 
-  async function moveFile(sourceUri: string, path: string): Promise<void> {
-    const blob = await (await fetch(sourceUri)).blob();
+  async function downloadFile(
+    { uri, headers }: RemoteFile,
+    path: string,
+    signal?: AbortSignal,
+  ): Promise<void> {
+    const response = await fetch(uri, { headers, signal });
+    if (!response.ok)
+      throw new Error(`download failed with status ${response.status}`);
+    const blob = await response.blob();
     await set(path, blob, store);
     files.set(path, { blob, uri: URL.createObjectURL(blob) });
+  }
+
+  function moveFile(uri: string, path: string): Promise<void> {
+    return downloadFile({ uri, headers: {} }, path);
+  }
+
+  function listFiles(directoryPath: string): string[] {
+    return [...files.keys()].filter((path) =>
+      path.startsWith(`${directoryPath}/`),
+    );
   }
 
   function deleteFile(path: string): void {
@@ -23,6 +40,8 @@ export async function createFileStorage(): Promise<FileStorage> {
 
   return {
     moveFile,
+    downloadFile,
+    listFiles,
     writeBase64File: (base64, path) =>
       moveFile(`data:image/png;base64,${base64}`, path),
     findFileUri: (path) => files.get(path)?.uri ?? null,
@@ -33,10 +52,7 @@ export async function createFileStorage(): Promise<FileStorage> {
     },
     deleteFile,
     deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
-    deleteDirectory(directoryPath) {
-      for (const path of files.keys()) {
-        if (path.startsWith(`${directoryPath}/`)) deleteFile(path);
-      }
-    },
+    deleteDirectory: (directoryPath) =>
+      listFiles(directoryPath).forEach(deleteFile),
   };
 }

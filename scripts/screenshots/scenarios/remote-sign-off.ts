@@ -37,6 +37,8 @@ async function captureSending(
   await driver.setOffline(true);
   await driver.captureScreen('review-offline');
   await driver.tapButton('Finish and send later');
+  await driver.captureScreen('finish-dialog');
+  await driver.confirmDialog('Finish');
   await driver.captureScreen('today-link-not-sent');
   await driver.tapButton(/Passenger Lift 2/);
   await driver.captureScreen('job-link-not-sent');

@@ -75,6 +75,19 @@ export function buildAgenda(
   };
 }
 
+/** Returns the lifts of the jobs that are undated or scheduled before `endTimestamp`. */
+export function listLiftIdsBefore(
+  agenda: Agenda,
+  endTimestamp: string,
+): string[] {
+  const { todayJobs, missedJobs, undatedJobs, upcomingJobs } = agenda;
+  const nearJobs = upcomingJobs.filter(
+    (job) => getSortTimeMs(job) < Date.parse(endTimestamp),
+  );
+  const jobs = [...todayJobs, ...missedJobs, ...undatedJobs, ...nearJobs];
+  return [...new Set(jobs.map((job) => job.liftId))];
+}
+
 function findLastStartedJob(jobs: JobSummary[]): JobSummary | undefined {
   const getStartTimeMs = (job: JobSummary): number =>
     Date.parse(job.startedAt ?? '');

@@ -28,10 +28,23 @@ export interface PreferenceStorage {
   writePreference: (key: string, value: string) => void;
 }
 
+export interface RemoteFile {
+  uri: string;
+  headers: Record<string, string>;
+}
+
 /** Paths are relative, because an app update can move the document directory. */
 export interface FileStorage {
   moveFile: (sourceUri: string, path: string) => Promise<void>;
   writeBase64File: (base64: string, path: string) => Promise<void>;
+  /** Leaves no file at `path` unless the whole download succeeds. */
+  downloadFile: (
+    source: RemoteFile,
+    path: string,
+    signal: AbortSignal,
+  ) => Promise<void>;
+  /** Returns the paths of a directory's files, or none if it does not exist. */
+  listFiles: (directoryPath: string) => string[];
   /** Returns null if the file does not exist. */
   findFileUri: (path: string) => string | null;
   getFileBlob: (path: string) => Blob;

@@ -30,3 +30,12 @@ export function getScreenshotDirectory(userId: string): string {
 export function getScreenshotPath(userId: string, fileId: string): string {
   return `${getScreenshotDirectory(userId)}/${fileId}.jpg`;
 }
+
+/** Returns the directory of the thumbnails that are downloaded for use offline. */
+export function getThumbnailDirectory(userId: string): string {
+  return `${getUserDirectory(userId)}/thumbnails`;
+}
+
+export function getThumbnailPath(userId: string, photoId: string): string {
+  return `${getThumbnailDirectory(userId)}/${photoId}.jpg`;
+}

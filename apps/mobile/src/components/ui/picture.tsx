@@ -11,6 +11,8 @@ interface PictureProps {
   style: StyleProp<ViewStyle>;
   /** Shown if the image cannot be loaded. Defaults to an icon. */
   errorContent?: ReactNode;
+  /** An image that failed is loaded again when this changes. */
+  retryKey?: string;
 }
 
 export function Picture({
@@ -19,11 +21,13 @@ export function Picture({
   contentFit = 'cover',
   style,
   errorContent,
+  retryKey = '',
 }: PictureProps): ReactNode {
-  const [failedUri, setFailedUri] = useState<string>();
+  const attemptKey = `${retryKey} ${source.uri}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
   return (
     <View style={[styles.frame, style]}>
-      {failedUri === source.uri ? (
+      {failedAttemptKey === attemptKey ? (
         (errorContent ?? <Icon name="cloud-offline" color="muted" />)
       ) : (
         <Image
@@ -33,7 +37,8 @@ export function Picture({
           recyclingKey={source.uri}
           // The disk cache would keep a firm's images after sign-out.
           cachePolicy="memory"
-          onError={() => setFailedUri(source.uri)}
+          onLoad={() => setFailedAttemptKey(undefined)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTemplate, updateLift } from '@/api/generated';
+import { createTemplate, resolveDefect, updateLift } from '@/api/generated';
 import { addCalendarDays, getLocalDate } from '@/domain/dates';
 import * as gradeSelectorModule from '@/features/checklist/grade-selector';
 import {
@@ -20,6 +20,7 @@ import { gradeVisit, putResult, startVisit } from '@dev/testing/visit-steps';
 import {
   confirmDialog,
   fillField,
+  findSyncBadge,
   launchApp,
   launchSignedIn,
   openTab,
@@ -127,6 +128,53 @@ test('a defect from another checklist can be marked as fixed', async () => {
   expect(await screen.findByText('Fixed on this visit')).toBeVisible();
 });
 
+describe("the photo of a defect on the lift of today's job", () => {
+  let phone;
+
+  beforeEach(async () => {
+    await reportDefect(visit, 'monitor', { hasPhoto: true });
+    phone = await launchSignedIn(visit.technician);
+    await waitFor(() => expect(phone.services.files.contents.size).toBe(1));
+  });
+
+  test('is shown offline', async () => {
+    phone.network.setOnline(false);
+
+    await launchApp(phone, `/lifts/${visit.lift.id}`);
+
+    expect((await screen.findByLabelText('Photo')).props.source).toEqual([
+      { uri: expect.stringMatching(/^file:/) },
+    ]);
+  });
+
+  test('leaves the phone when the defect is resolved', async () => {
+    const [{ id }] = await fetchDefects(visit);
+
+    await resolveDefect({
+      client: visit.admin.client,
+      path: { id },
+      body: { note: 'Replaced.' },
+    });
+
+    await waitFor(() => expect(phone.services.files.contents.size).toBe(0));
+  });
+});
+
+test('a thumbnail that failed offline loads again on reconnecting', async () => {
+  await reportDefect(visit, 'monitor', { hasPhoto: true });
+  const phone = await launchOffline(visit.admin, '/lifts');
+  await findSyncBadge('Offline');
+  await pressButton(/Passenger Lift 2/);
+  fireEvent(await screen.findByLabelText('Photo'), 'error', {
+    nativeEvent: {},
+  });
+  expect(screen.queryByLabelText('Photo')).toBeNull();
+
+  phone.network.setOnline(true);
+
+  expect(await screen.findByLabelText('Photo')).toBeVisible();
+});
+
 test('Job detail lists the failed items by severity', async () => {
   await startVisit(visit);
   await putResult(visit, ALARM_ITEM, { grade: 'fail', severity: 'monitor' });
@@ -181,6 +229,7 @@ describe('a sheet with an unsafe Fail', () => {
   test('shows in Lifts and on Lift detail while it is queued', async () => {
     await pressRadio('Out of service');
     await pressButton('Finish and send later');
+    await confirmDialog('Finish');
 
     await openTab('Lifts');
     await pressRadio('Out of service');

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import type { LiftResponse } from '@/api/generated';
 import { prepareOnce, type Database } from '@/db/database';
@@ -31,6 +31,18 @@ export function findLiftState(
     defectRows.map((row) => row.data),
     listUnpulledSheets(database, liftId),
   );
+}
+
+export function listDefectPhotoIds(
+  database: Database,
+  liftIds: string[],
+): string[] {
+  return database
+    .select()
+    .from(defects)
+    .where(inArray(defects.liftId, liftIds))
+    .all()
+    .flatMap((row) => row.data.photoIds);
 }
 
 /** Returns each lift that has an unpulled sheet, with that sheet applied. */

@@ -9,6 +9,7 @@ import {
   type StatusAppearance,
 } from '@/components/ui';
 import type { JobPhoto } from '@/domain/job-view';
+import { useSyncStatus } from '@/features/session/context';
 import { ColorSchemeContext, fixedColors, radii, usePalette } from '@/theme';
 
 import { usePhotoSource } from './use-image-source';
@@ -33,10 +34,12 @@ export function PhotoPreview({
 }): ReactNode {
   const palette = usePalette();
   const source = usePhotoSource(jobId, photoId, 'thumbnail');
+  const connection = useSyncStatus((status) => status.connection);
   return (
     <Picture
       source={source}
       label="Photo"
+      retryKey={connection}
       style={[styles.picture, { backgroundColor: palette.control }]}
     />
   );

@@ -11,6 +11,7 @@ import {
 import { useSession } from '@/features/session/context';
 import { attemptLocalWrite } from '@/features/session/local-write';
 import { AttentionBanner } from '@/features/sync-status/attention-banner';
+import { requestConfirmation } from '@/store/dialog';
 import { showSuccessToast } from '@/store/toast';
 import { submitSheet } from '@/sync/sign-off-actions';
 
@@ -37,7 +38,14 @@ export function ReviewFooter({
     else router.dismissTo(`/jobs/${job.id}`);
   }
 
-  function submitWithoutLink(): void {
+  async function submitWithoutLink(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Finish without a signature?',
+      message:
+        'The job sheet is locked until you have a signal. The manager can still sign it on this phone.',
+      confirmLabel: 'Finish',
+    });
+    if (!isConfirmed) return;
     if (!attemptLocalWrite(() => submitSheet(engine, sheet))) return;
     showSuccessToast('Saved. Send the link when you have a signal.');
     router.dismissTo('/');

@@ -246,6 +246,7 @@ describe('Send link', () => {
     phone.network.setOnline(false);
 
     await pressButton('Finish and send later');
+    await confirmDialog('Finish');
 
     expect(
       await screen.findByRole('button', { name: /Link not sent/ }),

@@ -46,7 +46,7 @@ function SignatureImage({
 }): ReactNode {
   const { userId } = useSession();
   const source = useImageSource(
-    getSignaturePath(userId, jobId, signatureId),
+    [getSignaturePath(userId, jobId, signatureId)],
     `/signatures/${signatureId}/image`,
   );
   return (

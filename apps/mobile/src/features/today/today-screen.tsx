@@ -19,7 +19,6 @@ import type { Agenda } from '@/domain/agenda';
 import { formatDateTime, formatLongDate } from '@/domain/dates';
 import type { JobSummary } from '@/domain/job-view';
 import { formatCount, joinDetails } from '@/domain/text';
-import { usePrefetchHistory } from '@/features/lifts/queries';
 import { useCalendar } from '@/features/session/clock';
 import { useRefresh } from '@/features/session/use-refresh';
 import { SyncBadge } from '@/features/sync-status/sync-badge';
@@ -30,6 +29,7 @@ import { NextJobCard } from './next-job-card';
 import { NoJobsState } from './no-jobs-state';
 import { UnsentLinksBanner } from './unsent-links-banner';
 import { useAgenda } from './use-agenda';
+import { useOfflinePrefetch } from './use-offline-prefetch';
 
 type Filter = 'all' | Exclude<JobStatus, 'closed'>;
 
@@ -60,7 +60,7 @@ export function TodayScreen(): ReactNode {
   const refreshData = useRefresh();
   const [filter, setFilter] = useState<Filter>('all');
   const { todayJobs, missedJobs, upcomingJobs, nextJob } = agenda;
-  usePrefetchHistory(agenda);
+  useOfflinePrefetch(agenda);
 
   return (
     <Screen isTab>

@@ -15,6 +15,21 @@ export const files: FileStorage = {
   async writeBase64File(base64, path) {
     prepareDestination(path).write(base64, { encoding: 'base64' });
   },
+  async downloadFile({ uri, headers }, path, signal) {
+    // On Android, an interrupted download leaves a partial file at its destination.
+    const temporaryFile = new File(Paths.cache, Paths.basename(path));
+    await File.downloadFileAsync(uri, temporaryFile, {
+      headers,
+      signal,
+      idempotent: true,
+    });
+    await temporaryFile.move(prepareDestination(path));
+  },
+  listFiles(directoryPath) {
+    const directory = new Directory(Paths.document, directoryPath);
+    if (!directory.exists) return [];
+    return directory.list().map(({ name }) => `${directoryPath}/${name}`);
+  },
   findFileUri(path) {
     const file = new File(Paths.document, path);
     return file.exists ? file.uri : null;

@@ -23,6 +23,34 @@ jest.mock('expo-sqlite/kv-store', () => ({
 afterEach(() => jest.restoreAllMocks());
 
 describe('files', () => {
+  const remoteFile = {
+    uri: 'https://sheave.example.com/photos/1',
+    headers: {},
+  };
+
+  test('a downloaded file is listed in its directory', async () => {
+    await files.downloadFile(remoteFile, 'media/downloads/1.jpg');
+
+    expect(files.listFiles('media/downloads')).toEqual([
+      'media/downloads/1.jpg',
+    ]);
+  });
+
+  test('an interrupted download leaves no file at its path', async () => {
+    jest
+      .spyOn(File, 'downloadFileAsync')
+      .mockImplementation(async (_uri, destination) => {
+        destination.write('partial');
+        throw new Error('connection reset');
+      });
+
+    await expect(
+      files.downloadFile(remoteFile, 'media/interrupted/2.jpg'),
+    ).rejects.toThrow('connection reset');
+
+    expect(files.listFiles('media/interrupted')).toEqual([]);
+  });
+
   test('moveFile creates the destination directory', async () => {
     const source = new File(Paths.cache, 'resized.jpg');
     source.write('photo');
