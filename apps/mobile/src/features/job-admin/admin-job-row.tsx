@@ -38,7 +38,11 @@ export function AdminJobRow({
       <Badge {...getJobAppearance(job)} />
     ),
     children: (
-      <Text variant="caption" color={needsAssignee ? 'warning' : 'neutral'}>
+      <Text
+        variant="caption"
+        color={needsAssignee ? 'warning' : 'neutral'}
+        numberOfLines={2}
+      >
         {joinDetails(
           `#${job.jobNumber}`,
           startsAt && formatTime(startsAt, timeZone),

@@ -113,7 +113,11 @@ function PlanRow({ plan }: { plan: PlanSummary }): ReactNode {
       onPress={() => router.navigate(`/admin/plans/${plan.id}`)}
     >
       {plan.active && (
-        <Text variant="caption" color={isOverdue ? 'danger' : 'neutral'}>
+        <Text
+          variant="caption"
+          color={isOverdue ? 'danger' : 'neutral'}
+          numberOfLines={2}
+        >
           {joinDetails(
             `${isOverdue ? 'Was due' : 'Due'} ${formatShortDate(plan.dueDate, today)}`,
             plan.assigneeUid && formatAssignee(plan),
