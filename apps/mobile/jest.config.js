@@ -4,6 +4,20 @@ const moduleNameMapper = {
   '^@dev/(.*)$': '<rootDir>/../../dev/$1',
 };
 
+// No screen branches on the platform, so these run only as iOS, to keep CI short.
+const ADMIN_FEATURES = [
+  'admin-home',
+  'buildings',
+  'exports',
+  'firm',
+  'labels',
+  'lift-admin',
+  'lift-import',
+  'plans',
+  'templates',
+  'users',
+];
+
 /** Runs the *.test.tsx files, which need React Native, as `platform`. */
 function createPlatformProject(platform) {
   return {
@@ -35,6 +49,11 @@ module.exports = {
       moduleNameMapper,
     },
     createPlatformProject('ios'),
-    createPlatformProject('android'),
+    {
+      ...createPlatformProject('android'),
+      testPathIgnorePatterns: ADMIN_FEATURES.map(
+        (name) => `/features/${name}/`,
+      ),
+    },
   ],
 };
