@@ -29,7 +29,7 @@ async function signSheet(app, expectedHeadline) {
   await app.tapButton('Back to Today');
 }
 
-async function reconnect(app) {
+async function reconnectApp(app) {
   await app.setOffline(false);
   await app.getSyncBadge('Synced').waitFor();
 }
@@ -64,7 +64,7 @@ test('Defect lifecycle', async ({
 
   await test.step('the defect reaches the office on reconnecting', async () => {
     await app.goBack();
-    await reconnect(app);
+    await reconnectApp(app);
 
     const mail = await waitForMail(visit.apiUrl, {
       to: visit.admin.user.email,
@@ -84,7 +84,7 @@ test('Defect lifecycle', async ({
     await passOtherItemsAndSubmit(secondApp);
     await secondApp.tapRadio('Out of service');
     await signSheet(secondApp, 'The lift is out of service');
-    await reconnect(secondApp);
+    await reconnectApp(secondApp);
 
     expect(await fetchDefects(visit)).toMatchObject([
       { severity: 'unsafe', findingCount: 2 },
@@ -127,7 +127,7 @@ test('Defect lifecycle', async ({
     await expect(secondApp.getHeading('Fixed on this visit')).toBeVisible();
     await secondApp.tapRadio(/^In service/);
     await signSheet(secondApp, 'The lift is in service');
-    await reconnect(secondApp);
+    await reconnectApp(secondApp);
   });
 
   await test.step('the defect is resolved and the lift is in service', async () => {

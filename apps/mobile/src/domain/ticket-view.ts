@@ -7,7 +7,7 @@ import type {
 
 import type { MutationState, QueuedMutation, TicketDetails } from './mutations';
 
-export type SendState = MutationState | 'sent';
+type SendState = MutationState | 'sent';
 
 /** What SQLite holds for one ticket, apart from the query cache. */
 export interface LocalTicket {

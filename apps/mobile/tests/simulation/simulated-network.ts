@@ -24,7 +24,7 @@ function sendLater({ simulation, sendRequest }: Exchange) {
 }
 
 /** What can happen to one request. */
-export const REQUEST_FAULTS = {
+const REQUEST_FAULTS = {
   'lost request': loseRequest,
   'lost response': ({ sendRequest }) => sendRequest().then(loseRequest),
   'late request': (exchange) => {

@@ -18,7 +18,7 @@ export interface SavedChange {
   isDiscarded?: boolean;
 }
 
-export interface ResultEdit {
+interface ResultEdit {
   jobId: string;
   itemId: string;
   /** Unique to this edit. */
