@@ -69,7 +69,8 @@ async def create_repair_job(
 
 
 def build_instructions(defect: Defect) -> str:
-    return f"Failed: {defect.item_text}\n{defect.note}".strip()[:MAX_NOTE_LENGTH]
+    text = f'Fix the failed check "{defect.item_text}". {defect.note}'
+    return text.strip()[:MAX_NOTE_LENGTH]
 
 
 async def select_repair_template_id(context: FirmContext) -> UUID:

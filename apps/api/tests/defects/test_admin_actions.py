@@ -157,7 +157,7 @@ def test_repair_job_carries_defect(admin_client, defect):
     assert (job["type"], job["defectId"], job["instructions"]) == (
         "repair",
         defect["id"],
-        "Failed: Alarm works\nSilent",
+        'Fix the failed check "Alarm works". Silent',
     )
 
 
