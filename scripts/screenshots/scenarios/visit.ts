@@ -10,7 +10,12 @@ export async function passRemainingItems({
     .filter({ hasNot: page.getByRole('radio', { checked: true }) });
   while (await nextButton.isVisible()) {
     if ((await ungradedItems.count()) === 0) await nextButton.click();
-    await ungradedItems.first().getByRole('radio').first().click();
+    // `click` scrolls first, and the list can then reuse the row for another item.
+    await ungradedItems
+      .first()
+      .getByRole('radio')
+      .first()
+      .dispatchEvent('click');
     await page.waitForTimeout(100);
     if (await stillOpenButton.isVisible()) await stillOpenButton.click();
   }
