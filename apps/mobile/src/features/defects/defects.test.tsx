@@ -16,7 +16,12 @@ import {
   createVisit,
   DOORS_ITEM,
 } from '@dev/testing/test-firm';
-import { gradeVisit, putResult, startVisit } from '@dev/testing/visit-steps';
+import {
+  attachPhoto,
+  gradeVisit,
+  putResult,
+  startVisit,
+} from '@dev/testing/visit-steps';
 import {
   confirmDialog,
   fillField,
@@ -133,7 +138,9 @@ describe("the photo of a defect on the lift of today's job", () => {
 
   beforeEach(async () => {
     await reportDefect(visit, 'monitor', { hasPhoto: true });
-    phone = await launchSignedIn(visit.technician);
+    const technician = await createTechnician(visit, 'Ewa Zielińska');
+    await createJob({ ...visit, technician });
+    phone = await launchSignedIn(technician);
     await waitFor(() => expect(phone.services.files.contents.size).toBe(1));
   });
 
@@ -158,6 +165,15 @@ describe("the photo of a defect on the lift of today's job", () => {
 
     await waitFor(() => expect(phone.services.files.contents.size).toBe(0));
   });
+});
+
+test('a photo that another phone added to a running job is stored for use offline', async () => {
+  await startVisit(visit);
+  await attachPhoto(visit, ALARM_ITEM);
+
+  const { services } = await launchSignedIn(visit.technician);
+
+  await waitFor(() => expect(services.files.contents.size).toBe(1));
 });
 
 test('a thumbnail that failed offline loads again on reconnecting', async () => {

@@ -1,6 +1,10 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import type { BuildingResponse, ContactResponse } from '@/api/generated';
+import type {
+  BuildingResponse,
+  ContactResponse,
+  PhotoResponse,
+} from '@/api/generated';
 import { prepareOnce, type Database } from '@/db/database';
 import { findLocalJob } from '@/db/jobs';
 import { listOutboxRows, listOutboxRowsOfType } from '@/db/outbox';
@@ -46,6 +50,16 @@ export function listAssignedJobs(database: Database): JobSummary[] {
     .where(eq(jobs.isRemoved, false))
     .all();
   return rows.map((row) => buildJobView(row.data, queues.get(row.id) ?? []));
+}
+
+/** Returns the photos that the server has for the user's jobs. */
+export function listUploadedPhotos(database: Database): PhotoResponse[] {
+  return database
+    .select()
+    .from(jobs)
+    .where(sql`json_array_length(${jobs.data}, '$.photos') > 0`)
+    .all()
+    .flatMap((row) => row.data.photos);
 }
 
 export function getSite(database: Database, buildingId: string): Site {

@@ -1,8 +1,28 @@
+import { listDefectPhotoIds } from '@/features/defects/repository';
+import { listUploadedPhotos } from '@/features/jobs/repository';
 import type { Session } from '@/features/session/session';
 import type { AppServices } from '@/services/types';
-import { getThumbnailDirectory, getThumbnailPath } from '@/sync/file-paths';
+import {
+  getPhotoPath,
+  getThumbnailDirectory,
+  getThumbnailPath,
+} from '@/sync/file-paths';
 
 import { getPhotoApiPath, getRemoteFile } from './use-image-source';
+
+/** Returns the photos of the lifts' defects, and those that another phone added to the user's jobs. */
+export function listPhotoIdsToCache(
+  { files }: AppServices,
+  { database, userId }: Session,
+  liftIds: string[],
+): string[] {
+  const remotePhotoIds = listUploadedPhotos(database)
+    .filter(
+      ({ id, jobId }) => !files.findFileUri(getPhotoPath(userId, jobId, id)),
+    )
+    .map(({ id }) => id);
+  return [...remotePhotoIds, ...listDefectPhotoIds(database, liftIds)];
+}
 
 /** Downloads a thumbnail unless the phone has it. Never rejects. */
 export async function prefetchThumbnail(

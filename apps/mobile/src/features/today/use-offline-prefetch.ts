@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 
 import { listLiftIdsBefore, type Agenda } from '@/domain/agenda';
 import { addCalendarDays, getTimestamp } from '@/domain/dates';
-import { listDefectPhotoIds } from '@/features/defects/repository';
 import { getHistoryQuery } from '@/features/lifts/queries';
 import {
   deleteOtherThumbnails,
+  listPhotoIdsToCache,
   prefetchThumbnail,
 } from '@/features/photos/thumbnail-cache';
 import { useCalendar } from '@/features/session/clock';
@@ -30,7 +30,7 @@ function prefetchHistory(
   });
 }
 
-/** Stores the history and the defect thumbnails of each lift with a job in the next week. */
+/** Stores the lift history and the thumbnails that the next week's jobs show. */
 export function useOfflinePrefetch(agenda: Agenda): void {
   const services = useServices();
   const session = useSession();
@@ -44,10 +44,10 @@ export function useOfflinePrefetch(agenda: Agenda): void {
   // A query's data keeps its identity while its content is the same.
   const targets = useLocalQuery({
     key: ['prefetch-targets', liftIds],
-    topics: ['registry'],
+    topics: ['registry', 'work'],
     read: () => ({
       liftIds,
-      photoIds: listDefectPhotoIds(session.database, liftIds),
+      photoIds: listPhotoIdsToCache(services, session, liftIds),
     }),
   });
 
