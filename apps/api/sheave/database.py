@@ -12,6 +12,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from sheave.limiters import WriteLimiter
 
 POOL_SIZE = 10
+# Leaves most of the pool to the later queries of requests that are already admitted.
+ADMISSION_LIMIT = 4
 POOL_TIMEOUT_SECONDS = 15
 CONNECT_TIMEOUT_SECONDS = 5
 # Frees a connection that the network dropped silently.
@@ -63,7 +65,7 @@ class Database:
         self.write_limiter = WriteLimiter()
         # A request's first query waits here, in arrival order. The pool's own queue
         # lets new arrivals overtake, which starves some requests under heavy load.
-        self.admission_semaphore = asyncio.Semaphore(POOL_SIZE)
+        self.admission_semaphore = asyncio.Semaphore(ADMISSION_LIMIT)
         # Autocommit saves a read the BEGIN and ROLLBACK round trips.
         self.read_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         self.open_read_session = async_sessionmaker(
