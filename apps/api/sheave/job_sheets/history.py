@@ -1,18 +1,14 @@
 """A lift's history, read from the signed sheets of its closed jobs."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlmodel import col
 
 from sheave.firm_context import FirmContext
-from sheave.job_sheets.schemas import (
-    FailedItem,
-    HistoryEntry,
-    HistoryPage,
-    JobSheetContent,
-)
-from sheave.models import Grade, Job, JobSheet, JobStatus, Lift
+from sheave.job_sheets.schemas import FailedItem, HistoryEntry, HistoryPage
+from sheave.models import Grade, Job, JobSheet, JobStatus, JobType, Lift
 from sheave.pagination import PageQuery, fetch_page
 from sheave.record_queries import count_records
 from sheave.schemas import ApiModel
@@ -24,12 +20,22 @@ HISTORY_ORDER = SortOrder(
 )
 
 
+class SheetSummary(ApiModel):
+    """The part of `JobSheetContent` that the history shows."""
+
+    job_number: int
+    job_type: JobType
+    technician_name: str
+    # Stored `SheetItem` objects. Only the few failed ones are worth validating.
+    items: list[Any]
+
+
 class ClosedJobRow(ApiModel):
     id: UUID
     assignee_uid: UUID | None
     signed_at: datetime
     closed_at: datetime
-    content: JobSheetContent
+    content: SheetSummary
 
 
 async def list_lift_history(
@@ -63,6 +69,6 @@ def build_history_entry(row: ClosedJobRow) -> HistoryEntry:
         failed_items=[
             FailedItem.model_validate(item)
             for item in row.content.items
-            if item.grade == Grade.FAIL
+            if item["grade"] == Grade.FAIL
         ],
     )
