@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import col
 
 from sheave.firm_context import FirmContext
-from sheave.job_sheets.schemas import FailedItem, HistoryEntry, HistoryPage
+from sheave.job_sheets.schemas import FailedItem, HistoryEntry, HistoryPage, SheetItem
 from sheave.models import Grade, Job, JobSheet, JobStatus, JobType, Lift
 from sheave.pagination import PageQuery, fetch_page
 from sheave.record_queries import count_records
@@ -67,7 +67,7 @@ def build_history_entry(row: ClosedJobRow) -> HistoryEntry:
         signed_at=row.signed_at,
         closed_at=row.closed_at,
         failed_items=[
-            FailedItem.model_validate(item)
+            FailedItem.model_validate(SheetItem.model_validate(item))
             for item in row.content.items
             if item["grade"] == Grade.FAIL
         ],
