@@ -10,6 +10,7 @@ const ADMIN_FEATURES = [
   'buildings',
   'exports',
   'firm',
+  'job-admin',
   'labels',
   'lift-admin',
   'lift-import',

@@ -23,6 +23,7 @@ from dev.server.stand_ins import (
     create_memory_database,
 )
 from sheave.adapters.event_bus import EventBus
+from sheave.auth.passwords import password_context
 from sheave.cli import create_uvicorn_options, exit_with_error
 from sheave.main import create_app
 from sheave.migration import upgrade_database
@@ -54,6 +55,8 @@ def run_dev_server(
         media_directory = DEV_MEDIA_DIRECTORY
         if database != DatabaseMode.PERSISTENT:
             media_directory = Path(resources.enter_context(TemporaryDirectory()))
+            # Each test signs up new users, and this database is discarded.
+            password_context.update(argon2__memory_cost=8, argon2__rounds=1)
         settings = Settings.model_validate(
             {
                 "database_url": prepare_database(database, resources),
