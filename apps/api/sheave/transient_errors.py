@@ -1,10 +1,18 @@
 """Separates the failures that a retry can resolve from defects."""
 
+import asyncio
+import logging
+from collections.abc import Awaitable, Callable
+
 import asyncpg
 from sqlalchemy import exc as database_errors
 
 from sheave.adapters.storage import MediaNotFoundError
 from sheave.errors import ServiceUnavailableError
+
+logger = logging.getLogger(__name__)
+
+RETRY_DELAY_SECONDS = 2
 
 # Everything that the database or the media storage raises. SQLAlchemy wraps the
 # errors of statements, so a bare asyncpg error is a failure to connect.
@@ -41,3 +49,18 @@ def is_transient_error(error: Exception) -> bool:
     if isinstance(error, MediaNotFoundError):
         return False
     return isinstance(error, (ServiceUnavailableError, *INFRASTRUCTURE_ERRORS))
+
+
+async def retry_transient_errors(write: Callable[[], Awaitable[None]]) -> None:
+    """Repeat an idempotent `write` until it succeeds, where no client would repeat it.
+
+    There is no limit, because an import or an outage can outlast any timeout.
+    """
+    while True:
+        try:
+            return await write()
+        except Exception as error:
+            if not is_transient_error(error):
+                raise
+            logger.warning("background write failed and will be retried: %r", error)
+        await asyncio.sleep(RETRY_DELAY_SECONDS)

@@ -1,11 +1,14 @@
+from functools import partial
+
 from sheave.auth.invitation_codes import hash_invitation_code
 from sheave.firm_context import begin_write
 from sheave.invitations.schemas import IssuedInvitation
 from sheave.mail.composition import Mail
 from sheave.mail.delivery import send_mail
-from sheave.models import Firm, Invitation
+from sheave.models import Firm, Invitation, MailState
 from sheave.services import Services
 from sheave.settings import Settings
+from sheave.transient_errors import retry_transient_errors
 
 
 async def send_invitation(
@@ -20,9 +23,19 @@ async def send_invitation(
         variables={"firm": firm, "invitation": issued},
     )
     mail_state = await send_mail(settings, services, mail)
+    await retry_transient_errors(
+        partial(store_mail_state, settings, services, issued, mail_state)
+    )
 
+
+async def store_mail_state(
+    settings: Settings,
+    services: Services,
+    issued: IssuedInvitation,
+    mail_state: MailState,
+) -> None:
     code_hash = hash_invitation_code(settings.jwt_secret, issued.code)
-    async with begin_write(services, firm.id) as context:
+    async with begin_write(services, issued.firm_id) as context:
         invitation = await context.get_record(Invitation, issued.id)
         # After a resend, `mail_state` describes the mail with the newer code.
         if invitation.code_hash == code_hash:

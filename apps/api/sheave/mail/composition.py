@@ -4,7 +4,7 @@ from datetime import datetime
 from email.header import Header
 from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import make_msgid
+from uuid import UUID, uuid4
 
 from email_validator import validate_email
 
@@ -24,6 +24,7 @@ class Mail:
     template_name: str
     variables: dict[str, object]
     images: list[EmbeddedImage] = field(default_factory=list)
+    id: UUID = field(default_factory=uuid4)
 
 
 def compose_message(settings: Settings, mail: Mail, now: datetime) -> EmailMessage:
@@ -32,7 +33,7 @@ def compose_message(settings: Settings, mail: Mail, now: datetime) -> EmailMessa
     message["To"] = build_address(mail.recipient_email)
     message.set_raw("Subject", encode_subject(mail.subject))
     message["Date"] = now
-    message["Message-ID"] = make_msgid(domain=settings.public_url.host)
+    message["Message-ID"] = f"<{mail.id.hex}@{settings.public_url.host}>"
     message["Auto-Submitted"] = "auto-generated"
     text = render_template(f"mail/{mail.template_name}.txt", **mail.variables)
     message.set_content(text, cte=TRANSFER_ENCODING)

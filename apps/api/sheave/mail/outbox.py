@@ -2,7 +2,9 @@
 
 import logging
 from collections.abc import Awaitable, Callable
+from dataclasses import replace
 from datetime import datetime, timedelta
+from functools import partial
 from typing import TypeVar
 
 import sqlalchemy as sa
@@ -13,6 +15,7 @@ from sheave.mail.delivery import MAX_SEND_DURATION, send_mail
 from sheave.models import MailState, QueuedMail
 from sheave.services import Services
 from sheave.settings import Settings
+from sheave.transient_errors import retry_transient_errors
 
 logger = logging.getLogger(__name__)
 
@@ -35,7 +38,8 @@ async def send_due_mail(
     started_at = services.clock.get_time()
     while entry := await claim_due_entry(services, model, started_at):
         if await attempt_delivery(settings, services, entry, build_mail):
-            await delete_entry(services, entry)
+            # An entry that stays would be sent again.
+            await retry_transient_errors(partial(delete_entry, services, entry))
         elif entry.attempt_count < MAX_ATTEMPTS:
             await schedule_retry(services, entry)
         else:
@@ -75,7 +79,11 @@ async def attempt_delivery(
         # One entry must not block those behind it.
         logger.exception("building the mail for %r failed", entry)
         return False
-    return mail is None or await send_mail(settings, services, mail) == MailState.SENT
+    if mail is None:
+        return True
+    # Every attempt has the same Message-ID, so a mailbox can discard a duplicate.
+    mail_state = await send_mail(settings, services, replace(mail, id=entry.id))
+    return mail_state == MailState.SENT
 
 
 async def schedule_retry(services: Services, entry: QueuedMail) -> None:

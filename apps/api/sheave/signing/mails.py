@@ -1,5 +1,7 @@
 """Background tasks that mail the building's contact."""
 
+from functools import partial
+
 from sheave.firm_context import begin_read, begin_write
 from sheave.job_sheets.content import get_sheet_content
 from sheave.job_sheets.images import load_sheet_images
@@ -7,11 +9,19 @@ from sheave.job_sheets.view import SheetView
 from sheave.mail.composition import Mail
 from sheave.mail.delivery import send_mail
 from sheave.mail.outbox import send_due_mail
-from sheave.models import Job, ManagerContact, Signature, SignedCopy, SignRequest
+from sheave.models import (
+    Job,
+    MailState,
+    ManagerContact,
+    Signature,
+    SignedCopy,
+    SignRequest,
+)
 from sheave.services import Services
 from sheave.settings import Settings
 from sheave.signing.linked_sheets import get_linked_sheet
 from sheave.signing.links import build_signing_url
+from sheave.transient_errors import retry_transient_errors
 
 
 async def send_signing_link(
@@ -29,7 +39,14 @@ async def send_signing_link(
         },
     )
     mail_state = await send_mail(settings, services, mail)
+    await retry_transient_errors(
+        partial(store_mail_state, services, sign_request, mail_state)
+    )
 
+
+async def store_mail_state(
+    services: Services, sign_request: SignRequest, mail_state: MailState
+) -> None:
     async with begin_write(services, sign_request.firm_id) as context:
         sign_request = await context.get_record(SignRequest, sign_request.id)
         job = await context.get_record(Job, sign_request.job_id)

@@ -1,13 +1,14 @@
 import asyncio
 from dataclasses import replace
 from datetime import timedelta
+from unittest.mock import AsyncMock
 from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 
 from sheave.job_sheets.safety_alerts import send_due_alerts
-from sheave.mail.outbox import claim_due_entry
+from sheave.mail import outbox
 from sheave.main import create_app
 from sheave.models import Role, SafetyAlert
 from sheave.scheduled_tasks import scheduler
@@ -132,13 +133,35 @@ def test_sent_alert_is_not_retried(client, mailer, clock, unsafe_defect):
 
 def test_alert_of_stopped_worker_is_retried(client, mailer, clock, unsent_alert):
     client.portal.call(
-        claim_due_entry, client.app.state.services, SafetyAlert, clock.time
+        outbox.claim_due_entry, client.app.state.services, SafetyAlert, clock.time
     )
     clock.time += timedelta(minutes=10)
 
     run_retries(client)
 
     assert len(mailer.messages) == 1
+
+
+def test_duplicate_of_stopped_worker_has_same_message_id(
+    client, mailer, clock, monkeypatch, unsent_alert
+):
+    # The worker stops between sending the alert and deleting its entry.
+    monkeypatch.setattr(outbox, "delete_entry", AsyncMock())
+    run_retries(client)
+    clock.time += timedelta(minutes=10)
+
+    run_retries(client)
+
+    [original, duplicate] = mailer.messages
+    assert duplicate["Message-ID"] == original["Message-ID"]
+
+
+def test_alerts_have_distinct_message_ids(visits, mailer, factory):
+    factory.create_user(role=Role.ADMIN)
+
+    visits.submit_visit(leftInService=False)
+
+    assert len({message["Message-ID"] for message in mailer.messages}) == 2
 
 
 def test_retry_skips_deactivated_admin(

@@ -18,6 +18,7 @@ from sheave.models import (
 )
 from sheave.scheduled_tasks import scheduler
 from sheave.services import create_services
+from tests.support.database_faults import shorten_lock_timeout
 from tests.support.polling import wait_until
 from tests.support.visit_steps import pull_changes
 
@@ -50,6 +51,15 @@ def run_tasks(client, worker_count=1):
         await asyncio.gather(*(task(client.app.state.services) for task in tasks))
 
     client.portal.call(run_concurrently)
+
+
+def run_tasks_during_long_write(client, firm_id):
+    long_write = begin_write(client.app.state.services, firm_id)
+    with (
+        client.portal.wrap_async_context_manager(long_write),
+        shorten_lock_timeout(client),
+    ):
+        run_tasks(client)
 
 
 def count_rows(factory, model):
@@ -171,12 +181,20 @@ def test_locked_firm_does_not_stop_other_firms(
     create_invitation(factory, MailState.SENDING)
     create_invitation(other_firm_factory, MailState.SENDING)
     clock.time += timedelta(hours=1)
-    long_write = begin_write(client.app.state.services, factory.firm.id)
 
-    with client.portal.wrap_async_context_manager(long_write):
-        run_tasks(client)
+    run_tasks_during_long_write(client, factory.firm.id)
 
     assert get_invitation_mail_state(other_firm_factory) == "failed"
+
+
+def test_locked_firm_is_updated_by_next_run(client, factory, clock):
+    create_invitation(factory, MailState.SENDING)
+    clock.time += timedelta(hours=1)
+    run_tasks_during_long_write(client, factory.firm.id)
+
+    run_tasks(client)
+
+    assert get_invitation_mail_state(factory) == "failed"
 
 
 def test_app_runs_tasks_on_interval(factory, clock, settings, monkeypatch):

@@ -4,6 +4,7 @@ from contextlib import contextmanager
 from urllib.parse import urlsplit
 
 import asyncpg
+from sqlalchemy import event
 
 from dev.server.databases import build_database_url, execute_statement
 
@@ -51,3 +52,20 @@ def hold_firm_locks(client, database_url):
         yield
     finally:
         client.portal.call(connection.close)
+
+
+@contextmanager
+def listen_to_engine(client, event_name, listener):
+    engine = client.app.state.services.database.engine.sync_engine
+    event.listen(engine, event_name, listener)
+    try:
+        yield
+    finally:
+        event.remove(engine, event_name, listener)
+
+
+def shorten_lock_timeout(client):
+    def set_lock_timeout(connection):
+        connection.exec_driver_sql("SET LOCAL lock_timeout = '20ms'")
+
+    return listen_to_engine(client, "begin", set_lock_timeout)
