@@ -17,7 +17,7 @@ from sheave.schemas import Email, Name
 PLACEHOLDERS = {"-", "–", "—", "?", "n/a", "#n/a", "na", "none", "null", "tbc", "tbd"}
 FORMULA_ERRORS = {"#DIV/0!", "#N/A", "#NAME?", "#NULL!", "#NUM!", "#REF!", "#VALUE!"}
 # Excel saves a long number to CSV as displayed, without its last digits.
-ROUNDED_NUMBER_PATTERN = re.compile(r"\d[.,]\d+E\+\d+")
+ROUNDED_NUMBER_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+")
 
 PLAIN_EMAIL_PATTERN = re.compile(r"(?=.{,64}$)(\w+(?:[.+-]\w+)*)@([\w.-]+)", re.ASCII)
 

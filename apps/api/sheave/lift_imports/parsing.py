@@ -19,7 +19,7 @@ from sheave.lift_imports.schemas import (
     ImportOptions,
     ImportQuestion,
 )
-from sheave.lift_imports.tables import Table, TableRow
+from sheave.lift_imports.tables import Table, TableRow, normalize_key
 
 DATE_FIELDS = [
     ImportField.LAST_INSPECTION,
@@ -119,7 +119,7 @@ class TableParser:
 
     def _is_included(self, row: TableRow) -> bool:
         """Exclude a row whose lift type is skipped or still has to be mapped."""
-        lift_type = self._lift_types.get(row.get_text(self._type_index).casefold())
+        lift_type = self._lift_types.get(normalize_key(row.get_text(self._type_index)))
         return lift_type is None or lift_type.mapping not in (None, "skip")
 
     def _parse_row(self, row: TableRow) -> tuple[ParsedRow, list[Problem]]:
@@ -143,6 +143,6 @@ class TableParser:
             return dates.select_date(self._dates[text], self._date_order)
         if field != ImportField.LIFT_TYPE:
             return validate_cell(field, text)
-        if lift_type := self._lift_types.get(text.casefold()):
+        if lift_type := self._lift_types.get(normalize_key(text)):
             return lift_type.mapping
         raise CellError(f"A file can have at most {MAX_LIFT_TYPES} different types.")

@@ -83,7 +83,7 @@ def extract_record(
 
 
 def is_same_value(first: object, second: object) -> bool:
-    """Compare text without regard to letter case or spacing."""
+    """Compare text without regard to letter case, spacing or style of punctuation."""
     if first != second and isinstance(first, str) and isinstance(second, str):
         return normalize_key(first) == normalize_key(second)
     return first == second

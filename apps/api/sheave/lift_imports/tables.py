@@ -14,7 +14,11 @@ HEADER_SEARCH_ROWS = 30
 # A title or a data row may contain one word that is also a header.
 MIN_KNOWN_HEADERS = 2
 MIN_HEADER_CELLS = 3
-INVISIBLE_CHARACTERS = re.compile("[\x00\u00ad\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+INVISIBLE_CHARACTERS = re.compile(
+    r"[\x00\u00ad\u200b\u200e\u200f\u202a-\u202e\ud800-\udfff\ufeff]"
+)
+# Phone keyboards and word processors substitute these as the user types.
+PLAIN_PUNCTUATION = str.maketrans("\u2018\u2019\u201c\u201d\u2013\u2014", "''\"\"--")
 
 
 @dataclass(frozen=True, slots=True)
@@ -44,7 +48,9 @@ def clean_text(text: str) -> str:
 
 
 def normalize_key(text: str) -> str:
-    return clean_text(text).casefold()
+    key = clean_text(text).casefold()
+    # `translate` is slow, and most text has nothing to replace.
+    return key if key.isascii() else key.translate(PLAIN_PUNCTUATION)
 
 
 def score_header(cells: Sequence[str]) -> int:

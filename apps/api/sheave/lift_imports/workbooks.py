@@ -7,6 +7,7 @@ from zipfile import ZipFile
 
 from openpyxl import Workbook, load_workbook
 from openpyxl.cell.read_only import ReadOnlyCell
+from openpyxl.utils.escape import unescape
 from openpyxl.worksheet.worksheet import Worksheet
 
 from sheave.errors import ApiError, InvalidInputError
@@ -96,4 +97,6 @@ def format_cell(cell: ReadOnlyCell) -> str:
     # A format such as 00000 displays leading zeros that the value lacks.
     if isinstance(cell.value, int) and set(cell.number_format) == {"0"}:
         return str(cell.value).zfill(len(cell.number_format))
-    return str(cell.value)
+    # openpyxl leaves escapes such as _x000D_, a carriage return, in the text.
+    text: str = unescape(str(cell.value))
+    return text

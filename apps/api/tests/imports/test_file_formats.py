@@ -76,3 +76,21 @@ def test_workbook_number_keeps_displayed_leading_zeros():
     [values] = parse_values(serialize_workbook(workbook))
 
     assert values["lift_name"] == "00042"
+
+
+@pytest.mark.parametrize(
+    "address", ["2 St John’s Road,_x000D_\nYork", "2 St John’s Road, York_xD83D_"]
+)
+def test_workbook_escape_is_not_imported_as_text(address):
+    workbook = build_workbook(Lifts=[HEADERS, CELLS])
+    workbook["Lifts"]["C2"] = address
+
+    assert parse_values(serialize_workbook(workbook)) == [EXPECTED_VALUES]
+
+
+def test_lift_type_with_en_dash_is_mapped():
+    content = (HEADER + ROW.replace("MRL", "Belt – 630 kg")).encode()
+
+    values = parse_values(content, lift_types={"Belt – 630 kg": "MRL"})
+
+    assert values == [EXPECTED_VALUES]

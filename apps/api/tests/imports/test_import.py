@@ -105,6 +105,13 @@ def test_matching_ignores_case_and_spacing(admin_client, lift):
     assert get_counts(import_file(admin_client, content), "lifts") == (0, 0, 1)
 
 
+def test_matching_ignores_style_of_apostrophes_and_dashes(admin_client):
+    import_file(admin_client, build_csv({"Building": "St Anne's", "Lift": "A - Goods"}))
+    content = build_csv({"Building": "St Anne’s", "Lift": "A – Goods"})
+
+    assert get_counts(import_file(admin_client, content), "lifts") == (0, 0, 1)
+
+
 def test_same_name_at_other_address_is_new_building(admin_client, lift):
     summary = import_file(admin_client, build_csv({"Address": "3 Mill Lane, York"}))
 

@@ -143,6 +143,7 @@ def test_problem_names_spreadsheet_row_column_and_cause(admin_client):
         ({"Lift": "x" * 201}, "lift_name"),
         ({"Building": "#REF!"}, "building_name"),
         ({"Registration number": "1.23457E+11"}, "registration_number"),
+        ({"Registration number": "2E+11"}, "registration_number"),
         ({"Contact e-mail": "priya@"}, "contact_email"),
         ({"Contact name": "Priya Nair"}, "contact_email"),
     ],
