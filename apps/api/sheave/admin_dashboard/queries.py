@@ -1,4 +1,4 @@
-from typing import Any
+from typing import Any, NamedTuple
 
 import sqlalchemy as sa
 from sqlalchemy.orm import Mapped
@@ -6,10 +6,8 @@ from sqlmodel import col, func
 
 from sheave.admin_dashboard.schemas import (
     AttentionMetrics,
-    CertificateMetric,
     ComplianceCounts,
     DashboardResponse,
-    JobMetric,
     RecordCounts,
     SafetyMetric,
     SafetyMetrics,
@@ -17,11 +15,10 @@ from sheave.admin_dashboard.schemas import (
 )
 from sheave.auth.invitation_codes import match_usable_invitations
 from sheave.defects.queries import match_open_defects
-from sheave.firm_context import FirmContext, SchemaT
+from sheave.firm_context import FirmContext
 from sheave.job_conditions import match_unclosed_jobs
 from sheave.jobs.attention import (
     ATTENTION_TIMESTAMPS,
-    AttentionReason,
     match_attention_reason,
 )
 from sheave.lifts.compliance import ComplianceStatus, match_compliance_status
@@ -41,18 +38,23 @@ from sheave.models import (
 )
 from sheave.record_queries import match_unarchived, select_count
 
+FLAG_TIME_COLUMNS: dict[LiftFlag, Mapped[Any]] = {
+    LiftFlag.OUT_OF_SERVICE: col(Lift.out_of_service_at),
+    LiftFlag.CERTIFICATE_EXPIRED: col(Lift.certificate_expires_at),
+    LiftFlag.CERTIFICATE_EXPIRING: col(Lift.certificate_expires_at),
+}
+
+
+class MetricDefinition(NamedTuple):
+    condition: sa.ColumnElement[bool]
+    time_column: Mapped[Any]
+
 
 async def get_dashboard(context: FirmContext) -> DashboardResponse:
-    job_metrics = {
-        reason.value: await get_job_metric(context, reason)
-        for reason in AttentionReason
-    }
     return DashboardResponse(
         compliance=await get_compliance_counts(context),
         safety=await get_safety_metrics(context),
-        attention=AttentionMetrics(
-            **job_metrics, open_tickets=await get_ticket_metric(context)
-        ),
+        attention=await get_attention_metrics(context),
         counts=await get_record_counts(context),
     )
 
@@ -71,46 +73,44 @@ async def get_compliance_counts(context: FirmContext) -> ComplianceCounts:
     return counts
 
 
-def select_metric(time_column: Mapped[Any]) -> sa.Select[Any]:
-    return sa.select(
-        func.count().label("count"), func.min(time_column).label("earliest_at")
-    )
+async def compute_metrics(
+    context: FirmContext,
+    definitions: dict[str, MetricDefinition],
+    *conditions: sa.ColumnElement[bool],
+) -> dict[str, Any]:
+    """Compute all `definitions` in one scan of the rows that meet `conditions`."""
+    statement = sa.select().where(*conditions)
+    for name, (condition, time_column) in definitions.items():
+        statement = statement.add_columns(
+            func.count().filter(condition).label(f"{name}_count"),
+            func.min(time_column).filter(condition).label(f"{name}_time"),
+        )
+    [row] = await context.fetch_rows(statement)
+    return {
+        name: {"count": row[f"{name}_count"], "earliest_at": row[f"{name}_time"]}
+        for name in definitions
+    }
 
 
 async def get_safety_metrics(context: FirmContext) -> SafetyMetrics:
-    expiry_date = col(Lift.certificate_expires_at)
+    definitions = {
+        flag.value: MetricDefinition(match_lift_flag(flag, context.today), column)
+        for flag, column in FLAG_TIME_COLUMNS.items()
+    }
+    lift_metrics = await compute_metrics(
+        context, definitions, context.match_firm(Lift), match_unarchived(Lift)
+    )
     return SafetyMetrics(
-        out_of_service=await get_lift_metric(
-            context, SafetyMetric, LiftFlag.OUT_OF_SERVICE, col(Lift.out_of_service_at)
-        ),
-        unsafe_defects=await get_unsafe_defect_metric(context),
-        certificate_expired=await get_lift_metric(
-            context, CertificateMetric, LiftFlag.CERTIFICATE_EXPIRED, expiry_date
-        ),
-        certificate_expiring=await get_lift_metric(
-            context, CertificateMetric, LiftFlag.CERTIFICATE_EXPIRING, expiry_date
-        ),
+        **lift_metrics, unsafe_defects=await get_unsafe_defect_metric(context)
     )
-
-
-async def get_lift_metric(
-    context: FirmContext,
-    schema: type[SchemaT],
-    flag: LiftFlag,
-    time_column: Mapped[Any],
-) -> SchemaT:
-    statement = select_metric(time_column).where(
-        context.match_firm(Lift),
-        match_unarchived(Lift),
-        match_lift_flag(flag, context.today),
-    )
-    [metric] = await context.fetch_all(schema, statement)
-    return metric
 
 
 async def get_unsafe_defect_metric(context: FirmContext) -> SafetyMetric:
     statement = (
-        select_metric(col(Defect.first_found_at))
+        sa.select(
+            func.count().label("count"),
+            func.min(Defect.first_found_at).label("earliest_at"),
+        )
         .join_from(Defect, Lift)
         .where(
             context.match_firm(Defect),
@@ -123,14 +123,17 @@ async def get_unsafe_defect_metric(context: FirmContext) -> SafetyMetric:
     return metric
 
 
-async def get_job_metric(context: FirmContext, reason: AttentionReason) -> JobMetric:
-    statement = select_metric(ATTENTION_TIMESTAMPS[reason]).where(
-        context.match_firm(Job),
-        match_unarchived(Job),
-        match_attention_reason(context, reason),
+async def get_attention_metrics(context: FirmContext) -> AttentionMetrics:
+    definitions = {
+        reason.value: MetricDefinition(match_attention_reason(context, reason), column)
+        for reason, column in ATTENTION_TIMESTAMPS.items()
+    }
+    job_metrics = await compute_metrics(
+        context, definitions, context.match_firm(Job), match_unclosed_jobs()
     )
-    [metric] = await context.fetch_all(JobMetric, statement)
-    return metric
+    return AttentionMetrics(
+        **job_metrics, open_tickets=await get_ticket_metric(context)
+    )
 
 
 async def get_ticket_metric(context: FirmContext) -> TicketMetric:
