@@ -35,6 +35,14 @@ SchemaT = TypeVar("SchemaT", bound=BaseModel)
 # `FirmContext.fetch_rows` supplies its value. Without one, a statement cannot run.
 FIRM_ID_PARAMETER = sa.bindparam("context_firm_id", type_=sa.Uuid())
 
+# SELECT ... FOR UPDATE would deadlock with inserts that reference the firm.
+LOCK_FIRM_STATEMENT = (
+    sa.update(Firm)
+    .where(col(Firm.id) == FIRM_ID_PARAMETER)
+    .values(sync_version=Firm.sync_version + 1)
+    .returning(col(Firm.sync_version), col(Firm.time_zone))
+)
+
 
 @cache
 def get_schema_columns(
@@ -88,10 +96,11 @@ class FirmContext:
         return sa.select(*columns).where(self.match_firm(model))
 
     async def fetch_all(
-        self, schema: type[SchemaT], statement: sa.Select[Any]
+        self, schema: type[SchemaT], statement: sa.Select[Any], **parameters: object
     ) -> list[SchemaT]:
         """Map column rows to `schema`, which is faster than loading ORM objects."""
-        return [schema.model_validate(row) for row in await self.fetch_rows(statement)]
+        rows = await self.fetch_rows(statement, **parameters)
+        return [schema.model_validate(row) for row in rows]
 
     async def fetch_rows(
         self, statement: sa.Select[Any], **parameters: object
@@ -184,12 +193,9 @@ async def begin_write(services: Services, firm_id: UUID) -> AsyncIterator[WriteC
         services.database.write_limiter.acquire_slot(firm_id),
         services.database.begin_transaction() as session,
     ):
-        # SELECT ... FOR UPDATE would deadlock with inserts that reference the firm.
-        result = await session.exec(
-            sa.update(Firm)
-            .where(col(Firm.id) == firm_id)
-            .values(sync_version=Firm.sync_version + 1)
-            .returning(col(Firm.sync_version), col(Firm.time_zone))
+        connection = await session.connection()
+        result = await connection.execute(
+            LOCK_FIRM_STATEMENT, {FIRM_ID_PARAMETER.key: firm_id}
         )
         sync_version, time_zone = result.one()
         context = WriteContext(

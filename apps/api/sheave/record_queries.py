@@ -68,9 +68,10 @@ async def fetch_one(
     model: type[FirmRecord],
     schema: type[SchemaT],
     statement: sa.Select[Any],
+    **parameters: object,
 ) -> SchemaT:
     """Map the first row to `schema`, or raise the 404 of `model` if there is none."""
-    rows = await context.fetch_all(schema, statement)
+    rows = await context.fetch_all(schema, statement, **parameters)
     if not rows:
         raise NotFoundError(model.not_found_message)
     return rows[0]

@@ -111,8 +111,10 @@ async def list_unsafe_item_ids(context: FirmContext, lift_id: UUID) -> set[UUID]
     return {defect.item_id for defect in defects}
 
 
-async def refresh_unsafe_flag(context: WriteContext, lift: Lift) -> None:
-    has_unsafe_defect = bool(await list_unsafe_item_ids(context, lift.id))
-    if lift.has_unsafe_defect != has_unsafe_defect:
-        lift.has_unsafe_defect = has_unsafe_defect
+async def refresh_unsafe_flag(context: WriteContext, lift: Lift) -> set[UUID]:
+    """Return the ids of the items that have an open unsafe defect."""
+    item_ids = await list_unsafe_item_ids(context, lift.id)
+    if lift.has_unsafe_defect != bool(item_ids):
+        lift.has_unsafe_defect = bool(item_ids)
         await context.save(lift)
+    return item_ids

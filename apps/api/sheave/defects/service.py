@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sheave.checklists.queries import select_templates
+from sheave.checklists.queries import select_current_versions
 from sheave.checklists.schemas import TemplateResponse
 from sheave.defects.derived_state import refresh_unsafe_flag
 from sheave.defects.queries import get_repair_jobs
@@ -74,7 +74,7 @@ def build_instructions(defect: Defect) -> str:
 
 
 async def select_repair_template_id(context: FirmContext) -> UUID:
-    templates = await context.fetch_all(TemplateResponse, select_templates(context))
+    templates = await context.fetch_all(TemplateResponse, select_current_versions())
     if not templates:
         raise ConflictError(
             "template_required", "Create a checklist template for the repair first."

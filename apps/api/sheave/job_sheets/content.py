@@ -8,8 +8,9 @@ from sheave.checklists.schemas import ChecklistItem
 from sheave.firm_context import FirmContext
 from sheave.job_sheets.outcome import build_sheet_outcome
 from sheave.job_sheets.schemas import JobSheetContent, JobSubmission, SheetItem
-from sheave.jobs.queries import get_job
-from sheave.jobs.schemas import JobResponse
+from sheave.jobs.child_records import list_photos, list_results
+from sheave.jobs.queries import get_job_summary
+from sheave.jobs.schemas import ResultResponse
 from sheave.limits import MAX_LABOUR_MINUTES
 from sheave.models import Grade, Job, JobSheet, Lift
 
@@ -20,13 +21,14 @@ async def get_sheet_content(context: FirmContext, sheet_id: UUID) -> JobSheetCon
 
 
 async def build_sheet_content(
-    context: FirmContext, job: Job, submission: JobSubmission
+    context: FirmContext, job: Job, lift: Lift, submission: JobSubmission
 ) -> JobSheetContent:
     firm = await context.get_firm()
-    lift = await context.get_record(Lift, job.lift_id)
     template = await get_job_template(context, job)
-    job_response = await get_job(context, job.id)
-    items = build_sheet_items(template.items, job_response)
+    summary = await get_job_summary(context, job.id)
+    photos = await list_photos(context, [job.id])
+    results = await list_results(context, [job.id], photos)
+    items = build_sheet_items(template.items, results)
 
     started_at = job.started_at or context.now
     submitted_at = max(context.cap_device_time(submission.submitted_at), started_at)
@@ -49,27 +51,27 @@ async def build_sheet_content(
         lift_type=lift.type,
         registration_number=lift.registration_number,
         manufacturer=lift.manufacturer,
-        building_name=job_response.building_name,
-        address_text=job_response.address_text,
-        technician_name=job_response.assignee_name or "",
+        building_name=summary.building_name,
+        address_text=summary.address_text,
+        technician_name=summary.assignee_name or "",
         template_name=template.name,
         started_at=started_at,
         submitted_at=submitted_at,
         labour_minutes=labour_minutes,
         technician_notes=technician_notes,
         items=items,
-        general_photo_ids=[
-            photo.id for photo in job_response.photos if photo.item_id is None
-        ],
+        general_photo_ids=[photo.id for photo in photos if photo.item_id is None],
         outcome=await build_sheet_outcome(context, job, items, submission),
     )
 
 
-def build_sheet_items(items: list[ChecklistItem], job: JobResponse) -> list[SheetItem]:
-    results = {result.item_id: result for result in job.results}
+def build_sheet_items(
+    items: list[ChecklistItem], results: list[ResultResponse]
+) -> list[SheetItem]:
+    results_by_item = {result.item_id: result for result in results}
     sheet_items = []
     for item in items:
-        result = results.get(item.item_id)
+        result = results_by_item.get(item.item_id)
         sheet_items.append(
             SheetItem(
                 **item.model_dump(),

@@ -15,9 +15,12 @@ from sheave.record_queries import list_records
 
 
 async def apply_sheet_to_lift(
-    context: WriteContext, job: Job, sheet: JobSheet, submission: JobSubmission
+    context: WriteContext,
+    job: Job,
+    lift: Lift,
+    sheet: JobSheet,
+    submission: JobSubmission,
 ) -> None:
-    lift = await context.get_record(Lift, job.lift_id)
     content = JobSheetContent.model_validate(sheet.content)
     earlier_sheets = await list_earlier_sheets(context, sheet)
     is_outage_known = lift.out_of_service_at is not None or any(
@@ -27,7 +30,7 @@ async def apply_sheet_to_lift(
     known_unsafe_ids.update(*(earlier.unsafe_item_ids for earlier in earlier_sheets))
 
     await record_defects(context, build_defect_report(job, sheet.author_uid, content))
-    await refresh_unsafe_flag(context, lift)
+    lift_unsafe_ids = await refresh_unsafe_flag(context, lift)
     if submission.left_in_service is not None:
         answer = ServiceAnswer(
             job_id=job.id,
@@ -42,8 +45,8 @@ async def apply_sheet_to_lift(
         await record_service_answer(context, lift, answer)
 
     is_new_outage = lift.out_of_service_at is not None and not is_outage_known
-    unsafe_ids = content.unsafe_item_ids & await list_unsafe_item_ids(context, lift.id)
-    if is_new_outage or unsafe_ids - known_unsafe_ids:
+    new_unsafe_ids = (content.unsafe_item_ids & lift_unsafe_ids) - known_unsafe_ids
+    if is_new_outage or new_unsafe_ids:
         await enqueue_alerts(context, sheet.id)
 
 

@@ -33,7 +33,8 @@ async def reinstate_sheet(context: WriteContext, job: Job, sheet_id: UUID) -> No
 
     content = JobSheetContent.model_validate(sheet.content)
     template = await get_job_template(context, job)
-    current_items = build_sheet_items(template.items, await get_job(context, job.id))
+    current_job = await get_job(context, job.id)
+    current_items = build_sheet_items(template.items, current_job.results)
     changed_item_ids = [
         item.item_id
         for item, current_item in zip(content.items, current_items, strict=True)

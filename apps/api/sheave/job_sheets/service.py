@@ -14,7 +14,7 @@ from sheave.job_sheets.submission_rule import SubmissionProblem, find_submission
 from sheave.jobs.access import require_assignee, require_editable, require_in_progress
 from sheave.jobs.schemas import ResultResponse
 from sheave.jobs.service import save_job_work
-from sheave.models import Job, JobSheet, SignRequest, SignRequestState
+from sheave.models import Job, JobSheet, Lift, SignRequest, SignRequestState
 
 PROBLEM_MESSAGES = {
     SubmissionProblem.GRADE_MISSING: "has no grade",
@@ -50,7 +50,8 @@ async def submit_job(
 
     require_assignee(job, principal)
     require_editable(job)
-    content = await build_sheet_content(context, job, submission)
+    lift = await context.get_record(Lift, job.lift_id)
+    content = await build_sheet_content(context, job, lift, submission)
     if submission.results is not None:
         require_same_results(content.items, submission.results)
     require_complete_items(content.items)
@@ -73,10 +74,10 @@ async def submit_job(
     job.labour_minutes = content.labour_minutes
     job.technician_notes = content.technician_notes
     job.sheet_outcome = serialized_content["outcome"]
-    await context.save(sheet)
-    await apply_sheet_to_lift(context, job, sheet, submission)
-    await supersede_sign_requests(context, job)
     await save_job_work(context, job)
+    await context.save(sheet)
+    await apply_sheet_to_lift(context, job, lift, sheet, submission)
+    await supersede_sign_requests(context, job)
 
 
 async def withdraw_job_sheet(

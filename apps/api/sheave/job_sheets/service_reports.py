@@ -37,7 +37,8 @@ async def record_service_answer(
         await context.session.flush()
     if is_reportable:
         await context.save(build_report(lift, answer))
-    await refresh_service_state(context, lift)
+    if is_reportable or previous is not None:
+        await refresh_service_state(context, lift)
 
 
 def is_outage_known(lift: Lift, answer: ServiceAnswer) -> bool:

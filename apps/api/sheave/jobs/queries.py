@@ -50,6 +50,7 @@ JOB_SUMMARY_QUERY = (
     .join(Building, col(Building.id) == Lift.building_id)
     .outerjoin(User, col(User.id) == Job.assignee_uid)
 )
+SINGLE_JOB_QUERY = JOB_SUMMARY_QUERY.where(col(Job.id) == sa.bindparam("job_id"))
 
 
 @cache
@@ -106,11 +107,15 @@ async def list_jobs(
     return await fetch_page(context, JobListItem, statement, order, query)
 
 
+async def get_job_summary(context: FirmContext, job_id: UUID) -> JobSummary:
+    [summary] = await context.fetch_all(JobSummary, SINGLE_JOB_QUERY, job_id=job_id)
+    return summary
+
+
 async def get_job(context: FirmContext, job_id: UUID) -> JobResponse:
     """Load a job whose access the caller has already checked."""
-    statement = JOB_SUMMARY_QUERY.where(col(Job.id) == job_id)
-    summaries = await context.fetch_all(JobSummary, statement)
-    [job] = await attach_child_records(context, summaries)
+    summary = await get_job_summary(context, job_id)
+    [job] = await attach_child_records(context, [summary])
     return job
 
 

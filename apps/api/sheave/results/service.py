@@ -1,5 +1,7 @@
+from functools import cache
 from uuid import UUID
 
+import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select
 
@@ -29,14 +31,11 @@ async def save_results(
     """
     job = await context.get_record(Job, job_id)
     latest_updates = get_latest_updates(updates)
-    conditions = (
-        col(ChecklistResult.job_id) == job.id,
-        col(ChecklistResult.item_id).in_(latest_updates),
-    )
+    is_updated_item = col(ChecklistResult.item_id).in_(latest_updates)
     statement = select(
         ChecklistResult.item_id, ChecklistResult.updated_at, ChecklistResult.author_uid
-    )
-    stored_rows = set(await context.session.exec(statement.where(*conditions)))
+    ).where(ChecklistResult.job_id == job.id, is_updated_item)
+    stored_rows = set(await context.session.exec(statement))
     stored_times = {item_id: updated_at for item_id, updated_at, _ in stored_rows}
 
     # A repeat succeeds even if the job has been reassigned since the first request.
@@ -57,9 +56,8 @@ async def save_results(
         await require_checklist_items(context, job, latest_updates)
         await upsert_results(context, job, newer_updates)
         await save_job_work(context, job)
-    return await list_results(
-        context, await list_photos(context, [job.id]), *conditions
-    )
+    photos = await list_photos(context, [job.id])
+    return await list_results(context, [job.id], photos, is_updated_item)
 
 
 def get_latest_updates(updates: list[ItemResultUpdate]) -> dict[UUID, ItemResultUpdate]:
@@ -67,18 +65,22 @@ def get_latest_updates(updates: list[ItemResultUpdate]) -> dict[UUID, ItemResult
     return {update.item_id: update for update in oldest_first}
 
 
-async def upsert_results(
-    context: WriteContext, job: Job, updates: list[ItemResultUpdate]
-) -> None:
+@cache
+def build_upsert_statement() -> sa.Insert:
     statement = insert(ChecklistResult)
     column_names = [*ResultUpdate.model_fields, "author_uid"]
-    upsert = statement.on_conflict_do_update(
+    return statement.on_conflict_do_update(
         index_elements=["job_id", "item_id"],
         set_={name: statement.excluded[name] for name in column_names},
     )
+
+
+async def upsert_results(
+    context: WriteContext, job: Job, updates: list[ItemResultUpdate]
+) -> None:
     rows = [
         {"job_id": job.id, "author_uid": job.assignee_uid, **update.model_dump()}
         for update in updates
     ]
     connection = await context.session.connection()
-    await connection.execute(upsert, rows)
+    await connection.execute(build_upsert_statement(), rows)

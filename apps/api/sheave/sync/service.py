@@ -5,7 +5,7 @@ from sqlmodel import col, select
 
 from sheave.auth.schemas import UserResponse
 from sheave.buildings.schemas import BuildingResponse, ContactResponse
-from sheave.checklists.queries import select_template_versions
+from sheave.checklists.queries import TEMPLATE_VERSIONS_QUERY
 from sheave.checklists.schemas import TemplateResponse
 from sheave.firm_context import FirmContext, SchemaT
 from sheave.firms.schemas import FirmResponse
@@ -79,9 +79,7 @@ async def pull_changes(
     )
     response.templates = await context.fetch_all(
         TemplateResponse,
-        select_template_versions(context).where(
-            col(TemplateVersion.sync_version) > version
-        ),
+        TEMPLATE_VERSIONS_QUERY.where(col(TemplateVersion.sync_version) > version),
     )
     response.lifts = await context.fetch_all(
         LiftResponse,
