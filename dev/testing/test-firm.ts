@@ -184,6 +184,17 @@ export function fetchJob({
   return api.getJob({ client: admin.client, path: { id: job.id } });
 }
 
+export async function fetchJobs(
+  { admin }: TestFirm,
+  query: api.ListJobsData['query'] = {},
+): Promise<api.JobListItem[]> {
+  const page = await api.listJobs({
+    client: admin.client,
+    query: { limit: 200, ...query },
+  });
+  return page.items;
+}
+
 export function getItemId({ job }: TestVisit, itemText: string): string {
   const item = job.template.items.find(({ text }) => text === itemText);
   if (!item) throw new Error(`template has no item with text "${itemText}"`);

@@ -65,6 +65,12 @@ export async function signVisit(visit: TestVisit): Promise<void> {
   });
 }
 
+/** Starts the job, passes every item and signs the sheet. */
+export async function completeVisit(visit: TestVisit): Promise<void> {
+  await gradeVisit(visit);
+  await signVisit(visit);
+}
+
 export async function closeVisit({ admin, job }: TestVisit): Promise<void> {
   await api.closeJob({ client: admin.client, path: { id: job.id } });
 }
