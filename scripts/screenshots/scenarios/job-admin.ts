@@ -92,7 +92,7 @@ async function captureMissedJob(driver: ScreenDriver): Promise<void> {
   await driver.goBack();
   await driver.tapButton('Cancel');
   await driver.tapButton(/Bed Lift B/);
-  await driver.captureScreen('job-scheduled');
+  await driver.captureScreen('job-missed');
   await driver.tapButton('Reassign or reschedule');
   await driver.captureScreen('edit-job');
   await driver.tapButton(/^Technician:/);

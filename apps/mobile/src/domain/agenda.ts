@@ -1,5 +1,5 @@
-import { addCalendarDays, getTimestamp, type FirmCalendar } from './dates';
-import { isEditable, isUnstarted, type JobSummary } from './job-view';
+import { addCalendarDays, getDayStartMs, type FirmCalendar } from './dates';
+import { isEditable, isMissed, isUnstarted, type JobSummary } from './job-view';
 import { findDecline } from './signing-link';
 
 /** A technician's jobs by when they are due. Each list is in time order. */
@@ -34,10 +34,8 @@ export function buildAgenda(
   jobs: JobSummary[],
   { timeZone, today }: FirmCalendar,
 ): Agenda {
-  const dayStartMs = Date.parse(getTimestamp(today, '00:00', timeZone));
-  const dayEndMs = Date.parse(
-    getTimestamp(addCalendarDays(today, 1), '00:00', timeZone),
-  );
+  const dayStartMs = getDayStartMs(today, timeZone);
+  const dayEndMs = getDayStartMs(addCalendarDays(today, 1), timeZone);
 
   function getPeriod(
     timestamp: string | null,
@@ -60,9 +58,7 @@ export function buildAgenda(
     undatedJobs: unstartedJobs.filter(
       (job) => getPeriod(job.scheduledAt) === 'none',
     ),
-    missedJobs: unstartedJobs.filter(
-      (job) => getPeriod(job.scheduledAt) === 'past',
-    ),
+    missedJobs: unstartedJobs.filter((job) => isMissed(job, dayStartMs)),
     upcomingJobs: unstartedJobs.filter(
       (job) => getPeriod(job.scheduledAt) === 'future',
     ),

@@ -52,6 +52,10 @@ export function getTimestamp(
   return fromZonedTime(`${date}T${time}`, timeZone).toISOString();
 }
 
+export function getDayStartMs(date: string, timeZone: string): number {
+  return Date.parse(getTimestamp(date, '00:00', timeZone));
+}
+
 export function addCalendarDays(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), DATE_FORMAT);
 }

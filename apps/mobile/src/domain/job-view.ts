@@ -101,6 +101,18 @@ export function isUnstarted(job: { status: JobStatus }): boolean {
   return job.status === 'open' || job.status === 'scheduled';
 }
 
+/** Whether the job is unstarted and was due before today, which starts at `dayStartMs`. */
+export function isMissed(
+  job: Pick<JobView, 'status' | 'scheduledAt'>,
+  dayStartMs: number,
+): boolean {
+  return (
+    isUnstarted(job) &&
+    job.scheduledAt !== null &&
+    Date.parse(job.scheduledAt) < dayStartMs
+  );
+}
+
 export function isAwaitingSignOff(
   job: Pick<JobView, 'status' | 'sheetId'>,
 ): boolean {

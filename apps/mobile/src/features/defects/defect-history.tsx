@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { DefectDetailResponse } from '@/api/generated';
-import { Badge, IconTile, Row, RowGroup, Section, Text } from '@/components/ui';
+import { IconTile, Row, RowGroup, Section, Text } from '@/components/ui';
 import { formatSchedule } from '@/domain/dates';
 import { joinDetails } from '@/domain/text';
-import { JOB_STATUS_APPEARANCES } from '@/features/jobs/job-status';
+import { JobBadge, ReferencedJobBadge } from '@/features/jobs/job-badge';
 import { useCalendar } from '@/features/session/clock';
 import { useCurrentUser } from '@/features/session/context';
 
@@ -21,13 +21,15 @@ export function DefectHistory({
   const user = useCurrentUser();
   const { repairJob, resolvedAt, resolvedJobNumber } = defect;
 
-  /** Only an admin or the job's technician may open a job. */
+  function canReadJob(technicianUid: string | null): boolean {
+    return user.role === 'admin' || user.uid === technicianUid;
+  }
+
   function getJobPressHandler(
     jobId: string | null,
     technicianUid: string | null,
   ): (() => void) | undefined {
-    const canOpen =
-      jobId && (user.role === 'admin' || user.uid === technicianUid);
+    const canOpen = jobId && canReadJob(technicianUid);
     return canOpen ? () => router.navigate(`/jobs/${jobId}`) : undefined;
   }
 
@@ -42,7 +44,13 @@ export function DefectHistory({
                 repairJob.assigneeName ?? 'No technician',
                 formatSchedule(repairJob.scheduledAt, calendar),
               )}
-              trailing={<Badge {...JOB_STATUS_APPEARANCES[repairJob.status]} />}
+              trailing={
+                canReadJob(repairJob.assigneeUid) ? (
+                  <ReferencedJobBadge job={repairJob} />
+                ) : (
+                  <JobBadge job={repairJob} />
+                )
+              }
               onPress={getJobPressHandler(repairJob.id, repairJob.assigneeUid)}
             />
           </RowGroup>

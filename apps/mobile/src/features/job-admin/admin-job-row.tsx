@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { JobListItem } from '@/api/generated';
-import { Badge, ChoiceRow, Row, Text } from '@/components/ui';
-import { formatTime, getLocalDate } from '@/domain/dates';
+import { ChoiceRow, Row, Text } from '@/components/ui';
+import { formatTime } from '@/domain/dates';
 import { isUnstarted } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
-import { getJobAppearance } from '@/features/jobs/job-status';
+import { JobBadge } from '@/features/jobs/job-badge';
 import { useCalendar } from '@/features/session/clock';
 
 import { formatAssignee } from './job-text';
@@ -24,19 +24,14 @@ export function AdminJobRow({
   isSelected,
   onToggle,
 }: AdminJobRowProps): ReactNode {
-  const { timeZone, today } = useCalendar();
+  const { timeZone } = useCalendar();
   const startsAt = isUnstarted(job) && job.scheduledAt;
-  const isMissed = startsAt && getLocalDate(startsAt, timeZone) < today;
   const needsAssignee = !job.assigneeActive && !job.signedAt;
   const content = {
     title: job.liftName,
     subtitle: joinDetails(job.buildingName, JOB_TYPE_LABELS[job.type]),
     isTruncated: true,
-    trailing: isMissed ? (
-      <Badge label="Missed" icon="alert-circle" colorRole="danger" />
-    ) : (
-      <Badge {...getJobAppearance(job)} />
-    ),
+    trailing: <JobBadge job={job} />,
     children: (
       <Text
         variant="caption"

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import {
-  Badge,
   BadgeRow,
   Header,
   Screen,
@@ -21,7 +20,7 @@ import { AssignmentSection } from '@/features/job-admin/assignment-section';
 import { DeleteJobButton } from '@/features/job-admin/delete-job-button';
 import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
 import { useLiftState } from '@/features/lifts/queries';
-import { useCalendar, useNowMs } from '@/features/session/clock';
+import { useCalendar } from '@/features/session/clock';
 import { useIsAdmin } from '@/features/session/context';
 import { useRefresh } from '@/features/session/use-refresh';
 import { SignOffSections } from '@/features/sign-off/sign-off-sections';
@@ -33,13 +32,12 @@ import { ChecklistSection } from './checklist-section';
 import { FailedItemsSection } from './failed-items-section';
 import { JobFigures } from './job-figures';
 import { JobFooter } from './job-footer';
-import { getJobAppearance } from './job-status';
+import { JobBadge } from './job-badge';
 import { SiteSection } from './site-section';
 
 export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
   const { job, isAssigned } = detail;
   const calendar = useCalendar();
-  const nowMs = useNowMs();
   const refreshData = useRefresh();
   const isAdmin = useIsAdmin();
   const lift = useLiftState(job.liftId)?.lift;
@@ -65,7 +63,7 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
           subtitle={`${job.buildingName}, ${job.addressText}`}
         >
           <BadgeRow>
-            <Badge {...getJobAppearance(job, nowMs)} />
+            <JobBadge job={job} />
           </BadgeRow>
           {lift && job.status !== 'closed' && <LiftFlagBadges lift={lift} />}
         </TitleBlock>

@@ -1,7 +1,7 @@
 import type { JobListItem, JobStatus } from '@/api/generated';
 import type { StatusAppearance } from '@/components/ui';
-import { isAwaitingSignOff } from '@/domain/job-view';
-import { getLinkStatus, type JobWithSignRequest } from '@/domain/signing-link';
+import { isAwaitingSignOff, isMissed, type JobView } from '@/domain/job-view';
+import { getLinkStatus, type LinkStatus } from '@/domain/signing-link';
 
 export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
   open: { label: 'Open', icon: 'ellipse-outline', colorRole: 'neutral' },
@@ -11,36 +11,45 @@ export const JOB_STATUS_APPEARANCES: Record<JobStatus, StatusAppearance> = {
   closed: { label: 'Closed', icon: 'lock-closed', colorRole: 'neutral' },
 };
 
-/** A job on the phone, or a row of `GET /jobs`, which flattens its sign request. */
-type JobState = JobWithSignRequest &
+const MISSED_APPEARANCE: StatusAppearance = {
+  label: 'Missed',
+  icon: 'alert-circle',
+  colorRole: 'danger',
+};
+
+const AWAITING_APPEARANCE: StatusAppearance = {
+  label: 'Awaiting sign-off',
+  icon: 'hourglass',
+  colorRole: 'warning',
+};
+
+const SIGN_OFF_APPEARANCES: Record<LinkStatus | 'unsent', StatusAppearance> = {
+  unsent: { label: 'Link not sent', icon: 'mail', colorRole: 'warning' },
+  sending: AWAITING_APPEARANCE,
+  sent: AWAITING_APPEARANCE,
+  failed: { label: 'E-mail failed', icon: 'alert-circle', colorRole: 'danger' },
+  expired: { label: 'Link expired', icon: 'time', colorRole: 'danger' },
+};
+
+/** A whole job, a row of `GET /jobs` with its flattened sign request, or a reference. */
+export type JobState = Pick<JobView, 'status' | 'scheduledAt'> &
+  Partial<Pick<JobView, 'sheetId' | 'signRequest'>> &
   Partial<Pick<JobListItem, 'signRequestState' | 'signRequestMailState'>>;
 
-/** With `nowMs`, a link also reads as expired before the server has marked it so. */
+function findLinkStatus(job: JobState, nowMs: number): LinkStatus | null {
+  if (job.signRequest) return getLinkStatus(job.signRequest, nowMs);
+  if (job.signRequestState === 'expired') return 'expired';
+  return job.signRequestMailState ?? null;
+}
+
+/** Returns one of this module's constants, so results can be compared by identity. */
 export function getJobAppearance(
   job: JobState,
-  nowMs?: number,
+  { nowMs, dayStartMs }: { nowMs: number; dayStartMs: number },
 ): StatusAppearance {
-  if (!isAwaitingSignOff(job)) return JOB_STATUS_APPEARANCES[job.status];
-
-  const linkState = job.signRequest?.state ?? job.signRequestState;
-  const mailState = job.signRequest?.mailState ?? job.signRequestMailState;
-  if (!linkState)
-    return { label: 'Link not sent', icon: 'mail', colorRole: 'warning' };
-  const isExpired =
-    job.signRequest && nowMs
-      ? getLinkStatus(job.signRequest, nowMs) === 'expired'
-      : linkState === 'expired';
-  if (isExpired)
-    return { label: 'Link expired', icon: 'time', colorRole: 'danger' };
-  if (mailState === 'failed')
-    return {
-      label: 'E-mail failed',
-      icon: 'alert-circle',
-      colorRole: 'danger',
-    };
-  return {
-    label: 'Awaiting sign-off',
-    icon: 'hourglass',
-    colorRole: 'warning',
-  };
+  const { status, sheetId = null } = job;
+  if (isMissed(job, dayStartMs)) return MISSED_APPEARANCE;
+  if (isAwaitingSignOff({ status, sheetId }))
+    return SIGN_OFF_APPEARANCES[findLinkStatus(job, nowMs) ?? 'unsent'];
+  return JOB_STATUS_APPEARANCES[status];
 }

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import {
   ActionRow,
-  Badge,
   Banner,
   PlaceholderRow,
   Row,
@@ -18,7 +17,7 @@ import { joinDetails } from '@/domain/text';
 import { UNCLOSED_STATUSES } from '@/features/job-admin/job-filters';
 import { formatAssignee } from '@/features/job-admin/job-text';
 import { useJobs } from '@/features/job-admin/queries';
-import { getJobAppearance } from '@/features/jobs/job-status';
+import { JobBadge } from '@/features/jobs/job-badge';
 import { useAssignedJobs } from '@/features/jobs/queries';
 import { useCalendar } from '@/features/session/clock';
 import { useIsAdmin } from '@/features/session/context';
@@ -113,7 +112,7 @@ function LiftJobRow({
         formatSchedule(job.scheduledAt, calendar),
         assigneeLabel,
       )}
-      trailing={<Badge {...getJobAppearance(job)} />}
+      trailing={<JobBadge job={job} />}
       onPress={() => router.navigate(`/jobs/${job.id}`)}
     />
   );

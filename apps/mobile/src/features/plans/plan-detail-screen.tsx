@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import type { PlanSummary } from '@/api/generated';
 import { QueryScreen, StaleDataBanner } from '@/components/query-content';
 import {
-  Badge,
   BadgeRow,
   Button,
   ButtonRow,
@@ -21,7 +20,7 @@ import {
 import { formatSchedule, formatShortDate, getLocalDate } from '@/domain/dates';
 import { describePlan } from '@/domain/plans';
 import { formatAssignee } from '@/features/job-admin/job-text';
-import { JOB_STATUS_APPEARANCES } from '@/features/jobs/job-status';
+import { ReferencedJobBadge } from '@/features/jobs/job-badge';
 import { useCalendar } from '@/features/session/clock';
 
 import { DeletePlanButton, PlanActivationButton } from './plan-actions';
@@ -97,13 +96,19 @@ function PlanRows({ plan }: { plan: PlanSummary }): ReactNode {
   const calendar = useCalendar();
   return (
     <RowGroup>
-      {plan.currentJobStatus && (
+      {plan.currentJobId !== null && plan.currentJobStatus !== null && (
         <Row
           leading={<IconTile name="calendar" />}
           title="Current job"
           subtitle={formatSchedule(plan.currentJobScheduledAt, calendar)}
           trailing={
-            <Badge {...JOB_STATUS_APPEARANCES[plan.currentJobStatus]} />
+            <ReferencedJobBadge
+              job={{
+                id: plan.currentJobId,
+                status: plan.currentJobStatus,
+                scheduledAt: plan.currentJobScheduledAt,
+              }}
+            />
           }
           onPress={() => router.navigate(`/jobs/${plan.currentJobId}`)}
         />

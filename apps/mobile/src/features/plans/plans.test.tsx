@@ -8,6 +8,7 @@ import {
 } from '@/api/generated';
 import { createVisit, type TestVisit } from '@dev/testing/test-firm';
 import { createPlannedVisit, type PlannedVisit } from '@dev/testing/test-plans';
+import { gradeVisit, submitVisit } from '@dev/testing/visit-steps';
 import {
   confirmDialog,
   fillField,
@@ -206,6 +207,15 @@ describe('an existing plan', () => {
     await fillField('Search lift, building or technician', 'tanner');
 
     expect(await screen.findByText('No matches')).toBeVisible();
+  });
+
+  test('labels its submitted job as Job detail does', async () => {
+    await gradeVisit(visit);
+    await submitVisit(visit);
+
+    await openPlan();
+
+    expect(await screen.findByText('Link not sent')).toBeVisible();
   });
 
   test('moves its job to the previewed date when the interval changes', async () => {

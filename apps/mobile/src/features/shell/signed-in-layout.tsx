@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { Redirect, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { CalendarProvider } from '@/features/session/clock';
+import { ClockProvider } from '@/features/session/clock';
 import {
   SessionContext,
   useAuthState,
@@ -29,7 +29,7 @@ function SignedInStack(): ReactNode {
   const hasPulled = useSyncStatus((status) => status.pullState !== null);
   if (!hasPulled) return <FirstPullScreen />;
   return (
-    <CalendarProvider>
+    <ClockProvider>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
         {/* A stroke that starts at the left edge must not swipe the pad away. */}
@@ -38,6 +38,6 @@ function SignedInStack(): ReactNode {
           options={{ gestureEnabled: false }}
         />
       </Stack>
-    </CalendarProvider>
+    </ClockProvider>
   );
 }

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInHour } from 'date-fns/constants';
 import { once } from 'node:events';
 
 import {
@@ -12,6 +13,7 @@ import { gradeVisit, putResult, submitVisit } from '@dev/testing/visit-steps';
 import {
   confirmDialog,
   fillField,
+  launchApp,
   launchSignedIn,
   pressButton,
 } from '@tests/render-app';
@@ -177,4 +179,22 @@ describe('on Job detail after a link was sent', () => {
 
     expect(await screen.findByText('The alarm was not tested.')).toBeVisible();
   });
+});
+
+test('Today reads "Link expired" after 72 hours, without asking the server', async () => {
+  await submitVisit(visit);
+  await sendLink(visit);
+  phone = await launchSignedIn(visit.technician);
+  phone.network.setOnline(false);
+  // Restarted first, so that no pull corrects the phone's changed clock.
+  await launchApp(phone);
+  phone.services.getDeviceTimeMs.mockReturnValue(
+    Date.now() + 73 * millisecondsInHour,
+  );
+
+  await launchApp(phone);
+
+  expect(
+    await screen.findByRole('button', { name: 'Link expired' }),
+  ).toBeVisible();
 });

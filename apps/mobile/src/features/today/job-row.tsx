@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Badge, BadgeRow, Row, Text } from '@/components/ui';
+import { BadgeRow, Row, Text } from '@/components/ui';
 import { getJobTimestamp } from '@/domain/agenda';
 import { formatTime, formatTimeOrDate } from '@/domain/dates';
 import { isAwaitingSignOff, type JobSummary } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
-import { getJobAppearance } from '@/features/jobs/job-status';
+import { JobBadge } from '@/features/jobs/job-badge';
 import { useCalendar } from '@/features/session/clock';
 
 const MAX_INLINE_BADGE_FONT_SCALE = 1.2;
@@ -33,7 +33,7 @@ export function JobRow({
     (isGroupedByDay
       ? formatTime(timestamp, calendar.timeZone)
       : formatTimeOrDate(timestamp, calendar));
-  const badge = <Badge {...getJobAppearance(job)} />;
+  const badge = <JobBadge job={job} />;
   // A sign-off label, or any label in large text, leaves the title too little width.
   const isBadgeBelow =
     isAwaitingSignOff(job) || fontScale > MAX_INLINE_BADGE_FONT_SCALE;

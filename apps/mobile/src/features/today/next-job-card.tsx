@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import {
-  Badge,
   Button,
   Card,
   Icon,
@@ -17,7 +16,7 @@ import { formatDateTime, formatTimeOrDate } from '@/domain/dates';
 import type { JobDetail } from '@/domain/job-detail';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { formatCount, joinDetails } from '@/domain/text';
-import { getJobAppearance } from '@/features/jobs/job-status';
+import { JobBadge } from '@/features/jobs/job-badge';
 import { useLocalJobDetail } from '@/features/jobs/queries';
 import { useJobNavigation } from '@/features/jobs/use-job-navigation';
 import { LiftFlagBadges } from '@/features/lifts/lift-flag-badges';
@@ -44,7 +43,7 @@ function NextJobContent({ detail }: { detail: JobDetail }): ReactNode {
   return (
     <Card>
       <View style={styles.statusLine}>
-        <Badge {...getJobAppearance(job)} />
+        <JobBadge job={job} />
         <Text variant="caption" color="muted">
           {job.startedAt
             ? `Started ${formatTimeOrDate(job.startedAt, calendar)}`
