@@ -113,7 +113,7 @@ test('Defect lifecycle', async ({
     });
     await secondApp.tapRadio('Open · 1');
     await secondApp.tapButton(/Calder House · Repair/);
-    await expect(secondApp.getButton('It needs a new bell.')).toBeVisible();
+    await expect(secondApp.getText('It needs a new bell.')).toHaveCount(1);
     await expect(
       secondApp.getButton('Defect photo 1 of 1').locator('img'),
     ).not.toHaveJSProperty('naturalWidth', 0);

@@ -48,12 +48,14 @@ interface DefectRowProps {
   defect: Defect;
   isFixed?: boolean;
   canOpen?: boolean;
+  canTruncate?: boolean;
 }
 
 export function DefectRow({
   defect,
   isFixed,
   canOpen = true,
+  canTruncate = true,
 }: DefectRowProps): ReactNode {
   const calendar = useCalendar();
   const appearance = isFixed
@@ -75,7 +77,7 @@ export function DefectRow({
         )
       }
       {...getDefectTitles(defect)}
-      isTruncated={isPressable}
+      isTruncated={canTruncate && isPressable}
       onPress={
         isPressable ? () => router.navigate(`/defects/${defect.id}`) : undefined
       }

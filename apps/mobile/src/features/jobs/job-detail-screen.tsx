@@ -14,7 +14,7 @@ import { isUnstarted } from '@/domain/job-view';
 import { JOB_TYPE_LABELS } from '@/domain/labels';
 import { joinDetails } from '@/domain/text';
 import { EarlierDefectSections } from '@/features/defects/earlier-defect-sections';
-import { RepairDefectSection } from '@/features/defects/repair-defect-section';
+import { RepairSections } from '@/features/defects/repair-sections';
 import { AdminJobFooter } from '@/features/job-admin/admin-job-footer';
 import { AssignmentSection } from '@/features/job-admin/assignment-section';
 import { DeleteJobButton } from '@/features/job-admin/delete-job-button';
@@ -30,9 +30,10 @@ import { SyncBadge } from '@/features/sync-status/sync-badge';
 
 import { ChecklistSection } from './checklist-section';
 import { FailedItemsSection } from './failed-items-section';
+import { InstructionsSection } from './instructions-section';
+import { JobBadge } from './job-badge';
 import { JobFigures } from './job-figures';
 import { JobFooter } from './job-footer';
-import { JobBadge } from './job-badge';
 import { SiteSection } from './site-section';
 
 export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
@@ -70,14 +71,15 @@ export function JobDetailScreen({ detail }: { detail: JobDetail }): ReactNode {
         <AttentionBanner queueKey={job.id} />
         <JobFigures detail={detail} />
         {isAdmin && <AssignmentSection detail={detail} />}
-        {job.defectId !== null && (
-          <RepairDefectSection
+        {job.defectId === null ? (
+          <InstructionsSection text={job.instructions} />
+        ) : (
+          <RepairSections
             defectId={job.defectId}
             detail={detail}
             outcome={outcome}
           />
         )}
-        <TextSection title="From the office" text={job.instructions} />
         {isSiteFirst && <SiteSection job={job} />}
         <SignOffSections detail={detail} />
         <ChecklistSection detail={detail} />

@@ -1,29 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PlaceholderRow, RowGroup, Section } from '@/components/ui';
+import { PlaceholderRow, RowGroup, Section, Text } from '@/components/ui';
 import { includesDefect } from '@/domain/defects';
 import { canEditJob, type JobDetail } from '@/domain/job-detail';
 import type { DisplayedOutcome } from '@/domain/sheet-outcome';
+import { InstructionsSection } from '@/features/jobs/instructions-section';
 import { space } from '@/theme';
 
+import { isLongNote } from './defect-display';
 import { DefectPhotos } from './defect-photos';
 import { DefectRow } from './defect-row';
 import { FixCheckbox } from './fix-checkbox';
 import { useDefectDetail, usePulledDefect } from './queries';
+import { removeDefectText } from './repair-instructions';
 
-interface RepairDefectSectionProps {
+interface RepairSectionsProps {
   defectId: string;
   detail: JobDetail;
   outcome: DisplayedOutcome;
 }
 
-/** The text and the photos of the defect that a repair job was created for. */
-export function RepairDefectSection({
+/** The defect that a repair job was created for, and what the office adds to it. */
+export function RepairSections({
   defectId,
   detail,
   outcome: { fixedDefects, openDefects },
-}: RepairDefectSectionProps): ReactNode {
+}: RepairSectionsProps): ReactNode {
   const { data: serverDefect, error } = useDefectDetail(defectId);
   const pulledDefect = usePulledDefect(defectId);
   const fullDefect = pulledDefect ?? serverDefect;
@@ -31,6 +34,7 @@ export function RepairDefectSection({
     ({ id }) => id === defectId,
   );
   const defect = fullDefect ?? sheetDefect;
+  const { instructions } = detail.job;
 
   function renderDefect(): ReactNode {
     if (!defect)
@@ -41,14 +45,21 @@ export function RepairDefectSection({
       );
     const isMarked = includesDefect(fixedDefects, defect);
     const isResolved = !pulledDefect && Boolean(serverDefect?.resolvedAt);
+    const hasLongNote = isLongNote(defect.note);
     return (
       <View>
         <DefectRow
-          defect={{ ...defect, photoIds: [] }}
+          defect={{
+            ...defect,
+            note: hasLongNote ? '' : defect.note,
+            photoIds: [],
+          }}
           isFixed={isMarked || isResolved}
+          canTruncate={false}
         />
+        {hasLongNote && <Text style={styles.inset}>{defect.note}</Text>}
         {fullDefect && fullDefect.photoIds.length > 0 && (
-          <View style={styles.photos}>
+          <View style={styles.inset}>
             <DefectPhotos
               jobId={fullDefect.lastJobId}
               photoIds={fullDefect.photoIds}
@@ -68,12 +79,17 @@ export function RepairDefectSection({
   }
 
   return (
-    <Section title="Defect to repair">
-      <RowGroup>{renderDefect()}</RowGroup>
-    </Section>
+    <>
+      <Section title="Defect to repair">
+        <RowGroup>{renderDefect()}</RowGroup>
+      </Section>
+      <InstructionsSection
+        text={defect ? removeDefectText(instructions, defect) : instructions}
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  photos: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  inset: { paddingHorizontal: space.lg, paddingBottom: space.md },
 });
