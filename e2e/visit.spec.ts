@@ -140,3 +140,24 @@ test('an all-pass job of N items takes N + 4 taps from Today to signed', async (
 
   expect(app.tapCount).toBe(ITEM_TEXTS.length + 4);
 });
+
+test('"Someone else signs" scrolls to the contacts each time', async ({
+  app,
+  visit,
+}) => {
+  await gradeVisit(visit);
+  await app.signIn(visit.technician.user.email);
+  await app.page.setViewportSize({ width: 360, height: 480 });
+  await app.tapButton('Continue');
+  await app.tapButton('Submit for sign-off');
+
+  for (let count = 0; count < 2; count += 1) {
+    await app.getHeading('Passenger Lift 2').scrollIntoViewIfNeeded();
+    await app.tapButton('Sign here');
+    await app.tapButton('Someone else signs');
+
+    await expect(
+      app.page.getByRole('radio', { name: 'Priya Nair' }),
+    ).toBeInViewport({ ratio: 1 });
+  }
+});

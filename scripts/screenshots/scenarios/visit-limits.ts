@@ -1,6 +1,7 @@
 // A visit with the longest names and notes that the server accepts, among many jobs.
 import * as api from '@/api/generated';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/domain/limits';
+import { fetchDefects } from '@dev/testing/defect-steps';
 import { createJob, createVisit, type TestVisit } from '@dev/testing/test-firm';
 import {
   closeVisit,
@@ -63,6 +64,22 @@ async function createLongVisit(apiUrl: string): Promise<TestVisit> {
   return visit;
 }
 
+async function captureRepairJob(
+  driver: ScreenDriver,
+  visit: TestVisit,
+): Promise<void> {
+  const [defect] = await fetchDefects(visit);
+  if (!defect) throw new Error(`lift ${visit.lift.id} has no open defect`);
+  const job = await api.createRepairJob({
+    client: visit.admin.client,
+    path: { id: defect.id },
+    body: { assigneeUid: visit.technician.user.uid },
+  });
+  await driver.page.goto(`/jobs/${job.id}`);
+  await driver.getButton(/Found today/).scrollIntoViewIfNeeded();
+  await driver.captureScreen('repair-job');
+}
+
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
   const visit = await createLongVisit(driver.apiUrl);
   for (let index = 0; index < JOB_COUNT; index += 1)
@@ -96,7 +113,11 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.confirmDialog('Cancel');
   await driver.tapButton('Sign here');
   await driver.captureScreen('signature');
+  await driver.tapButton('Someone else signs');
+  await driver.captureScreen('who-signs');
+  await driver.tapButton('Sign here');
   await driver.drawSignature();
   await driver.tapButton('Confirm');
   await driver.captureScreen('signed');
+  await captureRepairJob(driver, visit);
 }

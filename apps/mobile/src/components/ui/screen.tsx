@@ -6,11 +6,13 @@ import {
   useState,
   type ComponentProps,
   type ReactNode,
+  type Ref,
 } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -96,12 +98,14 @@ export function KeyboardScrollView(
 }
 
 interface ScrollContentProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
   isCentered?: boolean;
   onRefresh?: () => Promise<unknown>;
 }
 
 export function ScrollContent({
+  ref,
   children,
   isCentered,
   onRefresh,
@@ -109,6 +113,7 @@ export function ScrollContent({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <KeyboardScrollView
+      ref={ref}
       refreshControl={refreshControl}
       contentContainerStyle={[
         contentColumn,

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AutosaveField } from '@/components/form/autosave-field';
 import {
@@ -36,6 +37,7 @@ import { useSheet } from './use-sheet';
 export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
   const { job, entries, isAssigned } = detail;
   const { timeZone, today } = useCalendar();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const state = useSheet(detail);
   const { sheet, isLabourEdited, saveDraft } = state;
   const counts = countGrades(entries);
@@ -52,7 +54,7 @@ export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
       footer={canSignOff && <ReviewFooter detail={detail} state={state} />}
     >
       <Header title="Job sheet" action={<SyncBadge />} />
-      <ScrollContent>
+      <ScrollContent ref={scrollViewRef}>
         <TitleBlock
           title={job.liftName}
           subtitle={joinDetails(
@@ -107,7 +109,12 @@ export function ReviewScreen({ detail }: { detail: JobDetail }): ReactNode {
           </>
         )}
         {canSignOff ? (
-          <SignerSection state={state} />
+          <SignerSection
+            state={state}
+            onScrollRequest={(y) =>
+              scrollViewRef.current?.scrollTo({ y, animated: false })
+            }
+          />
         ) : (
           <SignatureSection job={job} />
         )}

@@ -99,10 +99,6 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
     onError: reportWriteFailure,
   });
 
-  function showReview(): void {
-    router.dismissTo(`/jobs/${job.id}/review`);
-  }
-
   function confirmSignature(): void {
     setHasTriedBlank(isBlank);
     if (isBlank) playHaptic('error');
@@ -148,7 +144,7 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
               describeResults(sheet),
               formatMinutes(sheet.labourMinutes),
             )}
-            onPress={showReview}
+            onPress={() => router.dismissTo(`/jobs/${job.id}/review`)}
           />
         </RowGroup>
         <SignaturePad
@@ -164,7 +160,9 @@ function SignatureForm({ job, sheet, signer }: SignatureFormProps): ReactNode {
           label="Someone else signs"
           variant="plain"
           isCompact
-          onPress={showReview}
+          onPress={() =>
+            router.dismissTo(`/jobs/${job.id}/review?showSigners=true`)
+          }
         />
         <FailedItemsSection detail={{ job, entries: sheet.entries }} />
         <EarlierDefectSections

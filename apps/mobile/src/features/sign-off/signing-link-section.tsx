@@ -69,7 +69,9 @@ export function SigningLinkSection({
           <ActionRow
             title={signRequest ? 'Send to someone else' : 'Choose who signs'}
             icon="people"
-            onPress={() => router.navigate(`/jobs/${job.id}/review`)}
+            onPress={() =>
+              router.navigate(`/jobs/${job.id}/review?showSigners=true`)
+            }
           />
         )}
       </RowGroup>
