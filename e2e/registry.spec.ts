@@ -31,3 +31,16 @@ test('Acceptance 2: a registered lift is due once its next due date is within 14
   await expect(app.getHeading('Calder House')).toBeVisible();
   await expect(app.getButton(/Passenger Lift 1.*Due$/)).toBeVisible();
 });
+
+test('a filter that a link selects is scrolled into view', async ({
+  app,
+  visit,
+}) => {
+  await app.signIn(visit.technician.user.email);
+
+  await app.page.goto('/lifts?filter=certificate_expired');
+
+  await expect(app.page.getByRole('radio', { checked: true })).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { minHeights, radii, space, usePalette, useTint } from '@/theme';
 
+import { findRevealOffset, type Span } from './reveal-offset';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -27,11 +28,12 @@ export function ChipGroup<Value>({
   onChange,
   shouldWrap,
 }: ChipGroupProps<Value>): ReactNode {
+  const [spansByValue, setSpansByValue] = useState(new Map<Value, Span>());
   const chips = (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.group, shouldWrap && styles.wrapped]}
+      style={[styles.group, shouldWrap ? styles.wrapped : styles.scrolled]}
     >
       {options.map((option) => (
         <Chip
@@ -39,20 +41,59 @@ export function ChipGroup<Value>({
           label={option.label}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onMeasure={
+            shouldWrap
+              ? undefined
+              : (span) =>
+                  setSpansByValue((spans) =>
+                    new Map(spans).set(option.value, span),
+                  )
+          }
         />
       ))}
     </View>
   );
   if (shouldWrap) return chips;
   return (
+    <ChipScrollView selectedSpan={spansByValue.get(value)}>
+      {chips}
+    </ChipScrollView>
+  );
+}
+
+interface ChipScrollViewProps {
+  /** Scrolled into view whenever it changes. Undefined until the chip is measured. */
+  selectedSpan: Span | undefined;
+  children: ReactNode;
+}
+
+function ChipScrollView({
+  selectedSpan,
+  children,
+}: ChipScrollViewProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const offsetRef = useRef(0);
+  const [width, setWidth] = useState(0);
+  useEffect(() => {
+    if (!selectedSpan || width === 0) return;
+    const x = findRevealOffset(selectedSpan, { x: offsetRef.current, width });
+    if (x !== null) scrollViewRef.current?.scrollTo({ x });
+  }, [selectedSpan, width]);
+
+  return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}
-      contentContainerStyle={styles.scrollContent}
+      scrollEventThrottle={16}
+      onScroll={(event) => {
+        offsetRef.current = event.nativeEvent.contentOffset.x;
+      }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      {chips}
+      {children}
     </ScrollView>
   );
 }
@@ -61,9 +102,10 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
+  onMeasure?: (span: Span) => void;
 }
 
-function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
+function Chip({ label, isSelected, onPress, onMeasure }: ChipProps): ReactNode {
   const palette = usePalette();
   const tint = useTint('accent');
   const colors = isSelected
@@ -74,6 +116,7 @@ function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
+      onLayout={onMeasure && ((event) => onMeasure(event.nativeEvent.layout))}
       style={styles.target}
     >
       <View style={[styles.chip, colors]}>
@@ -88,8 +131,8 @@ function Chip({ label, isSelected, onPress }: ChipProps): ReactNode {
 const styles = StyleSheet.create({
   // Extends under the screen margin, so that chips scroll to the edge.
   scrollView: { flexGrow: 0, marginHorizontal: -space.lg },
-  scrollContent: { paddingHorizontal: space.lg },
   group: { flexDirection: 'row', columnGap: 6 },
+  scrolled: { paddingHorizontal: space.lg },
   wrapped: { flexWrap: 'wrap' },
   target: { minHeight: minHeights.target, justifyContent: 'center' },
   chip: {

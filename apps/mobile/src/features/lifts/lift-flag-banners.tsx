@@ -10,7 +10,7 @@ import { useIsAdmin } from '@/features/session/context';
 
 import { FLAG_APPEARANCES } from './compliance-display';
 
-export function FlagBanner({
+function FlagBanner({
   flag,
   detail,
 }: {

@@ -1,7 +1,6 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 
 import type { LiftResponse } from '@/api/generated';
-import { zLiftFlag } from '@/api/generated/zod.gen';
 import type { ListGroup } from '@/components/list/grouped-list';
 import {
   ChipGroup,
@@ -13,7 +12,6 @@ import { useCalendar } from '@/features/session/clock';
 import { useRefresh } from '@/features/session/use-refresh';
 
 import { COMPLIANCE_APPEARANCES, FLAG_APPEARANCES } from './compliance-display';
-import { FlagBanner } from './lift-flag-banners';
 import { NoLiftsState } from './no-lifts-state';
 import {
   createFilterMatcher,
@@ -34,7 +32,6 @@ const FILTER_OPTIONS = [
 /** The props of a `GroupedList` of the matching lifts. */
 interface FilteredListProps {
   groups: ListGroup<LiftResponse>[];
-  header: ReactNode;
   emptyState: ReactNode;
   scrollResetKey: string;
   onRefresh: () => Promise<void>;
@@ -95,7 +92,6 @@ function MatchingLifts({
 }): ReactNode {
   const { today } = useCalendar();
   const refreshData = useRefresh();
-  const flag = zLiftFlag.safeParse(filter).data;
   const groups = searchRegistry(
     registry,
     search,
@@ -105,8 +101,6 @@ function MatchingLifts({
 
   return children({
     groups,
-    // A link can select a flag whose chip is scrolled out of view.
-    header: flag && <FlagBanner flag={flag} />,
     emptyState: hasLifts ? <NoMatchesState /> : <NoLiftsState />,
     scrollResetKey: `${filter}:${search}`,
     onRefresh: refreshData,
