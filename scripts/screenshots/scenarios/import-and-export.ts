@@ -64,6 +64,17 @@ async function captureImport(driver: ScreenDriver): Promise<void> {
   await driver.captureScreen('import-summary');
 }
 
+async function captureRepeatedImport(driver: ScreenDriver): Promise<void> {
+  await driver.page.goto('/admin/lifts/import');
+  await pickSpreadsheet(
+    driver,
+    'Choose a file',
+    AMBIGUOUS_CSV.replace('03/04', '23/04'),
+  );
+  await driver.getHeading('Check and import').waitFor();
+  await driver.captureScreen('import-repeated');
+}
+
 async function captureBulkPlans(driver: ScreenDriver): Promise<void> {
   await driver.tapButton('Plan visits');
   await driver.tapCheckbox(/lifts listed/);
@@ -98,4 +109,5 @@ export async function captureScreens(driver: ScreenDriver): Promise<void> {
   await driver.page.goto('/admin/plans');
   await driver.getButton(/LS101/).waitFor();
   await driver.captureScreen('plans');
+  await captureRepeatedImport(driver);
 }

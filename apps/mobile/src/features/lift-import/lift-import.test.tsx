@@ -14,11 +14,17 @@ import {
   STANDARD_CSV,
 } from '@dev/testing/spreadsheets';
 import { createFirm, type TestUser } from '@dev/testing/test-firm';
-import { launchSignedIn, pressButton, pressRadio } from '@tests/render-app';
-import { hangRequest, loseRequest } from '@tests/test-network';
+import {
+  launchApp,
+  launchSignedIn,
+  pressButton,
+  pressRadio,
+} from '@tests/render-app';
+import { hangRequest, loseRequest, respondWith } from '@tests/test-network';
 import { API_URL, type TestPhone } from '@tests/test-phone';
 
 const INVALID_FLOORS_CSV = STANDARD_CSV.replace(',2,', ',many,');
+const CORRECTED_CSV = AMBIGUOUS_CSV.replace('03/04', '23/04');
 
 let admin: TestUser;
 let phone: TestPhone;
@@ -106,9 +112,33 @@ describe('choosing a file', () => {
   test('with the same headers as the last keeps its columns and types', async () => {
     await openDateQuestion();
 
-    await chooseFile(AMBIGUOUS_CSV.replace('03/04', '23/04'), /lifts\.csv/);
+    await chooseFile(CORRECTED_CSV, /lifts\.csv/);
 
     expect(await screen.findByText('Import 2 rows')).toBeVisible();
+  });
+});
+
+describe('a corrected file, chosen after a restart', () => {
+  beforeEach(async () => {
+    await openDateQuestion();
+    await launchApp(phone, '/admin/lifts/import');
+  });
+
+  test('keeps the columns and types of the earlier import', async () => {
+    await chooseFile(CORRECTED_CSV);
+
+    expect(await screen.findByText('Import 2 rows')).toBeVisible();
+  });
+
+  test('raises the questions again if the server refuses that mapping', async () => {
+    phone.network.injectFault('POST /lift-imports', (request) =>
+      fetch(request),
+    );
+    phone.network.injectFault('POST /lift-imports', respondWith(413));
+
+    await chooseFile(CORRECTED_CSV);
+
+    expect(await screen.findByText('Match the columns')).toBeVisible();
   });
 });
 

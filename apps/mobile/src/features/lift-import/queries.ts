@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import type { ApiClient } from '@/api/client';
-import { ApiError } from '@/api/errors';
+import { ApiError, isRefusal } from '@/api/errors';
 import {
   importLifts,
   previewLiftImport,
@@ -17,23 +17,20 @@ import { useRefresh } from '@/features/session/use-refresh';
 import type { ServerMutation } from '@/features/session/use-server-mutation';
 import type { PickedDocument } from '@/services/types';
 
-import { haveEqualHeaders } from './questions';
+import { findMapping, hasMapping, type MappingStore } from './saved-mappings';
 
 export const MAX_FILE_MEGABYTES = 10;
 
 /** The server keeps no state, so every request carries both. */
-interface Upload {
+export interface Upload {
   file: PickedDocument;
   options: ImportOptions;
 }
 
 export interface PreviewedUpload extends Upload {
   preview: ImportPreview;
-}
-
-export interface PreviewRequest extends Upload {
-  /** The upload that `file` replaces, as after correcting its problems. */
-  replacedUpload?: PreviewedUpload;
+  /** Whether this request added a saved mapping to `options`. */
+  isMappingRestored?: boolean;
 }
 
 function buildRequest(
@@ -55,33 +52,45 @@ function buildRequest(
 
 async function fetchPreview(
   client: ApiClient,
-  upload: Upload,
+  { file, options }: Upload,
 ): Promise<PreviewedUpload> {
-  const preview = await previewLiftImport(buildRequest(client, upload));
-  return { ...upload, preview };
+  const preview = await previewLiftImport(
+    buildRequest(client, { file, options }),
+  );
+  return { file, options, preview };
 }
 
-/** A file inherits the column and lift type answers of one with the same headers. */
-export function usePreviewImport(): ServerMutation<
-  PreviewedUpload,
-  PreviewRequest
-> {
+/** A file or a sheet without a mapping gets the one that is saved for its headers. */
+export function usePreviewImport(
+  mappingStore: MappingStore,
+): ServerMutation<PreviewedUpload, Upload> {
   const { transferClient } = useSession();
   return useMutation({
-    async mutationFn({ file, options, replacedUpload }: PreviewRequest) {
-      const upload = await fetchPreview(transferClient, { file, options });
-      if (
-        !replacedUpload ||
-        !haveEqualHeaders(replacedUpload.preview, upload.preview)
-      )
-        return upload;
-      const { columns, liftTypes } = replacedUpload.options;
-      return fetchPreview(transferClient, {
-        file,
-        options: { columns, liftTypes },
-      });
+    async mutationFn(request: Upload) {
+      const upload = await fetchPreview(transferClient, request);
+      return hasMapping(upload.options)
+        ? upload
+        : restoreMapping(transferClient, mappingStore, upload);
     },
   });
+}
+
+async function restoreMapping(
+  client: ApiClient,
+  mappingStore: MappingStore,
+  upload: PreviewedUpload,
+): Promise<PreviewedUpload> {
+  const mapping = findMapping(mappingStore, upload.preview);
+  if (!mapping) return upload;
+  const options = { ...upload.options, ...mapping };
+  try {
+    const mappedUpload = await fetchPreview(client, { ...upload, options });
+    return { ...mappedUpload, isMappingRestored: true };
+  } catch (error) {
+    // The admin could not otherwise reach the questions to correct the mapping.
+    if (isRefusal(error)) return upload;
+    throw error;
+  }
 }
 
 export function useImportLifts(): ServerMutation<

@@ -77,15 +77,3 @@ export function findColumn(
 ): ImportColumn | undefined {
   return preview.columns.find((column) => column.index === columnIndex);
 }
-
-export function haveEqualHeaders(
-  first: ImportPreview,
-  second: ImportPreview,
-): boolean {
-  return (
-    first.columns.length === second.columns.length &&
-    first.columns.every(
-      ({ header, index }) => header === findColumn(second, index)?.header,
-    )
-  );
-}

@@ -3,17 +3,19 @@ import { useState } from 'react';
 
 import { hasErrorCode, isRefusal } from '@/api/errors';
 import type { ImportOptions, ImportSummary } from '@/api/generated';
+import { useSession } from '@/features/session/context';
 import { useDiscardPrompt } from '@/hooks/use-discard-prompt';
 import { useServices } from '@/services/context';
-import { showErrorToast } from '@/store/toast';
+import { showErrorToast, showSuccessToast } from '@/store/toast';
 
 import {
   useImportLifts,
   usePreviewImport,
   type PreviewedUpload,
-  type PreviewRequest,
+  type Upload,
 } from './queries';
 import { findOpenQuestion, listQuestions, type Question } from './questions';
+import { saveMapping } from './saved-mappings';
 
 export interface ImportFlow {
   /** The latest upload that the server accepted. A failed request leaves it in place. */
@@ -52,8 +54,9 @@ function findPreviousStep(
 
 /** The state of an import, from picking a file to its summary. Also handles going back. */
 export function useImportFlow(): ImportFlow {
-  const { documents } = useServices();
-  const previewRequest = usePreviewImport();
+  const { documents, preferences } = useServices();
+  const mappingStore = { preferences, userId: useSession().userId };
+  const previewRequest = usePreviewImport(mappingStore);
   const importRequest = useImportLifts();
   const [upload, setUpload] = useState<PreviewedUpload>();
   const [question, setQuestion] = useState<Question | null>(null);
@@ -66,10 +69,10 @@ export function useImportFlow(): ImportFlow {
   usePreventRemove(shouldStayOnScreen, () => {
     if (previousStep !== undefined) showStep(previousStep);
   });
+  // A mapping is saved once it is previewed, so leaving loses only later edits.
+  const hasUnsavedAnswers = upload !== undefined && answers !== upload.options;
   useDiscardPrompt(
-    !shouldStayOnScreen &&
-      !importRequest.isSuccess &&
-      Object.keys(answers).length > 0,
+    !shouldStayOnScreen && !importRequest.isSuccess && hasUnsavedAnswers,
   );
 
   /** Also clears the errors, and ignores the response of a pending preview. */
@@ -79,9 +82,12 @@ export function useImportFlow(): ImportFlow {
     setQuestion(step);
   }
 
-  function sendPreview(request: PreviewRequest): void {
+  function sendPreview(request: Upload): void {
     previewRequest.mutate(request, {
       onSuccess(nextUpload) {
+        saveMapping(mappingStore, nextUpload.preview, nextUpload.options);
+        if (nextUpload.isMappingRestored)
+          showSuccessToast('Columns matched as last time');
         setUpload(nextUpload);
         setAnswers(nextUpload.options);
         setQuestion(findOpenQuestion(nextUpload.preview, nextUpload.options));
@@ -99,8 +105,8 @@ export function useImportFlow(): ImportFlow {
       );
     if (!file) return;
     importRequest.reset();
-    const replacedUpload = upload && { ...upload, options: answers };
-    sendPreview({ file, options: {}, replacedUpload });
+    if (upload) saveMapping(mappingStore, upload.preview, answers);
+    sendPreview({ file, options: {} });
   }
 
   function submitAnswers(options: ImportOptions): void {
