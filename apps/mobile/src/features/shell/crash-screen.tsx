@@ -2,17 +2,22 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Text } from '@/components/ui';
-import { palettes, space } from '@/theme';
+import { contentColumn, space, useActiveScheme, usePalette } from '@/theme';
 
-/** Replaces the root layout, so it may use no provider. It is always dark. */
+/** Can replace the root layout, so it requires no provider. Without one it is dark. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  const palette = usePalette();
+  const scheme = useActiveScheme();
   useEffect(() => void hideSplashScreen(), []);
   return (
-    <View style={styles.screen}>
-      <StatusBar style="light" />
+    <ScrollView
+      style={{ backgroundColor: palette.canvas }}
+      contentContainerStyle={[contentColumn, styles.content]}
+    >
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <EmptyState
         icon="warning"
         colorRole="danger"
@@ -30,15 +35,14 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
       >
         {error.message}
       </Text>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: {
-    flex: 1,
+  content: {
+    flexGrow: 1,
     justifyContent: 'center',
-    padding: space.lg,
-    backgroundColor: palettes.dark.canvas,
+    paddingVertical: space.xxxl,
   },
 });

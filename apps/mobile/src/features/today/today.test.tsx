@@ -11,6 +11,7 @@ import {
 } from '@dev/testing/test-firm';
 import { gradeVisit, submitVisit } from '@dev/testing/visit-steps';
 import {
+  findSyncBadge,
   launchApp,
   launchSignedIn,
   pressButton,
@@ -71,6 +72,28 @@ describe('Today, covered by the checklist', () => {
   });
 });
 
+test('Try again after a crash continues the same session', async () => {
+  const phone = await launchSignedIn(visit.technician);
+  const openSpy = jest.spyOn(phone.services.databases, 'openDatabase');
+  const logSpy = jest
+    .spyOn(console, 'error')
+    .mockImplementation(() => undefined);
+  const readSpy = jest
+    .spyOn(jobRepository, 'getSite')
+    .mockImplementation(() => {
+      throw new Error('disk I/O error');
+    });
+  await pressButton(/Passenger Lift 2/);
+  await screen.findByText('Something went wrong');
+  readSpy.mockRestore();
+  logSpy.mockRestore();
+
+  await pressButton('Try again');
+
+  await findSyncBadge('Synced');
+  expect(openSpy).not.toHaveBeenCalled();
+});
+
 test('a first launch with no connection continues when it returns', async () => {
   const phone = createTestPhone();
   phone.network.setOnline(false);
@@ -102,11 +125,11 @@ test('the Open chip counts and lists the jobs without a date', async () => {
 });
 
 test.each([
-  [/1 missed job/, -2],
-  [/Upcoming/, 2],
+  [/1 missed job/, -2, 'Missed'],
+  [/Upcoming/, 2, 'Scheduled'],
 ])(
-  '%s leads to a job that is %i days from today',
-  async (linkName, dayOffset) => {
+  '%s leads to a job that is %i days from today and reads "%s"',
+  async (linkName, dayOffset, expectedLabel) => {
     await createJob(visit, {
       type: 'repair',
       scheduledAt: new Date(
@@ -117,7 +140,9 @@ test.each([
 
     await pressButton(linkName);
 
-    expect(await screen.findByText('Calder House · Repair')).toBeVisible();
+    expect(
+      await screen.findByRole('button', { name: expectedLabel }),
+    ).toHaveTextContent(/Calder House · Repair/);
   },
 );
 
