@@ -77,13 +77,17 @@ async function captureInbox(driver: ScreenDriver): Promise<void> {
 }
 
 export async function captureScreens(driver: ScreenDriver): Promise<void> {
+  await driver.page.route(/\/tickets\?/, (route) => route.abort());
   await driver.signIn(TECHNICIAN_EMAIL);
   await driver.openTab('More');
-  await driver.setOffline(true);
   await driver.tapButton('Support tickets');
   await driver.getButton('Retry').waitFor();
   await driver.captureScreen('list-error');
-  await driver.setOffline(false);
+  await driver.page.unrouteAll();
+  await driver.goBack();
+  await driver.getButton('The office answered').waitFor();
+  await driver.captureScreen('more-answered');
+  await driver.tapButton('Support tickets');
   await driver.tapButton('door operator');
   await driver.captureScreen('thread');
   await driver.goBack();

@@ -27,6 +27,7 @@ import {
 } from '@/features/session/context';
 import { attemptLocalWrite } from '@/features/session/local-write';
 import { getSyncAppearance } from '@/features/sync-status/sync-badge';
+import { useAnsweredTicketCount } from '@/features/tickets/queries';
 import { useServices } from '@/services/context';
 import { requestConfirmation } from '@/store/dialog';
 import {
@@ -63,12 +64,7 @@ export function MoreScreen(): ReactNode {
         </RowGroup>
         <Section title="Work">
           <RowGroup>
-            <Row
-              leading={<IconTile name="chatbubbles" />}
-              title="Support tickets"
-              subtitle="Ask the office, or report a problem"
-              onPress={() => router.navigate('/tickets')}
-            />
+            <SupportTicketsRow />
             <Row
               leading={<IconTile name={sync.icon} colorRole={sync.colorRole} />}
               title="Sync status"
@@ -108,6 +104,30 @@ export function MoreScreen(): ReactNode {
         </Text>
       </ScrollContent>
     </Screen>
+  );
+}
+
+function SupportTicketsRow(): ReactNode {
+  const answeredCount = useAnsweredTicketCount();
+  const hasAnswers = answeredCount > 0;
+  return (
+    <Row
+      leading={
+        <IconTile
+          name="chatbubbles"
+          colorRole={hasAnswers ? 'success' : 'neutral'}
+        />
+      }
+      title="Support tickets"
+      subtitle={hasAnswers ? null : 'Ask the office, or report a problem'}
+      onPress={() => router.navigate('/tickets')}
+    >
+      {hasAnswers && (
+        <Text variant="captionStrong" color="success">
+          The office answered {formatCount(answeredCount, 'ticket')}
+        </Text>
+      )}
+    </Row>
   );
 }
 

@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui';
+import { formatCount } from '@/domain/text';
 import { useIsAdmin } from '@/features/session/context';
-import { minHeights, textStyles, usePalette } from '@/theme';
+import { useAnsweredTicketCount } from '@/features/tickets/queries';
+import { minHeights, space, textStyles, usePalette } from '@/theme';
 
 function getTabOptions(
   title: string,
@@ -19,9 +21,20 @@ function getTabOptions(
   };
 }
 
+function getMoreTabOptions(answeredCount: number): BottomTabNavigationOptions {
+  const options = getTabOptions('More', 'ellipsis-horizontal-circle-sharp');
+  if (answeredCount === 0) return options;
+  return {
+    ...options,
+    tabBarBadge: answeredCount,
+    tabBarAccessibilityLabel: `More, ${formatCount(answeredCount, 'answered ticket')}`,
+  };
+}
+
 export function TabsLayout(): ReactNode {
   const palette = usePalette();
   const isAdmin = useIsAdmin();
+  const answeredCount = useAnsweredTicketCount();
   const insets = useSafeAreaInsets();
   return (
     <Tabs
@@ -34,6 +47,13 @@ export function TabsLayout(): ReactNode {
         tabBarLabelPosition: 'below-icon',
         // The navigator's own weight would make Android fall back to Roboto.
         tabBarLabelStyle: { ...textStyles.badge, fontWeight: 'normal' },
+        tabBarBadgeStyle: {
+          end: -space.sm,
+          fontFamily: textStyles.badge.fontFamily,
+          fontSize: textStyles.badge.fontSize,
+          backgroundColor: palette.success,
+          color: palette.onSuccess,
+        },
         tabBarStyle: {
           height: minHeights.tabBar + insets.bottom,
           backgroundColor: palette.canvas,
@@ -51,10 +71,7 @@ export function TabsLayout(): ReactNode {
           options={getTabOptions('Admin', 'briefcase')}
         />
       </Tabs.Protected>
-      <Tabs.Screen
-        name="more"
-        options={getTabOptions('More', 'ellipsis-horizontal-circle-sharp')}
-      />
+      <Tabs.Screen name="more" options={getMoreTabOptions(answeredCount)} />
     </Tabs>
   );
 }

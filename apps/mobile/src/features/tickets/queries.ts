@@ -18,6 +18,7 @@ import {
   storeTicket,
 } from '@/db/tickets';
 import {
+  buildTicketList,
   buildTicketView,
   type LocalTicket,
   type TicketView,
@@ -123,14 +124,35 @@ export function usePrefetchAnswers(
 ): void {
   const { engine, queryClient } = useSession();
   useEffect(() => {
-    for (const { id, status } of page?.items ?? []) {
-      if (status !== 'answered') continue;
-      void queryClient.prefetchQuery({
-        queryKey: [SERVER_KEY, ...getTicketKey(id)],
-        queryFn: () => fetchTicket(engine.context, id),
-      });
+    let isCancelled = false;
+
+    // Sequential, so that the requests do not compete with the outbox.
+    async function prefetchChangedAnswers(): Promise<void> {
+      for (const { id, status, updatedAt } of page?.items ?? []) {
+        if (isCancelled) return;
+        const queryKey = [SERVER_KEY, ...getTicketKey(id)];
+        const cachedTicket = queryClient.getQueryData<TicketResponse>(queryKey);
+        if (status === 'answered' && cachedTicket?.updatedAt !== updatedAt)
+          await queryClient.prefetchQuery({
+            queryKey,
+            queryFn: () => fetchTicket(engine.context, id),
+          });
+      }
     }
+
+    void prefetchChangedAnswers();
+    return () => {
+      isCancelled = true;
+    };
   }, [engine, queryClient, page]);
+}
+
+/** Counts the user's recent tickets that are answered, until they reply or close them. */
+export function useAnsweredTicketCount(): number {
+  const page = useTicketPages({ author: 'me' }).data?.pages[0];
+  const tickets = buildTicketList(useLocalTickets(), page?.items ?? []);
+  usePrefetchAnswers(page);
+  return tickets.filter(({ status }) => status === 'answered').length;
 }
 
 /** Needs a connection: a queued request could close a ticket that has unread replies. */

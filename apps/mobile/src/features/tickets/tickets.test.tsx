@@ -18,6 +18,7 @@ import {
   findSyncBadge,
   launchApp,
   launchSignedIn,
+  openTab,
   pressButton,
   pressRadio,
 } from '@tests/render-app';
@@ -212,23 +213,52 @@ describe('a thread', () => {
   });
 });
 
-test('an answer that was listed but never opened can be read offline', async () => {
-  const { id } = await postTicket(technician);
-  await createTicketMessage({
-    client: admin.client,
-    path: { id },
-    body: { text: REPLY_TEXT },
+describe('an answer that arrives while Today is open', () => {
+  const ANSWERED_TAB_LABEL = 'More, 1 answered ticket';
+  let ticket;
+
+  beforeEach(async () => {
+    ticket = await postTicket(technician);
+    phone = await launchSignedIn(technician);
+    await createTicketMessage({
+      client: admin.client,
+      path: { id: ticket.id },
+      body: { text: REPLY_TEXT },
+    });
+    await waitFor(async () =>
+      expect(await listPersistedKeys(technician)).toContainEqual(
+        expect.stringContaining(ticket.id),
+      ),
+    );
   });
-  phone = await launchSignedIn(technician, '/tickets');
-  await waitFor(async () =>
-    expect(await listPersistedKeys(technician)).toContainEqual(
-      expect.stringContaining(id),
-    ),
-  );
 
-  await restartOffline(`/tickets/${id}`);
+  async function openAnswer() {
+    await openTab(ANSWERED_TAB_LABEL);
+    await pressButton(/The office answered 1 ticket/);
+    await pressButton(TICKET_SUBJECT);
+  }
 
-  expect(await screen.findByText(REPLY_TEXT)).toBeVisible();
+  test('is marked on the More tab, and can be read offline', async () => {
+    await restartOffline('/');
+
+    await openAnswer();
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeVisible();
+  });
+
+  test('is no longer marked once a reply is queued', async () => {
+    phone.network.setOnline(false);
+    await openAnswer();
+
+    await sendReply();
+    await pressButton('Back');
+    await pressButton('Back');
+
+    expect(
+      await screen.findByRole('button', { name: /Ask the office/ }),
+    ).toBeVisible();
+    expect(screen.queryByLabelText(ANSWERED_TAB_LABEL)).toBeNull();
+  });
 });
 
 test('an unknown ticket shows as missing', async () => {
