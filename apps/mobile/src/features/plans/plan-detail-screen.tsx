@@ -101,7 +101,9 @@ function PlanRows({ plan }: { plan: PlanSummary }): ReactNode {
           leading={<IconTile name="calendar" />}
           title="Current job"
           subtitle={formatSchedule(plan.currentJobScheduledAt, calendar)}
-          trailing={
+          onPress={() => router.navigate(`/jobs/${plan.currentJobId}`)}
+        >
+          <BadgeRow>
             <ReferencedJobBadge
               job={{
                 id: plan.currentJobId,
@@ -109,9 +111,8 @@ function PlanRows({ plan }: { plan: PlanSummary }): ReactNode {
                 scheduledAt: plan.currentJobScheduledAt,
               }}
             />
-          }
-          onPress={() => router.navigate(`/jobs/${plan.currentJobId}`)}
-        />
+          </BadgeRow>
+        </Row>
       )}
       <Row
         leading={<IconTile name="person" />}
