@@ -4,15 +4,15 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Suspense, use, type ReactNode } from 'react';
 
-import { AppRoot } from '@/app-root';
+import { createAppRoot } from '@/app-root';
 
 import './covered-screens.css';
 import { createPreviewServices } from './stand-ins';
 
-const servicesPromise = createPreviewServices();
+const appRootPromise = createPreviewServices().then(createAppRoot);
 
 function LoadedApp(): ReactNode {
-  return <AppRoot services={use(servicesPromise)} />;
+  return use(appRootPromise);
 }
 
 function PreviewApp(): ReactNode {

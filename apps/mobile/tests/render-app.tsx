@@ -10,13 +10,16 @@ import {
 } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import type { ReactElement } from 'react';
 import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
 import type { SessionResponse } from '@/api/generated';
+import { SessionManagerContext } from '@/features/session/context';
 import * as sessionModule from '@/features/session/session';
+import { SessionManager } from '@/features/session/session-manager';
 import { ServicesContext } from '@/services/context';
 import { dismissDialog } from '@/store/dialog';
 import { hideToast } from '@/store/toast';
@@ -34,6 +37,7 @@ timeoutManager.setTimeoutProvider({
 
 const openSessionSpy = jest.spyOn(sessionModule, 'openSession');
 let app: ReturnType<typeof render> | undefined;
+let rootElement: ReactElement;
 
 /** Does what the operating system does when it ends the app's process. */
 async function stopApp() {
@@ -54,15 +58,28 @@ export async function launchApp(
   path = '/',
 ) {
   await stopApp();
-  app = render(
+  rootElement = (
     <ServicesContext value={phone.services}>
-      <ExpoRoot context={getMockContext('./src/app')} location={path} />
-    </ServicesContext>,
+      <SessionManagerContext value={new SessionManager(phone.services)}>
+        <ExpoRoot context={getMockContext('./src/app')} location={path} />
+      </SessionManagerContext>
+    </ServicesContext>
   );
+  await mountRoot();
+  return phone;
+}
+
+async function mountRoot() {
+  app = render(rootElement);
   // A real server answers between the test's steps, where act() cannot wrap it.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await screen.findAllByRole('heading');
-  return phone;
+}
+
+/** Does what Android does when it recreates the activity in a running process. */
+export async function remountApp() {
+  app.unmount();
+  await mountRoot();
 }
 
 /** Starts the app at `path` on a new phone that is signed in with `session`. */

@@ -137,7 +137,7 @@ export interface DateTimePickerProps {
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
-/** Everything that touches the device. The entry point hands it to `AppRoot`. */
+/** Everything that touches the device. The entry point hands it to `createAppRoot`. */
 export interface AppServices {
   apiUrl: string;
   fetch: typeof fetch;

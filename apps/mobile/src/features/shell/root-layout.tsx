@@ -2,15 +2,13 @@ import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Slot, ThemeProvider } from 'expo-router';
 import { hideAsync as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useStore } from 'zustand';
 
 import { DialogHost, ToastHost } from '@/components/ui';
-import { SessionManagerContext } from '@/features/session/context';
-import { SessionManager } from '@/features/session/session-manager';
+import { useAuthState, useSessionManager } from '@/features/session/context';
 import { useForegroundEffect } from '@/hooks/use-foreground-effect';
 import { useServices } from '@/services/context';
 import {
@@ -22,11 +20,8 @@ import { fontSources } from '@/theme/fonts';
 
 export function RootLayout(): ReactNode {
   const services = useServices();
-  const [manager] = useState(() => new SessionManager(services));
-  const isRestoring = useStore(
-    manager.state,
-    (state) => state.status === 'loading',
-  );
+  const manager = useSessionManager();
+  const isRestoring = useAuthState().status === 'loading';
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isReady = !isRestoring && (areFontsLoaded || fontError !== null);
 
@@ -41,9 +36,7 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppTheme>
-          <SessionManagerContext value={manager}>
-            <Slot />
-          </SessionManagerContext>
+          <Slot />
           <ToastHost />
           <DialogHost />
         </AppTheme>

@@ -16,6 +16,7 @@ import {
   launchSignedIn,
   pressButton,
   pressRadio,
+  remountApp,
 } from '@tests/render-app';
 import { hangRequest } from '@tests/test-network';
 import { API_URL, createTestPhone } from '@tests/test-phone';
@@ -89,6 +90,16 @@ test('Try again after a crash continues the same session', async () => {
   logSpy.mockRestore();
 
   await pressButton('Try again');
+
+  await findSyncBadge('Synced');
+  expect(openSpy).not.toHaveBeenCalled();
+});
+
+test('a recreated activity continues the same session', async () => {
+  const phone = await launchSignedIn(visit.technician);
+  const openSpy = jest.spyOn(phone.services.databases, 'openDatabase');
+
+  await remountApp();
 
   await findSyncBadge('Synced');
   expect(openSpy).not.toHaveBeenCalled();
