@@ -60,6 +60,7 @@ def select_job_list(statuses: frozenset[JobStatus]) -> sa.Select[Any]:
             col(User.active).label("assignee_active"),
             col(SignRequest.state).label("sign_request_state"),
             col(SignRequest.mail_state).label("sign_request_mail_state"),
+            col(SignRequest.expires_at).label("sign_request_expires_at"),
         )
         .outerjoin(
             SignRequest,

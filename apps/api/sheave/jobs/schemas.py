@@ -143,6 +143,7 @@ class JobListItem(JobSummary):
     assignee_active: bool | None
     sign_request_state: SignRequestState | None
     sign_request_mail_state: MailState | None
+    sign_request_expires_at: datetime | None
 
 
 class JobResponse(JobSummary):

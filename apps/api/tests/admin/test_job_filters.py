@@ -76,3 +76,9 @@ def test_closed_jobs_are_ordered_by_latest_closing(factory, admin_client, clock)
 
 def test_list_includes_link_state(admin_client, job_with_link):
     assert get_item_values(admin_client.get("/jobs"), "signRequestState") == ["pending"]
+
+
+def test_list_includes_link_expiry_time(admin_client, job_with_link):
+    response = admin_client.get("/jobs")
+
+    assert get_item_values(response, "signRequestExpiresAt") == ["2027-01-11T10:00:00Z"]

@@ -9,13 +9,15 @@ import {
 
 export type LinkStatus = 'sending' | 'sent' | 'failed' | 'expired';
 
+type LinkState = Pick<SignRequestResponse, 'state' | 'mailState' | 'expiresAt'>;
+
 /** A job on the phone has `signRequest`. A row of `GET /jobs` does not. */
 export type JobWithSignRequest = Pick<JobSummary, 'status' | 'sheetId'> &
   Partial<Pick<JobView, 'signRequest'>>;
 
 /** Returns the mail's state, unless the link has expired. */
 export function getLinkStatus(
-  { state, mailState, expiresAt }: SignRequestResponse,
+  { state, mailState, expiresAt }: LinkState,
   nowMs: number,
 ): LinkStatus {
   // `state` lags the clock until the server's scheduled clean-up is pulled.

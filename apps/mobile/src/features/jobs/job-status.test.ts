@@ -22,17 +22,18 @@ test.each([
 );
 
 describe.each([
-  [null, null, 'Link not sent'],
-  ['pending', 'sent', 'Awaiting sign-off'],
-  ['pending', 'failed', 'E-mail failed'],
-  ['expired', 'failed', 'Link expired'],
+  [null, null, null, 'Link not sent'],
+  ['pending', 'sent', '2027-01-11T10:00:01+13:00', 'Awaiting sign-off'],
+  ['pending', 'failed', '2027-01-11T10:00:01+13:00', 'E-mail failed'],
+  ['expired', 'failed', '2027-01-11T10:00:01+13:00', 'Link expired'],
+  ['pending', 'sent', '2027-01-11T10:00:00+13:00', 'Link expired'],
 ])(
-  'with link state %s and mail state %s',
-  (state, mailState, expectedLabel) => {
+  'with link state %s, mail state %s and expiry time %s',
+  (state, mailState, expiresAt, expectedLabel) => {
     test(`a job on the phone reads "${expectedLabel}"`, () => {
       const job = {
         ...SUBMITTED_JOB,
-        signRequest: state && { state, mailState },
+        signRequest: state && { state, mailState, expiresAt },
       };
 
       expect(getJobAppearance(job, TIME).label).toBe(expectedLabel);
@@ -43,20 +44,10 @@ describe.each([
         ...SUBMITTED_JOB,
         signRequestState: state,
         signRequestMailState: mailState,
+        signRequestExpiresAt: expiresAt,
       };
 
       expect(getJobAppearance(row, TIME).label).toBe(expectedLabel);
     });
   },
 );
-
-test('a pending link reads "Link expired" from its expiry time', () => {
-  const signRequest = {
-    state: 'pending',
-    expiresAt: '2027-01-11T10:00:00+13:00',
-  };
-
-  expect(getJobAppearance({ ...SUBMITTED_JOB, signRequest }, TIME).label).toBe(
-    'Link expired',
-  );
-});

@@ -34,12 +34,22 @@ const SIGN_OFF_APPEARANCES: Record<LinkStatus | 'unsent', StatusAppearance> = {
 /** A whole job, a row of `GET /jobs` with its flattened sign request, or a reference. */
 export type JobState = Pick<JobView, 'status' | 'scheduledAt'> &
   Partial<Pick<JobView, 'sheetId' | 'signRequest'>> &
-  Partial<Pick<JobListItem, 'signRequestState' | 'signRequestMailState'>>;
+  Partial<
+    Pick<
+      JobListItem,
+      'signRequestState' | 'signRequestMailState' | 'signRequestExpiresAt'
+    >
+  >;
 
 function findLinkStatus(job: JobState, nowMs: number): LinkStatus | null {
   if (job.signRequest) return getLinkStatus(job.signRequest, nowMs);
-  if (job.signRequestState === 'expired') return 'expired';
-  return job.signRequestMailState ?? null;
+  const {
+    signRequestState: state,
+    signRequestMailState: mailState,
+    signRequestExpiresAt: expiresAt,
+  } = job;
+  if (!state || !mailState || !expiresAt) return null;
+  return getLinkStatus({ state, mailState, expiresAt }, nowMs);
 }
 
 /** Returns one of this module's constants, so results can be compared by identity. */
