@@ -1,3 +1,4 @@
+from functools import cache
 from io import BytesIO
 
 from PIL import Image, ImageDraw
@@ -13,6 +14,7 @@ def create_jpeg(size=(640, 480), **options):
     return encode_image(Image.new("RGB", size, "grey"), "JPEG", **options)
 
 
+@cache
 def create_signature_png():
     image = Image.new("RGBA", (600, 300))
     ImageDraw.Draw(image).line([(50, 200), (200, 80), (500, 220)], "black", width=4)
