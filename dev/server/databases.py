@@ -18,6 +18,13 @@ def build_database_url(database_name: str) -> str:
     return f"{parts.scheme}://{parts.netloc}/{database_name}{query}"
 
 
+MAINTENANCE_URL = build_database_url("postgres")
+
+
+def get_database_name(database_url: str) -> str:
+    return urlsplit(database_url).path.removeprefix("/")
+
+
 def execute_statement(database_url: str, statement: str) -> None:
     async def connect_and_execute() -> None:
         connection = await asyncpg.connect(database_url, timeout=5)
@@ -30,16 +37,31 @@ def execute_statement(database_url: str, statement: str) -> None:
 
 
 def create_database(database_name: str) -> None:
+    execute_statement(MAINTENANCE_URL, f'CREATE DATABASE "{database_name}"')
+
+
+def terminate_connections(database_url: str, application_name: str = "%") -> None:
+    """Return after the backends have exited. `application_name` is a LIKE pattern."""
     execute_statement(
-        build_database_url("postgres"), f'CREATE DATABASE "{database_name}"'
+        MAINTENANCE_URL,
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        f" WHERE datname = '{get_database_name(database_url)}'"
+        f" AND application_name LIKE '{application_name}'"
+        " AND backend_type = 'client backend'",
     )
+
+
+def drop_database(database_name: str) -> None:
+    # WITH (FORCE) fails for an ordinary role while autovacuum runs in the database.
+    terminate_connections(build_database_url(database_name))
+    execute_statement(MAINTENANCE_URL, f'DROP DATABASE "{database_name}"')
 
 
 def create_dev_database_if_missing() -> None:
     try:
         execute_statement(DATABASE_URL, "SELECT 1")
     except asyncpg.InvalidCatalogNameError:
-        create_database(urlsplit(DATABASE_URL).path.removeprefix("/"))
+        create_database(get_database_name(DATABASE_URL))
 
 
 @contextmanager
@@ -50,7 +72,4 @@ def create_temporary_database() -> Iterator[str]:
     try:
         yield build_database_url(database_name)
     finally:
-        execute_statement(
-            build_database_url("postgres"),
-            f"DROP DATABASE {database_name} WITH (FORCE)",
-        )
+        drop_database(database_name)

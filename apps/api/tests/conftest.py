@@ -4,7 +4,11 @@ from datetime import UTC, datetime
 import pytest
 import sqlalchemy as sa
 
-from dev.server.databases import create_temporary_database, execute_statement
+from dev.server.databases import (
+    create_temporary_database,
+    execute_statement,
+    get_database_name,
+)
 from sheave.adapters.storage import DiskStorage
 from sheave.main import tune_garbage_collector
 from sheave.migration import upgrade_database
@@ -12,7 +16,6 @@ from sheave.models import Role
 from sheave.settings import Settings
 from tests.support import visit_steps
 from tests.support.app_client import run_app
-from tests.support.database_faults import get_database_name
 from tests.support.database_rows import delete_all_rows
 from tests.support.doubles import FakeClock, FakeMailer
 from tests.support.firm_factory import FirmFactory

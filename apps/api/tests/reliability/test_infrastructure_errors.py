@@ -2,10 +2,11 @@ import pytest
 import sqlalchemy as sa
 from fastapi.testclient import TestClient
 
+from dev.server.databases import terminate_connections
 from sheave.dependencies import ServicesDep
 from sheave.main import create_app
 from sheave.services import create_services
-from tests.support.database_faults import simulate_outage, terminate_connections
+from tests.support.database_faults import simulate_outage
 from tests.support.responses import get_error
 
 

@@ -7,9 +7,9 @@ from uuid import uuid4
 
 import pytest
 
+from dev.server.databases import terminate_connections
 from sheave.models import Job
 from tests.support import visit_steps
-from tests.support.database_faults import terminate_connections
 from tests.support.firm_factory import ALARM_ITEM_ID, BRAKE_ITEM_ID
 from tests.support.polling import wait_until
 from tests.support.retries import send_with_retries

@@ -2,12 +2,9 @@
 
 import pytest
 
+from dev.server.databases import terminate_connections
 from sheave.adapters.postgres_event_bus import APPLICATION_NAME
-from tests.support.database_faults import (
-    refuse_new_connections,
-    simulate_outage,
-    terminate_connections,
-)
+from tests.support.database_faults import refuse_new_connections, simulate_outage
 from tests.support.live_sockets import (
     PULL_MESSAGE,
     connect_socket,

@@ -1,29 +1,16 @@
 """Faults that affect only the database at `database_url`, not its whole server."""
 
 from contextlib import contextmanager
-from urllib.parse import urlsplit
 
 import asyncpg
 from sqlalchemy import event
 
-from dev.server.databases import build_database_url, execute_statement
-
-MAINTENANCE_URL = build_database_url("postgres")
-
-
-def get_database_name(database_url):
-    return urlsplit(database_url).path.removeprefix("/")
-
-
-def terminate_connections(database_url, application_name="%"):
-    """Return after the backends have exited. `application_name` is a LIKE pattern."""
-    execute_statement(
-        MAINTENANCE_URL,
-        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
-        f" WHERE datname = '{get_database_name(database_url)}'"
-        f" AND application_name LIKE '{application_name}'"
-        " AND backend_type = 'client backend'",
-    )
+from dev.server.databases import (
+    MAINTENANCE_URL,
+    execute_statement,
+    get_database_name,
+    terminate_connections,
+)
 
 
 @contextmanager
