@@ -4,19 +4,10 @@ const moduleNameMapper = {
   '^@dev/(.*)$': '<rootDir>/../../dev/$1',
 };
 
-// No screen branches on the platform, so these run only as iOS, to keep CI short.
-const ADMIN_FEATURES = [
-  'admin-home',
-  'buildings',
-  'exports',
-  'firm',
-  'job-admin',
-  'labels',
-  'lift-admin',
-  'lift-import',
-  'plans',
-  'templates',
-  'users',
+// No screen branches on the platform, so to keep CI short only these run as Android too.
+const ANDROID_TEST_PATTERNS = [
+  '<rootDir>/src/{components,services}/**/*.test.tsx',
+  '<rootDir>/src/features/*/{auth,today,scan,lifts,checklist,job-sheet}.test.tsx',
 ];
 
 /** Runs the *.test.tsx files, which need React Native, as `platform`. */
@@ -50,11 +41,6 @@ module.exports = {
       moduleNameMapper,
     },
     createPlatformProject('ios'),
-    {
-      ...createPlatformProject('android'),
-      testPathIgnorePatterns: ADMIN_FEATURES.map(
-        (name) => `/features/${name}/`,
-      ),
-    },
+    { ...createPlatformProject('android'), testMatch: ANDROID_TEST_PATTERNS },
   ],
 };
