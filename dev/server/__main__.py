@@ -115,9 +115,10 @@ async def serve_app(
         allow_methods=["*"],
         allow_headers=["*"],
     )
-    config = uvicorn.Config(
-        app_with_cors, host, port, **create_uvicorn_options("warning")
-    )
+    options = create_uvicorn_options("warning")
+    # Jest cannot notice that an idle connection was closed while it compiles the app.
+    options["timeout_keep_alive"] = 3600
+    config = uvicorn.Config(app_with_cors, host, port, **options)
     await uvicorn.Server(config).serve()
 
 
