@@ -42,9 +42,12 @@ def map_lift_types(
         key = normalize_key(text)
         spellings.setdefault(key, text)
         row_counts[key] += 1
-    mappings = {
-        normalize_key(text): mapping for text, mapping in options.lift_types.items()
-    }
+    mappings = {}
+    for text, mapping in options.lift_types.items():
+        key = normalize_key(text)
+        # Among answers for one type, the answer in the file's own spelling wins.
+        if key not in mappings or text == spellings.get(key):
+            mappings[key] = mapping
     return {
         key: ImportLiftType(
             text=spellings[key],

@@ -1,3 +1,4 @@
+import re
 from collections.abc import Iterator
 from contextlib import closing
 from dataclasses import replace
@@ -19,6 +20,9 @@ from sheave.lift_imports.errors import (
 from sheave.lift_imports.limits import MAX_EXPANDED_BYTES, MAX_EXPANDED_PART_BYTES
 from sheave.lift_imports.tables import Table, build_table, score_best_header
 from sheave.limits import MEGABYTE
+
+# openpyxl leaves the escapes of control characters, such as _x000D_, and of surrogates.
+ESCAPE_PATTERN = re.compile(r"_x(00[01][0-9A-F]|D[89A-F][0-9A-F]{2})_", re.IGNORECASE)
 
 
 def read_workbook(content: bytes, sheet_name: str | None) -> Table:
@@ -97,6 +101,4 @@ def format_cell(cell: ReadOnlyCell) -> str:
     # A format such as 00000 displays leading zeros that the value lacks.
     if isinstance(cell.value, int) and set(cell.number_format) == {"0"}:
         return str(cell.value).zfill(len(cell.number_format))
-    # openpyxl leaves escapes such as _x000D_, a carriage return, in the text.
-    text: str = unescape(str(cell.value))
-    return text
+    return ESCAPE_PATTERN.sub(lambda match: unescape(match[0]), str(cell.value))

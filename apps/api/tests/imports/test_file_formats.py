@@ -88,6 +88,23 @@ def test_workbook_escape_is_not_imported_as_text(address):
     assert parse_values(serialize_workbook(workbook)) == [EXPECTED_VALUES]
 
 
+def test_workbook_text_shaped_like_an_escape_is_kept():
+    workbook = build_workbook(Lifts=[HEADERS, CELLS])
+    workbook["Lifts"]["A2"] = "LIFT_x1234_A"
+
+    [values] = parse_values(serialize_workbook(workbook))
+
+    assert values["lift_name"] == "LIFT_x1234_A"
+
+
+def test_lift_type_answer_in_file_spelling_wins():
+    content = (HEADER + ROW.replace("MRL", "Belt")).encode()
+
+    values = parse_values(content, lift_types={"Belt": "MRL", "BELT": "skip"})
+
+    assert values == [EXPECTED_VALUES]
+
+
 def test_lift_type_with_en_dash_is_mapped():
     content = (HEADER + ROW.replace("MRL", "Belt – 630 kg")).encode()
 
