@@ -256,6 +256,19 @@ describe('the review', () => {
     expect(firstRow).toContain('Otis');
   });
 
+  test('does not apply an abandoned column edit to the next file', async () => {
+    await chooseFile(INVALID_FLOORS_CSV);
+    await pressButton(/^Columns/);
+    await pressButton('Manufacturer: Not imported');
+    await pressRadio(/Otis · Stannah/);
+    await pressButton('Back');
+    await chooseFile(STANDARD_CSV, /lifts\.csv/);
+
+    const [firstRow] = await importRows('Import 2 rows');
+
+    expect(firstRow).not.toContain('Otis');
+  });
+
   test('locates a problem by row and column', async () => {
     await chooseFile(INVALID_FLOORS_CSV);
 

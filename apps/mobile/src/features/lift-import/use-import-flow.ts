@@ -67,9 +67,11 @@ export function useImportFlow(): ImportFlow {
   const shouldStayOnScreen =
     previousStep !== undefined || importRequest.isPending;
   usePreventRemove(shouldStayOnScreen, () => {
+    // Going back to the review abandons the edits.
+    if (upload && previousStep === null) setAnswers(upload.options);
     if (previousStep !== undefined) showStep(previousStep);
   });
-  // A mapping is saved once it is previewed, so leaving loses only later edits.
+  // A previewed mapping is saved, and the sheet and date order take one tap to redo.
   const hasUnsavedAnswers = upload !== undefined && answers !== upload.options;
   useDiscardPrompt(
     !shouldStayOnScreen && !importRequest.isSuccess && hasUnsavedAnswers,
@@ -114,12 +116,6 @@ export function useImportFlow(): ImportFlow {
     sendPreview({ file: upload.file, options });
   }
 
-  function reopenQuestion(nextQuestion: Question): void {
-    if (!upload) return;
-    setAnswers(upload.options);
-    showStep(nextQuestion);
-  }
-
   function confirmImport(): void {
     if (!upload) return;
     previewRequest.reset();
@@ -147,7 +143,7 @@ export function useImportFlow(): ImportFlow {
         : undefined,
     setAnswers,
     submitAnswers,
-    reopenQuestion,
+    reopenQuestion: showStep,
     confirmImport,
   };
 }
