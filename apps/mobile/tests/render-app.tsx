@@ -17,10 +17,8 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import type { SessionResponse } from '@/api/generated';
-import { SessionManagerContext } from '@/features/session/context';
 import * as sessionModule from '@/features/session/session';
-import { SessionManager } from '@/features/session/session-manager';
-import { ServicesContext } from '@/services/context';
+import { wrapInProviders } from '@/features/shell/app-providers';
 import { dismissDialog } from '@/store/dialog';
 import { hideToast } from '@/store/toast';
 
@@ -58,12 +56,9 @@ export async function launchApp(
   path = '/',
 ) {
   await stopApp();
-  rootElement = (
-    <ServicesContext value={phone.services}>
-      <SessionManagerContext value={new SessionManager(phone.services)}>
-        <ExpoRoot context={getMockContext('./src/app')} location={path} />
-      </SessionManagerContext>
-    </ServicesContext>
+  rootElement = wrapInProviders(
+    phone.services,
+    <ExpoRoot context={getMockContext('./src/app')} location={path} />,
   );
   await mountRoot();
   return phone;
