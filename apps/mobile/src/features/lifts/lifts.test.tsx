@@ -16,12 +16,23 @@ import {
 } from '@dev/testing/visit-steps';
 import {
   fillField,
+  findSyncBadge,
   launchApp,
   launchSignedIn,
   pressButton,
   pressRadio,
 } from '@tests/render-app';
+import { hangRequest } from '@tests/test-network';
 import { API_URL } from '@tests/test-phone';
+
+async function waitUntilHistoriesAreStored(phone, expectedCount) {
+  const [connection] = phone.services.databases.connections.values();
+  const query =
+    "SELECT count(*) FROM query_cache WHERE key LIKE '%lift-history%'";
+  await waitFor(() =>
+    expect(connection.exec(query)[0].values).toEqual([[expectedCount]]),
+  );
+}
 
 function listLiftNames() {
   return screen
@@ -118,18 +129,30 @@ describe("a lift's history", () => {
   test('is available offline for a lift with a job today', async () => {
     await createJob(visit);
     const phone = await launchSignedIn(visit.technician);
-    const [connection] = phone.services.databases.connections.values();
-    await waitFor(() =>
-      expect(
-        connection.exec(
-          "SELECT 1 FROM query_cache WHERE key LIKE '%lift-history%'",
-        ),
-      ).toHaveLength(1),
-    );
+    await waitUntilHistoriesAreStored(phone, 1);
     phone.network.setOnline(false);
 
     await launchApp(phone, liftPath);
 
     expect(await screen.findByText(FAILED_ITEM_TEXT)).toBeVisible();
+  });
+
+  test('is refreshed for one lift at a time after a restart', async () => {
+    const secondLift = await createLift({
+      client: visit.admin.client,
+      body: { buildingId: visit.lift.buildingId, name: 'Lift 3', type: 'MRL' },
+    });
+    await createJob(visit);
+    await createJob(visit, { liftId: secondLift.id });
+    const phone = await launchSignedIn(visit.technician);
+    await waitUntilHistoriesAreStored(phone, 2);
+    const historyFault = jest.fn(hangRequest);
+    phone.network.injectFault('GET /lifts/', historyFault, 2);
+
+    await launchApp(phone);
+    await waitFor(() => expect(historyFault).toHaveBeenCalled());
+    await findSyncBadge('Synced');
+
+    expect(historyFault).toHaveBeenCalledTimes(1);
   });
 });

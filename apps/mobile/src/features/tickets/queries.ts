@@ -24,6 +24,7 @@ import {
   type TicketView,
 } from '@/domain/ticket-view';
 import { useSession } from '@/features/session/context';
+import { restoreQuery } from '@/features/session/query-client';
 import {
   useServerMutation,
   type ServerMutation,
@@ -122,7 +123,7 @@ export function useTicket(id: string): TicketQuery {
 export function usePrefetchAnswers(
   page: Page<TicketSummary> | undefined,
 ): void {
-  const { engine, queryClient } = useSession();
+  const { database, engine, queryClient } = useSession();
   useEffect(() => {
     let isCancelled = false;
 
@@ -130,9 +131,11 @@ export function usePrefetchAnswers(
     async function prefetchChangedAnswers(): Promise<void> {
       for (const { id, status, updatedAt } of page?.items ?? []) {
         if (isCancelled) return;
+        if (status !== 'answered') continue;
         const queryKey = [SERVER_KEY, ...getTicketKey(id)];
+        await restoreQuery(queryClient, database, queryKey);
         const cachedTicket = queryClient.getQueryData<TicketResponse>(queryKey);
-        if (status === 'answered' && cachedTicket?.updatedAt !== updatedAt)
+        if (cachedTicket?.updatedAt !== updatedAt)
           await queryClient.prefetchQuery({
             queryKey,
             queryFn: () => fetchTicket(engine.context, id),
@@ -144,7 +147,7 @@ export function usePrefetchAnswers(
     return () => {
       isCancelled = true;
     };
-  }, [engine, queryClient, page]);
+  }, [database, engine, queryClient, page]);
 }
 
 /** Counts the user's recent tickets that are answered, until they reply or close them. */

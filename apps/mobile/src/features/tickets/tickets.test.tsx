@@ -238,7 +238,21 @@ describe('an answer that arrives while Today is open', () => {
     await pressButton(TICKET_SUBJECT);
   }
 
-  test('is marked on the More tab, and can be read offline', async () => {
+  test('is marked on the More tab', async () => {
+    expect(await screen.findByLabelText(ANSWERED_TAB_LABEL)).toBeVisible();
+  });
+
+  test('is not downloaded again after a restart', async () => {
+    phone.network.requestLog.length = 0;
+
+    await launchApp(phone);
+    await screen.findByLabelText(ANSWERED_TAB_LABEL);
+    await findSyncBadge('Synced');
+
+    expect(phone.network.requestLog).not.toContain(`GET /tickets/${ticket.id}`);
+  });
+
+  test('can be read offline', async () => {
     await restartOffline('/');
 
     await openAnswer();

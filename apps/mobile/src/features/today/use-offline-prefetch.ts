@@ -11,6 +11,7 @@ import {
 } from '@/features/photos/thumbnail-cache';
 import { useCalendar } from '@/features/session/clock';
 import { useSession, useSyncStatus } from '@/features/session/context';
+import { restoreQuery } from '@/features/session/query-client';
 import type { Session } from '@/features/session/session';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { getPagedQueryOptions } from '@/hooks/use-server-query';
@@ -19,12 +20,14 @@ import { useServices } from '@/services/context';
 const PREFETCH_DAY_COUNT = 7;
 const HISTORY_STALE_TIME_MS = 6 * millisecondsInHour;
 
-function prefetchHistory(
-  { client, queryClient }: Session,
+async function prefetchHistory(
+  { client, database, queryClient }: Session,
   liftId: string,
 ): Promise<void> {
-  return queryClient.prefetchInfiniteQuery({
-    ...getPagedQueryOptions(getHistoryQuery(client, liftId)),
+  const options = getPagedQueryOptions(getHistoryQuery(client, liftId));
+  await restoreQuery(queryClient, database, options.queryKey);
+  await queryClient.prefetchInfiniteQuery({
+    ...options,
     staleTime: HISTORY_STALE_TIME_MS,
     gcTime: HISTORY_STALE_TIME_MS,
   });
