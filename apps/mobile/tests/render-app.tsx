@@ -122,6 +122,11 @@ export async function pickDateTime(label: RegExp, value: string) {
   fireEvent(await screen.findByTestId('date-time-picker'), 'confirm', value);
 }
 
+export async function pickTechnician(name: RegExp) {
+  await pressButton(/^Technician:/);
+  await pressRadio(name);
+}
+
 export async function drawSignature() {
   await screen.findByLabelText('Signature pad');
   const points = [

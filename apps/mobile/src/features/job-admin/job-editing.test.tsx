@@ -17,6 +17,7 @@ import {
   fillField,
   launchSignedIn,
   pickDateTime,
+  pickTechnician,
   pressButton,
   pressRadio,
 } from '@tests/render-app';
@@ -28,11 +29,6 @@ let visit: TestVisit;
 beforeEach(async () => {
   visit = await createVisit(API_URL);
 });
-
-async function pickTechnician(name: RegExp) {
-  await pressButton(/^Technician:/);
-  await pressRadio(name);
-}
 
 function openJob() {
   return launchSignedIn(visit.admin, `/jobs/${visit.job.id}`);

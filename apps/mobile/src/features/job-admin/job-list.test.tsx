@@ -19,6 +19,7 @@ import {
   launchApp,
   launchSignedIn,
   pickDateTime,
+  pickTechnician,
   pressButton,
   pressCheckbox,
   pressRadio,
@@ -31,11 +32,6 @@ let visit: TestVisit;
 beforeEach(async () => {
   visit = await createVisit(API_URL);
 });
-
-async function pickTechnician(name: RegExp) {
-  await pressButton(/^Technician:/);
-  await pressRadio(name);
-}
 
 function expectJobNumbers(expectedNumbers: number[]) {
   return waitFor(() =>
